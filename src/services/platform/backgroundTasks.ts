@@ -1,0 +1,4 @@
+export interface BackgroundTasks {
+  /** Runs `task` in the background, as often as the operating system allows. */
+  schedule(task: () => Promise<void>): Promise<void>;
+}

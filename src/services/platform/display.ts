@@ -1,0 +1,4 @@
+export interface Display {
+  setKeepAwake(isEnabled: boolean): void;
+  hideLaunchScreen(): Promise<void>;
+}

@@ -1,0 +1,6 @@
+/** The platform keychain. Values can outlive a reinstall, and a read rejects while it is locked. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
