@@ -1,0 +1,20 @@
+import type { Platform } from '../../src/services/platform/platform';
+import { createMemorySecureStorage } from './memorySecureStorage';
+import { createMemorySqlite } from './memorySqlite';
+import { TextDateTimePicker } from './TextDateTimePicker';
+
+/** A device whose storage lives as long as the returned object, and which emits no events. */
+export function createMemoryPlatform(overrides: Partial<Platform> = {}): Platform {
+  return {
+    apiUrl: 'https://api.tournelle.test',
+    backgroundTasks: { schedule: async () => {} },
+    connectivity: { subscribe: () => () => {} },
+    dateTimePicker: { presentation: 'inline', Picker: TextDateTimePicker },
+    deviceInfo: { name: 'Test phone', languageTags: ['en-GB'] },
+    display: { setKeepAwake: () => {}, hideLaunchScreen: async () => {} },
+    openEventStream: () => () => {},
+    secureStorage: createMemorySecureStorage(),
+    sqlite: createMemorySqlite(),
+    ...overrides,
+  };
+}
