@@ -1,0 +1,94 @@
+"""Layout of the media directory. Every name derives from ids, never from a client's file name."""
+
+import os
+import shutil
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Self
+from uuid import UUID, uuid4
+
+import aiofiles
+from anyio import to_thread
+
+
+@dataclass(frozen=True)
+class MediaFiles:
+    """The files of one document or photo. A photo has a single page."""
+
+    directory: Path
+
+    @classmethod
+    def locate(cls, media_directory: Path, *, practice_id: UUID, entity_id: UUID) -> Self:
+        return cls(media_directory / str(practice_id) / str(entity_id))
+
+    def get_page_path(self, page_number: int = 1) -> Path:
+        return self.directory / f"page-{page_number:02}.jpg"
+
+    def get_preview_path(self, page_number: int) -> Path:
+        return self._scor_directory / f"page-{page_number:02}.png"
+
+    def list_page_paths(self) -> list[Path]:
+        return sorted(self.directory.glob("page-*.jpg"))
+
+    def list_scor_paths(self) -> list[Path]:
+        """Return all the SCOR files in page order, or an empty list until they are built."""
+        return sorted(self._scor_directory.glob("part-*.pdf"))
+
+    async def write_page(self, page_number: int, jpeg: bytes) -> None:
+        """Store `jpeg` durably and atomically. A page that is already stored never changes."""
+        await to_thread.run_sync(lambda: self.directory.mkdir(0o700, parents=True, exist_ok=True))
+        temporary_path = self._create_temporary_path()
+        try:
+            async with aiofiles.open(temporary_path, "wb") as file:
+                await file.write(jpeg)
+            await to_thread.run_sync(self._publish_page, temporary_path, page_number)
+        finally:
+            await to_thread.run_sync(lambda: temporary_path.unlink(missing_ok=True))
+
+    def write_scor_files(self, *, files: list[bytes], previews: list[bytes]) -> None:
+        """Publish all the files with one rename, so that a reader never sees a partial set."""
+        contents = {f"part-{number:02}.pdf": pdf for number, pdf in enumerate(files, 1)}
+        contents |= {self.get_preview_path(n).name: png for n, png in enumerate(previews, 1)}
+        temporary_directory = self._create_temporary_path()
+        temporary_directory.mkdir()
+        try:
+            for name, content in contents.items():
+                (temporary_directory / name).write_bytes(content)
+                _flush_to_disk(temporary_directory / name)
+            _flush_to_disk(temporary_directory)
+            temporary_directory.rename(self._scor_directory)
+        except OSError:
+            # The rename fails when a concurrent build has published the same files.
+            if not self.list_scor_paths():
+                raise
+        finally:
+            shutil.rmtree(temporary_directory, ignore_errors=True)
+        _flush_to_disk(self.directory)
+
+    def delete(self) -> None:
+        if self.directory.exists():
+            shutil.rmtree(self.directory)
+
+    @property
+    def _scor_directory(self) -> Path:
+        return self.directory / "scor"
+
+    def _create_temporary_path(self) -> Path:
+        return self.directory / f".{uuid4()}.tmp"
+
+    def _publish_page(self, temporary_path: Path, page_number: int) -> None:
+        page_path = self.get_page_path(page_number)
+        if not page_path.exists():
+            _flush_to_disk(temporary_path)
+            temporary_path.replace(page_path)
+        # The directories of the entity and of the practice may be new too.
+        for directory in (self.directory, self.directory.parent, self.directory.parent.parent):
+            _flush_to_disk(directory)
+
+
+def _flush_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
