@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useTheme } from '../../styles/theme';
+
+interface Props {
+  label: string;
+  /** Called for a press on the scrim and for Android's back button. */
+  onRequestClose(): void;
+  children: ReactNode;
+}
+
+/** A modal layer over a scrim, whose content stays clear of the keyboard. */
+export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onRequestClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { useTheme } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconDefinition } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconDefinition;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.disc, { backgroundColor: colors.surface }]}>
+        <Icon icon={icon} color="accent" size={48} />
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textMuted" isCentered style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <Button variant="secondary" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function LoadingState({ message }: { message?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
+      {message ? (
+        <AppText color="textMuted" isCentered style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={faTriangleExclamation}
+      title={t('common.errorTitle')}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  disc: {
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    height: 112,
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    width: 112,
+  },
+  message: { maxWidth: 360 },
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,127 @@
+import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { useTheme } from '../../styles/theme';
+import { radii, shadows, sizes, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const DISPLAY_DURATION_MS = 6000;
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 84;
+
+export interface ToastOptions {
+  message: string;
+  /** Adds an Undo button. A rejection is shown as an error toast. */
+  onUndo?(): Promise<unknown> | void;
+}
+
+interface ToastContent extends ToastOptions {
+  isError?: boolean;
+}
+
+interface Toasts {
+  showToast(options: ToastOptions): void;
+  /** Shows the user's words for `error`. An open sheet covers toasts: use a `Notice` there. */
+  showError(error: unknown): void;
+}
+
+const ToastContext = createContext<Toasts | null>(null);
+
+export function useToast(): Toasts {
+  const toasts = useContext(ToastContext);
+  if (!toasts) {
+    throw new Error('useToast requires a ToastProvider ancestor.');
+  }
+  return toasts;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const toasts = useMemo<Toasts>(
+    () => ({
+      showToast: setToast,
+      showError: error => setToast({ message: getErrorMessage(error), isError: true }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  async function undoAction(): Promise<void> {
+    setToast(null);
+    try {
+      await toast?.onUndo?.();
+    } catch (error) {
+      toasts.showError(error);
+    }
+  }
+
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      {toast && <Toast toast={toast} onUndo={undoAction} />}
+    </ToastContext>
+  );
+}
+
+function Toast({ toast, onUndo }: { toast: ToastContent; onUndo(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }]}>
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          { backgroundColor: toast.isError ? colors.danger : colors.inverseSurface },
+        ]}
+      >
+        <AppText
+          variant="bodyMedium"
+          color={toast.isError ? 'onPrimary' : 'onInverseSurface'}
+          style={styles.message}
+        >
+          {toast.message}
+        </AppText>
+        {toast.onUndo && (
+          <Touchable onPress={onUndo} style={styles.undo}>
+            <AppText variant="bodyStrong" color="inversePrimary">
+              {t('common.undo')}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    alignItems: 'center',
+    left: spacing.lg,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: spacing.lg,
+  },
+  toast: {
+    ...shadows.floating,
+    alignItems: 'center',
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    maxWidth: sizes.maxDialogWidth,
+    width: '100%',
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },
+  undo: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+});

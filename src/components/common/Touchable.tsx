@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role by default, with pressed and disabled feedback. */
+export function Touchable({
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

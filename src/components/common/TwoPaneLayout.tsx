@@ -1,0 +1,45 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../../styles/theme';
+import { sizes } from '../../styles/tokens';
+
+const LIST_PANE_WIDTH = 390;
+
+const DetailPaneContext = createContext(false);
+
+/** Returns whether the window is wide enough to show a list beside its detail. */
+export function useIsTwoPane(): boolean {
+  return useWindowDimensions().width >= sizes.twoPaneMinWidth;
+}
+
+export function useIsInDetailPane(): boolean {
+  return useContext(DetailPaneContext);
+}
+
+interface Props {
+  list: ReactNode;
+  /** Rendered only in a wide window. In a narrow one, the list navigates to the detail screen. */
+  detail: ReactNode;
+}
+
+export function TwoPaneLayout({ list, detail }: Props): ReactNode {
+  const { colors } = useTheme();
+  const isTwoPane = useIsTwoPane();
+  return (
+    <View style={[styles.panes, { backgroundColor: colors.background }]}>
+      <View style={isTwoPane ? styles.listPane : styles.fill}>{list}</View>
+      {isTwoPane && (
+        <View style={[styles.fill, styles.detailPane, { borderColor: colors.border }]}>
+          <DetailPaneContext value>{detail}</DetailPaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  listPane: { width: LIST_PANE_WIDTH },
+  detailPane: { borderLeftWidth: 1 },
+});

@@ -1,0 +1,15 @@
+import { errors } from './en/errors';
+import { i18n } from './i18n';
+
+export type ErrorCode = keyof typeof errors;
+
+function isKnownErrorCode(value: unknown): value is ErrorCode {
+  return typeof value === 'string' && Object.hasOwn(errors, value);
+}
+
+/** Returns the user's words for an error code, or for any error that has a `code`. */
+export function getErrorMessage(error: unknown): string {
+  const errorCode =
+    typeof error === 'object' && error !== null && 'code' in error ? error.code : error;
+  return i18n.t(`errors.${isKnownErrorCode(errorCode) ? errorCode : 'unknown'}`);
+}
