@@ -1,0 +1,48 @@
+"""The API application: `uvicorn tournelle.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import anyio
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from tournelle import health
+from tournelle.body_limit import BodyLimitMiddleware
+from tournelle.config import get_settings
+from tournelle.errors import ErrorBody, register_error_handlers
+from tournelle.sync.router import router as sync_router
+
+ROUTERS = [
+    health.router,
+    sync_router,
+]
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.session_semaphore = anyio.Semaphore(get_settings().database_pool_size)
+    yield
+
+
+def create_app() -> FastAPI:
+    """Build the application. Settings are read at startup, so OpenAPI export needs none."""
+    app = FastAPI(
+        title="Tournelle API",
+        version=version("tournelle"),
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        # The interactive documentation pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=4)
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

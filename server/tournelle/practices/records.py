@@ -1,0 +1,29 @@
+from datetime import date
+from uuid import UUID
+
+from pydantic import Field
+
+from tournelle.practices.models import SoftwareMode
+from tournelle.sync.base import SyncedRecord
+
+
+class PracticeRecord(SyncedRecord):
+    name: str
+    join_code: str | None = Field(description="Null unless the recipient is a coordinator.")
+    software_mode: SoftwareMode
+    time_zone: str
+    phone_region: str
+    postcode: str
+    export_delay_min: int
+
+
+class PractitionerRecord(SyncedRecord):
+    practice_id: UUID
+    display_name: str
+    profession: str
+    can_plan: bool
+    active: bool
+    auth_subject: str | None
+    email: str
+    phone: str | None
+    access_end_date: date | None

@@ -1,0 +1,43 @@
+"""Inserts any number of rows in one statement with one parameter."""
+
+from collections.abc import Mapping, Sequence
+from functools import cache
+from typing import Any
+
+from sqlalchemy import Table, TextClause, text
+from sqlmodel import Session, SQLModel
+
+from tournelle.sync.serialization import encode_json
+
+
+def get_table(model: type[SQLModel]) -> Table:
+    return SQLModel.metadata.tables[str(model.__tablename__)]
+
+
+@cache
+def build_insert_statement(table: Table, replaces_existing: bool) -> TextClause:
+    statement = (
+        f"INSERT INTO {table.name} "
+        f"SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:rows AS json))"
+    )
+    if replaces_existing:
+        assignments = ", ".join(
+            f'"{column.name}" = excluded."{column.name}"'
+            for column in table.columns
+            if not column.primary_key
+        )
+        statement += f" ON CONFLICT ON CONSTRAINT pk_{table.name} DO UPDATE SET {assignments}"
+    return text(statement)
+
+
+def insert_rows(
+    session: Session,
+    model: type[SQLModel],
+    rows: Sequence[Mapping[str, Any]],
+    *,
+    replaces_existing: bool = False,
+) -> None:
+    """Insert `rows`, each of which maps every column's name to its value."""
+    if rows:
+        statement = build_insert_statement(get_table(model), replaces_existing)
+        session.connection().execute(statement, {"rows": encode_json(rows).decode()})

@@ -1,0 +1,219 @@
+"""The only way to write a synced row, for pushes, routes, jobs and the connector alike.
+
+with open_writer(session, practice_id=practice_id) as writer:
+    for visit in writer.find_rows(Visit, Visit.status == VisitStatus.PLANNED):
+        writer.update_row(visit, {"status": VisitStatus.MISSED}, author=author)
+session.commit()
+"""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from typing import Any, TypeVar, cast
+from uuid import UUID, uuid4
+
+from sqlalchemy import ARRAY, Column, ColumnElement, Uuid, any_, literal, text
+from sqlalchemy.orm.attributes import set_committed_value
+from sqlmodel import Session, col, select
+
+from tournelle.clock import get_current_time
+from tournelle.sync.authorship import Author, FieldWrite
+from tournelle.sync.base import SyncedRow, Values
+from tournelle.sync.bulk import get_table, insert_rows
+from tournelle.sync.models import ChangeLogEntry, Operation
+
+Row = TypeVar("Row", bound=SyncedRow)
+RowKey = tuple[type[SyncedRow], UUID]
+
+REVISION_CHANNEL = "revisions"
+BOOKKEEPING_COLUMNS = frozenset(SyncedRow.model_fields) | {"practice_id"}
+
+LOCK_COUNTER = text("""
+    INSERT INTO revision_counters (practice_id, rev) VALUES (:practice_id, 0)
+    ON CONFLICT (practice_id) DO UPDATE SET rev = revision_counters.rev
+    RETURNING rev, checkpoint
+""")
+# PostgreSQL delivers the notification when the transaction commits, and only then.
+ADVANCE_COUNTER = text(f"""
+    UPDATE revision_counters SET rev = :rev, checkpoint = :checkpoint
+    WHERE practice_id = :practice_id
+    RETURNING pg_notify('{REVISION_CHANNEL}', practice_id || ' ' || rev)
+""")
+
+
+def get_practice_column(model: type[SyncedRow]) -> Column[UUID]:
+    columns = get_table(model).columns
+    return cast("Column[UUID]", columns.get("practice_id", columns["id"]))
+
+
+def get_column_values(row: SyncedRow) -> Values:
+    return {name: getattr(row, name) for name in type(row).model_fields}
+
+
+class Writer:
+    """Stages one practice's writes in memory, and sends them in one statement for each table.
+
+    Each write takes the practice's next revision and appends to the change log.
+    """
+
+    def __init__(self, session: Session, *, practice_id: UUID) -> None:
+        """Lock the practice's revision counter, so that revision order is commit order."""
+        counter = session.connection().execute(LOCK_COUNTER, {"practice_id": practice_id}).one()
+        self.session = session
+        self.practice_id = practice_id
+        self.rev: int = counter.rev
+        self.checkpoint: UUID | None = counter.checkpoint
+        self.received_at = get_current_time()
+        self._rows: dict[RowKey, SyncedRow | None] = {}
+        self._staged_rows: dict[type[SyncedRow], dict[UUID, SyncedRow]] = defaultdict(dict)
+        self._staged_log_entries: list[Values] = []
+
+    def load_rows(self, model: type[Row], row_ids: Iterable[UUID]) -> None:
+        """Read the rows in one query, so that `get_row` needs none for them."""
+        unknown_ids = [row_id for row_id in row_ids if (model, row_id) not in self._rows]
+        if unknown_ids:
+            rows = self._select_rows(model, model.id == any_(literal(unknown_ids, ARRAY(Uuid))))
+            self._rows.update({(model, row_id): None for row_id in unknown_ids})
+            self._rows.update({(model, row.id): row for row in rows})
+
+    def get_row(self, model: type[Row], row_id: UUID) -> Row | None:
+        """Return the practice's row with the staged writes applied, even if it is deleted."""
+        self.load_rows(model, [row_id])
+        return cast("Row | None", self._rows[model, row_id])
+
+    def find_rows(self, model: type[Row], *conditions: ColumnElement[bool] | bool) -> list[Row]:
+        """Return the practice's rows that match `conditions`, deleted ones included."""
+        self.flush()
+        return [
+            cast("Row", self._rows.setdefault((model, row.id), row))
+            for row in self._select_rows(model, *conditions)
+        ]
+
+    def list_log_entries(self, row: SyncedRow, *, after_rev: int) -> list[ChangeLogEntry]:
+        """Return the writes of `row` after `after_rev`, oldest first."""
+        self.flush()
+        statement = select(ChangeLogEntry).where(
+            ChangeLogEntry.practice_id == self.practice_id,
+            ChangeLogEntry.entity == row.entity_name,
+            ChangeLogEntry.entity_id == row.id,
+            ChangeLogEntry.rev > after_rev,
+        )
+        return list(self.session.exec(statement.order_by(col(ChangeLogEntry.rev))))
+
+    def create_row(self, row: Row, *, author: Author) -> Row:
+        """Stage `row`, whose id must be new to the practice. Do not add it to the session."""
+        model = type(row)
+        if getattr(row, get_practice_column(model).name) != self.practice_id:
+            raise ValueError(f"{row.entity_name} {row.id} is not in practice {self.practice_id}")
+        new_values = {
+            name: value
+            for name, value in get_column_values(row).items()
+            if name not in BOOKKEEPING_COLUMNS
+        }
+        self._rows[model, row.id] = row
+        self._stage_write(row, Operation.CREATE, {}, new_values, author)
+        return row
+
+    def update_row(
+        self, row: Row, values: Values, *, author: Author, writes_equal_values: bool = False
+    ) -> Row:
+        """Stage `values`, keyed by column name, and return the current row.
+
+        A value equal to the current one is not a write unless `writes_equal_values` is set.
+        """
+        row = self._get_locked_row(row)
+        new_values = {name: value for name, value in values.items() if getattr(row, name) != value}
+        written_names = values if writes_equal_values else new_values
+        if not written_names:
+            return row
+
+        old_values = {name: getattr(row, name) for name in new_values}
+        write = FieldWrite(self.rev + 1, author).to_json()
+        field_writes = row.field_writes | {
+            row.get_merge_group(name): write for name in written_names
+        }
+        self._assign_values(row, new_values | {"field_writes": field_writes})
+        operation = Operation.DELETE if new_values.get("deleted_at") else Operation.UPDATE
+        self._stage_write(row, operation, old_values, new_values, author)
+        return row
+
+    def delete_row(self, row: Row, *, author: Author) -> Row:
+        """Mark `row` as deleted. It stays in its table, and devices receive a deletion."""
+        row = self._get_locked_row(row)
+        deleted_at = row.deleted_at or self.received_at
+        return self.update_row(row, {"deleted_at": deleted_at}, author=author)
+
+    def flush(self) -> None:
+        """Send the staged writes to PostgreSQL, without committing."""
+        if not self._staged_log_entries:
+            return
+        for model, rows in self._staged_rows.items():
+            row_values = [get_column_values(row) for row in rows.values()]
+            insert_rows(self.session, model, row_values, replaces_existing=True)
+        insert_rows(self.session, ChangeLogEntry, self._staged_log_entries)
+        self.session.connection().execute(
+            ADVANCE_COUNTER,
+            {"practice_id": self.practice_id, "rev": self.rev, "checkpoint": self.checkpoint},
+        )
+        self._staged_rows.clear()
+        self._staged_log_entries.clear()
+
+    def _select_rows(self, model: type[Row], *conditions: ColumnElement[bool] | bool) -> list[Row]:
+        statement = select(model).where(get_practice_column(model) == self.practice_id, *conditions)
+        # The session may hold a copy that it read before the lock was taken.
+        return list(self.session.exec(statement.execution_options(populate_existing=True)))
+
+    def _get_locked_row(self, row: Row) -> Row:
+        locked_row = self.get_row(type(row), row.id)
+        if locked_row is None:
+            raise ValueError(f"{row.entity_name} {row.id} is not in practice {self.practice_id}")
+        return locked_row
+
+    def _assign_values(self, row: SyncedRow, values: dict[str, Any]) -> None:
+        # A plain assignment would make the session issue an UPDATE of its own for each row.
+        for name, value in values.items():
+            set_committed_value(row, name, value)
+
+    def _stage_write(
+        self,
+        row: SyncedRow,
+        operation: Operation,
+        old_values: Values,
+        new_values: Values,
+        author: Author,
+    ) -> None:
+        self.rev += 1
+        self.checkpoint = uuid4()
+        self._assign_values(
+            row,
+            {
+                "rev": self.rev,
+                "updated_at": author.updated_at,
+                "updated_by": author.practitioner_id,
+            },
+        )
+        self._staged_rows[type(row)][row.id] = row
+        self._staged_log_entries.append(
+            {
+                "id": self.checkpoint,
+                "practice_id": self.practice_id,
+                "rev": self.rev,
+                "entity": row.entity_name,
+                "entity_id": row.id,
+                "op": operation,
+                "old_values": old_values,
+                "new_values": new_values,
+                "author_id": author.practitioner_id,
+                "device_id": author.device_id,
+                "updated_at": author.updated_at,
+                "received_at": self.received_at,
+            }
+        )
+
+
+@contextmanager
+def open_writer(session: Session, *, practice_id: UUID) -> Iterator[Writer]:
+    """Yield a `Writer` and flush it. The practice stays locked until the caller commits."""
+    writer = Writer(session, practice_id=practice_id)
+    yield writer
+    writer.flush()

@@ -1,0 +1,88 @@
+import datetime as dt
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, Index, Integer, String, Uuid, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field
+
+from tournelle.database import build_enum_type
+from tournelle.schemas import JsonObject
+from tournelle.sync.base import EntityName, ExportState, PracticeRow, build_table_args
+
+SCHEDULE_COLUMNS = ("date", "time")
+STATUS_COLUMNS = ("status", "started_at", "completed_at", "performed_care", "is_late_entry")
+
+
+class VisitStatus(StrEnum):
+    PLANNED = "planned"
+    IN_PROGRESS = "inProgress"
+    DONE = "done"
+    MISSED = "missed"
+    CANCELLED = "cancelled"
+
+
+class VisitOrigin(StrEnum):
+    PLANNED = "planned"
+    UNPLANNED = "unplanned"
+
+
+class Visit(PracticeRow, table=True):
+    __tablename__ = "visits"
+    __table_args__ = build_table_args(
+        Index(None, "practice_id", "date"),
+        Index(None, "practice_id", "patient_id", "date"),
+        Index(
+            "ix_visits_planned",
+            "practice_id",
+            "date",
+            postgresql_where=text("status = 'planned' AND deleted_at IS NULL"),
+        ),
+        patient_id="patients",
+        practitioner_id="practitioners",
+        series_id="visit_series",
+    )
+    entity_name = EntityName.VISIT
+    merge_groups = dict.fromkeys(SCHEDULE_COLUMNS, "schedule") | dict.fromkeys(
+        STATUS_COLUMNS, "status"
+    )
+
+    patient_id: UUID
+    practitioner_id: UUID
+    # `date` and `time` (HH:mm) are civil values in the practice's time zone.
+    date: dt.date
+    time: str
+    duration_min: int
+    order: int = Field(default=0, sa_type=BigInteger)
+    care_items: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+    care_plan_item_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    status: VisitStatus = Field(default=VisitStatus.PLANNED, sa_type=build_enum_type(VisitStatus))
+    origin: VisitOrigin = Field(default=VisitOrigin.PLANNED, sa_type=build_enum_type(VisitOrigin))
+    started_at: dt.datetime | None = None
+    completed_at: dt.datetime | None = None
+    # `PerformedCareItem` objects in their JSON form.
+    performed_care: list[JsonObject] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
+    is_late_entry: bool = False
+    series_id: UUID | None = None
+    external_ref: str | None = None
+    export_state: ExportState = Field(
+        default=ExportState.PENDING, sa_type=build_enum_type(ExportState)
+    )
+
+
+class VisitSeries(PracticeRow, table=True):
+    __tablename__ = "visit_series"
+    __table_args__ = build_table_args(patient_id="patients", practitioner_id="practitioners")
+    entity_name = EntityName.VISIT_SERIES
+
+    patient_id: UUID
+    practitioner_id: UUID
+    care_items: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+    care_plan_item_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    times: list[str] = Field(sa_type=ARRAY(String))
+    duration_min: int
+    interval_days: int | None = None
+    # ISO weekdays: 1 is Monday.
+    weekdays: list[int] | None = Field(default=None, sa_type=ARRAY(Integer))
+    start_date: dt.date
+    end_date: dt.date | None = None

@@ -1,0 +1,31 @@
+"""The Celery application: `celery -A tournelle.worker worker --beat`."""
+
+from typing import Any
+
+from celery import Celery
+
+from tournelle.config import get_settings
+
+TASK_MODULES: list[str] = []
+
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+
+
+def build_celery_config() -> dict[str, Any]:
+    settings = get_settings()
+    return {
+        "broker_url": settings.redis_url,
+        "broker_transport_options": {"global_keyprefix": settings.redis_key_prefix},
+        "broker_connection_retry_on_startup": True,
+        "broker_connection_max_retries": None,
+        "beat_schedule": BEAT_SCHEDULE,
+        "task_ignore_result": True,
+        # Tasks are idempotent, so one that a killed worker had started is delivered again.
+        "task_acks_late": True,
+        "task_reject_on_worker_lost": True,
+    }
+
+
+app = Celery("tournelle", include=TASK_MODULES)
+# Celery calls the function on first use, so that importing a task needs no settings.
+app.add_defaults(build_celery_config)
