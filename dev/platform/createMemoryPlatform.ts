@@ -7,6 +7,7 @@ import { TextDateTimePicker } from './TextDateTimePicker';
 export function createMemoryPlatform(overrides: Partial<Platform> = {}): Platform {
   return {
     apiUrl: 'https://api.tournelle.test',
+    appLock: { isAvailable: async () => false, authenticate: async () => false },
     backgroundTasks: { schedule: async () => {} },
     connectivity: { subscribe: () => () => {} },
     dateTimePicker: { presentation: 'inline', Picker: TextDateTimePicker },

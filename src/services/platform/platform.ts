@@ -1,3 +1,4 @@
+import type { AppLock } from './appLock';
 import type { BackgroundTasks } from './backgroundTasks';
 import type { Connectivity } from './connectivity';
 import type { DateTimePicker } from './dateTimePicker';
@@ -10,6 +11,7 @@ import type { Sqlite } from './sqlite';
 /** Every device capability that the app uses. The entry point creates it and passes it to App. */
 export interface Platform {
   apiUrl: string;
+  appLock: AppLock;
   backgroundTasks: BackgroundTasks;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;

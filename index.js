@@ -1,0 +1,17 @@
+// Hermes has neither crypto.getRandomValues (uuid) nor Intl.PluralRules (i18next).
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativePlatform } from './src/services/platform/native/createNativePlatform';
+
+const platform = createNativePlatform();
+
+function NativeApp() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
