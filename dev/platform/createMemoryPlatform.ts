@@ -1,4 +1,5 @@
 import type { Platform } from '../../src/services/platform/platform';
+import { createMemoryCapture } from './memoryCapture';
 import { createMemorySecureStorage } from './memorySecureStorage';
 import { createMemorySqlite } from './memorySqlite';
 import { TextDateTimePicker } from './TextDateTimePicker';
@@ -16,6 +17,7 @@ export function createMemoryPlatform(overrides: Partial<Platform> = {}): Platfor
     openEventStream: () => () => {},
     secureStorage: createMemorySecureStorage(),
     sqlite: createMemorySqlite(),
+    ...createMemoryCapture(),
     ...overrides,
   };
 }

@@ -24,8 +24,9 @@ MIN_RELATIVE_DENSITY = 0.55
 def binarize_page(page: Image.Image) -> Image.Image:
     """Return the RGB image `page` in mode "1", with ink black and paper white."""
     channels = page.split()
+    pixels = np.stack([np.asarray(channel) for channel in channels])
     background = np.stack([_estimate_background(channel) for channel in channels])
-    difference = background - np.minimum(np.stack(channels), background)
+    difference = background - np.minimum(pixels, background)
     density = (difference * (255 / (background + np.float32(1)))).astype(np.uint8)
 
     # The strongest channel reveals pale coloured ink: blue absorbs red, and red absorbs green.

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from pathlib import Path
 
-import img2pdf
+import img2pdf  # type: ignore[import-untyped]
 from PIL import Image, ImageFilter, ImageOps
 
 from tournelle.media.binarization import binarize_page

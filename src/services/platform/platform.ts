@@ -1,10 +1,16 @@
 import type { AppLock } from './appLock';
 import type { BackgroundTasks } from './backgroundTasks';
+import type { Camera } from './camera';
+import type { CameraPermission } from './cameraPermission';
 import type { Connectivity } from './connectivity';
 import type { DateTimePicker } from './dateTimePicker';
 import type { DeviceInfo } from './deviceInfo';
 import type { Display } from './display';
+import type { DocumentScanner } from './documentScanner';
 import type { OpenEventStream } from './eventStream';
+import type { FileSystem } from './fileSystem';
+import type { Gallery } from './gallery';
+import type { ImageProcessor } from './imageProcessor';
 import type { SecureStorage } from './secureStorage';
 import type { Sqlite } from './sqlite';
 
@@ -13,10 +19,16 @@ export interface Platform {
   apiUrl: string;
   appLock: AppLock;
   backgroundTasks: BackgroundTasks;
+  camera: Camera;
+  cameraPermission: CameraPermission;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   deviceInfo: DeviceInfo;
   display: Display;
+  documentScanner: DocumentScanner;
+  fileSystem: FileSystem;
+  gallery: Gallery;
+  imageProcessor: ImageProcessor;
   openEventStream: OpenEventStream;
   secureStorage: SecureStorage;
   sqlite: Sqlite;

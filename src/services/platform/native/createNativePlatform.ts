@@ -4,11 +4,17 @@ import type { Platform } from '../platform';
 import { getApiUrl } from './apiUrl';
 import { appLock } from './appLock';
 import { backgroundTasks } from './backgroundTasks';
+import { camera } from './camera';
+import { cameraPermission } from './cameraPermission';
 import { createConnectivity } from './connectivity';
 import { createDateTimePicker } from './dateTimePicker';
 import { getDeviceInfo } from './deviceInfo';
 import { display } from './display';
+import { documentScanner } from './documentScanner';
 import { openEventStream } from './eventStream';
+import { fileSystem } from './fileSystem';
+import { gallery } from './gallery';
+import { imageProcessor } from './imageProcessor';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 
@@ -17,10 +23,16 @@ export function createNativePlatform(): Platform {
     apiUrl: getApiUrl(Config, __DEV__),
     appLock,
     backgroundTasks,
+    camera,
+    cameraPermission,
     connectivity: createConnectivity(),
     dateTimePicker: createDateTimePicker(),
     deviceInfo: getDeviceInfo(),
     display,
+    documentScanner,
+    fileSystem,
+    gallery,
+    imageProcessor,
     openEventStream,
     secureStorage,
     sqlite,
