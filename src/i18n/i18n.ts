@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, and French counts 0 as singular.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './en';

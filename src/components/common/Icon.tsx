@@ -1,6 +1,6 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useTheme } from '../../styles/theme';
 
@@ -14,11 +14,11 @@ interface Props {
 }
 
 /** A decorative icon: the control or text beside it carries the label. */
-export const Icon = memo(function Icon({ icon, color = 'primary', size = 18 }: Props): ReactNode {
+export function Icon({ icon, color = 'primary', size = 18 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <FontAwesomeIcon icon={icon} color={colors[color]} size={size} />
     </View>
   );
-});
+}

@@ -1,0 +1,32 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Round: undefined;
+};
+
+/** The screens of a signed-in member. Parameters hold ids and civil dates, never patient data. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
+  SyncStatus: undefined;
+  VisitDetail: { visitId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;
+
+declare global {
+  // Types `useNavigation()` everywhere.
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
