@@ -1,9 +1,20 @@
 """Settings, read from environment variables."""
 
 from functools import cache
+from typing import Annotated
 
-from pydantic import Field, SecretStr, ValidationError
+from limits import parse_many
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
+
+
+def check_rates(rates: str) -> str:
+    parse_many(rates)
+    return rates
+
+
+# One or more rates in the notation of the `limits` package, such as "5/hour;10/day".
+Rates = Annotated[str, AfterValidator(check_rates)]
 
 
 class Settings(BaseSettings):
@@ -14,6 +25,12 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "tournelle:"
     secret_key: SecretStr = Field(min_length=32)
+
+    rate_limit_address_failures: Rates = "100/15 minutes"
+    rate_limit_password_failures: Rates = "10/15 minutes"
+    rate_limit_join_attempts: Rates = "10/hour"
+    rate_limit_mail_per_sender: Rates = "60/hour"
+    rate_limit_mail_per_recipient: Rates = "5/hour;10/day"
 
 
 @cache

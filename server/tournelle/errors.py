@@ -38,13 +38,16 @@ class ErrorCode(StrEnum):
     ALREADY_MEMBER = auto()
     AWAITING_APPROVAL = auto()
     DEVICE_REVOKED = auto()
+    INVALID_CODE = auto()
     INVALID_CREDENTIALS = auto()
     INVALID_REFRESH_TOKEN = auto()
     INVALID_TOKEN = auto()
+    LAST_COORDINATOR = auto()
     MEMBER_INACTIVE = auto()
     NOT_A_MEMBER = auto()
     PLANNING_RIGHT_REQUIRED = auto()
     UNKNOWN_JOIN_CODE = auto()
+    WRONG_PASSWORD = auto()
 
     # Sync
     ALREADY_EXPORTED = auto()

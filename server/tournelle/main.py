@@ -10,13 +10,17 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from tournelle import health
+from tournelle.accounts.router import router as accounts_router
 from tournelle.body_limit import BodyLimitMiddleware
 from tournelle.config import get_settings
 from tournelle.errors import ErrorBody, register_error_handlers
+from tournelle.practices.router import router as practices_router
 from tournelle.sync.router import router as sync_router
 
 ROUTERS = [
     health.router,
+    accounts_router,
+    practices_router,
     sync_router,
 ]
 
