@@ -1,14 +1,16 @@
 from importlib import import_module
+from pkgutil import walk_packages
 
 from alembic import context
 from sqlmodel import SQLModel
 
+import tournelle
 from tournelle.database import get_engine
-from tournelle.worker import TASK_MODULES
 
-# The routers and the tasks import every table, which registers it in the metadata.
-for module_name in ["tournelle.main", *TASK_MODULES]:
-    import_module(module_name)
+# Importing a `models` module registers its tables in the metadata.
+for module in walk_packages(tournelle.__path__, "tournelle."):
+    if module.name.endswith(".models"):
+        import_module(module.name)
 
 with get_engine().connect() as connection:
     context.configure(connection=connection, target_metadata=SQLModel.metadata)

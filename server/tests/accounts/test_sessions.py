@@ -121,7 +121,9 @@ def test_refresh_token_is_not_an_access_token(client, tokens):
 def test_token_signed_with_another_key_is_refused(client, tokens):
     payload = jwt.decode(tokens["accessToken"], options={"verify_signature": False})
 
-    response = get_identity(client, {"accessToken": jwt.encode(payload, jwt.Key.load("k" * 32, "HS256"), "HS256")})
+    response = get_identity(
+        client, {"accessToken": jwt.encode(payload, jwt.Key.load("k" * 32, "HS256"), "HS256")}
+    )
 
     assert get_error(response) == (401, "invalid_token")
 
