@@ -6,11 +6,13 @@ from pathlib import Path
 import typer
 from sqlalchemy.exc import OperationalError
 
+from tournelle.geocoding.commands import load_addresses
 from tournelle.main import create_app
 from tournelle.migration import migrate_database
 
 # Local variables in a traceback could hold secrets or patient data.
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+app.command("load-addresses")(load_addresses)
 
 
 @app.command("migrate")

@@ -49,6 +49,9 @@ class ErrorCode(StrEnum):
     UNKNOWN_JOIN_CODE = auto()
     WRONG_PASSWORD = auto()
 
+    # Geocoding
+    ADDRESS_NOT_LOCATED = auto()
+
     # Sync
     ALREADY_EXPORTED = auto()
     CANCELLATION_NOTE_REQUIRED = auto()

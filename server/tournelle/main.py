@@ -14,6 +14,7 @@ from tournelle.accounts.router import router as accounts_router
 from tournelle.body_limit import BodyLimitMiddleware
 from tournelle.config import get_settings
 from tournelle.errors import ErrorBody, register_error_handlers
+from tournelle.geocoding.router import router as geocoding_router
 from tournelle.practices.router import router as practices_router
 from tournelle.sync.router import router as sync_router
 
@@ -22,6 +23,7 @@ ROUTERS = [
     accounts_router,
     practices_router,
     sync_router,
+    geocoding_router,
 ]
 
 

@@ -21,6 +21,7 @@ class Patient(PracticeRow, table=True):
     __tablename__ = "patients"
     __table_args__ = build_table_args()
     entity_name = EntityName.PATIENT
+    merge_groups = dict.fromkeys(("lat", "lng", "location_source", "located_address"), "location")
 
     last_name: str
     first_name: str
@@ -33,6 +34,8 @@ class Patient(PracticeRow, table=True):
     location_source: LocationSource | None = Field(
         default=None, sa_type=build_enum_type(LocationSource)
     )
+    # The address that the location was set for. It differs from `address` after an edit.
+    located_address: str | None = None
     access_info: str = ""
     alerts: str = ""
     # `PatientContact` objects in their JSON form.

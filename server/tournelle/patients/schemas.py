@@ -36,6 +36,7 @@ class PatientRecord(SyncedRecord):
     lat: float | None
     lng: float | None
     location_source: LocationSource | None
+    located_address: str | None
     access_info: str
     alerts: str
     contacts: list[PatientContact]
@@ -54,6 +55,7 @@ class PatientFields(ChangedFields):
     lat: Annotated[float, Field(ge=-90, le=90)] | None = OMITTED
     lng: Annotated[float, Field(ge=-180, le=180)] | None = OMITTED
     location_source: LocationSource | None = OMITTED
+    located_address: Annotated[Text, Field(max_length=500)] | None = OMITTED
     access_info: LongText = OMITTED
     alerts: LongText = OMITTED
     contacts: Annotated[list[PatientContact], Field(max_length=20)] = OMITTED
