@@ -1,0 +1,18 @@
+import { openEventStream } from '../../src/services/platform/native/eventStream';
+import type { Platform } from '../../src/services/platform/platform';
+import { createMemoryPlatform } from '../platform/createMemoryPlatform';
+import { browserSecureStorage } from './browserSecureStorage';
+import { browserSqlite } from './browserSqlite';
+import { subscribeToSimulation } from './simulations';
+
+/** The stand-ins of the browser preview. Their data survives a reload. */
+export function createPreviewPlatform(): Platform {
+  return createMemoryPlatform({
+    apiUrl: `${location.origin}/api`,
+    connectivity: { subscribe: listener => subscribeToSimulation('airplaneMode', listener) },
+    deviceInfo: { name: 'Browser preview', languageTags: navigator.languages },
+    openEventStream,
+    secureStorage: browserSecureStorage,
+    sqlite: browserSqlite,
+  });
+}
