@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/chromium';
+import type { ScreenshotOptions } from './e2e/support/screenshots';
+
+const screenshotProjects = (['small', 'phone', 'tablet'] as const).flatMap(screenSize =>
+  (['en', 'fr'] as const).map(language => ({
+    name: `screenshots-${screenSize}-${language}`,
+    testDir: 'e2e/screenshots',
+    timeout: 300_000,
+    use: { language, screenSize },
+  })),
+);
+
+export default defineConfig<ScreenshotOptions>({
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  fullyParallel: true,
+  globalSetup: './e2e/support/globalSetup.ts',
+  outputDir: 'build/playwright',
+  projects: [{ name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' }, ...screenshotProjects],
+  reporter: 'list',
+  timeout: 120_000,
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+  workers: process.env.CI ? 2 : 1,
+});
