@@ -53,6 +53,7 @@ module.exports = {
     'react-native/no-inline-styles': 'off',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser', rules: { 'no-undef': 'off' } },
     {
       files: ['src/**'],
       rules: {

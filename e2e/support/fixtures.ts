@@ -19,10 +19,8 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   // Playwright requires the destructuring pattern, even when it is empty.
-  /* eslint-disable no-empty-pattern */
   practice: async ({}, provide) => provide(await createPractice('empty')),
   seededPractice: async ({}, provide) => provide(await createPractice('seeded')),
-  /* eslint-enable no-empty-pattern */
 
   openDevice: async ({ browser }, provide) => {
     const contexts: BrowserContext[] = [];
