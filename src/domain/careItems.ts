@@ -1,0 +1,23 @@
+import type { CareItem, CarePlanItem, Visit } from './entities';
+
+/**
+ * Returns what a completed visit froze, or else the visit's items with the plan's current
+ * instructions. `careItems` begins with the labels of `carePlanItemIds`; free text follows.
+ */
+export function getCareItems(
+  visit: Pick<Visit, 'careItems' | 'carePlanItemIds' | 'performedCare'>,
+  carePlanItems: ReadonlyMap<string, CarePlanItem>,
+): CareItem[] {
+  return (
+    visit.performedCare ??
+    visit.careItems.map((label, index) => {
+      const planItem = carePlanItems.get(visit.carePlanItemIds[index] ?? '');
+      return {
+        label: planItem?.label ?? label,
+        actCode: planItem?.actCode || null,
+        instructions: planItem?.instructions || null,
+        isPerformed: true,
+      };
+    })
+  );
+}
