@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+import type { Clock } from '../clock';
 import type { AppLock } from './appLock';
 import type { BackgroundTasks } from './backgroundTasks';
 import type { Camera } from './camera';
@@ -21,6 +23,8 @@ export interface Platform {
   backgroundTasks: BackgroundTasks;
   camera: Camera;
   cameraPermission: CameraPermission;
+  /** Defaults to the system's clock. */
+  clock?: Clock;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   deviceInfo: DeviceInfo;
@@ -29,6 +33,8 @@ export interface Platform {
   fileSystem: FileSystem;
   gallery: Gallery;
   imageProcessor: ImageProcessor;
+  /** Defaults to the adapter that axios chooses for the runtime. */
+  httpAdapter?: AxiosAdapter;
   openEventStream: OpenEventStream;
   secureStorage: SecureStorage;
   sqlite: Sqlite;

@@ -1,0 +1,39 @@
+import type { Visit } from '../../domain/entities';
+import { AppError } from '../../domain/errors';
+import { getVisitPermissionError, type VisitAction } from '../../domain/visitPermissions';
+import { getRecord } from '../database/repositories/records';
+import type { ActionContext } from './action';
+
+export function assertVisitPermission(
+  { member, today }: ActionContext,
+  action: VisitAction,
+  visit: Pick<Visit, 'completedAt' | 'practitionerId' | 'status'>,
+): void {
+  const errorCode = getVisitPermissionError(action, visit, member, today);
+  if (errorCode) {
+    throw new AppError(errorCode, `Action "${action}" is not permitted: ${errorCode}.`);
+  }
+}
+
+export async function getPermittedVisit(
+  context: ActionContext,
+  action: VisitAction,
+  visitId: string,
+): Promise<Visit> {
+  const visit = await getRecord(context.transaction, 'visit', visitId);
+  assertVisitPermission(context, action, visit);
+  return visit;
+}
+
+export async function assertActivePractitioner(
+  { member, transaction }: ActionContext,
+  practitionerId: string,
+): Promise<void> {
+  if (practitionerId === member.practitioner.id) {
+    return;
+  }
+  const { active } = await getRecord(transaction, 'practitioner', practitionerId);
+  if (!active) {
+    throw new AppError('practitioner_inactive', `Practitioner ${practitionerId} is inactive.`);
+  }
+}

@@ -1,0 +1,10 @@
+import type { Migration } from '../database';
+import { CREATE_KEY_VALUES, createTables } from './001CreateTables';
+
+// A database's `user_version` counts the migrations that it has run: append, never edit or reorder.
+
+/** The database of one account in one practice: its records and its change queue. */
+export const WORKSPACE_MIGRATIONS: readonly Migration[] = [createTables];
+
+/** The database of the installation: its id and who is signed in. It holds no patient data. */
+export const DEVICE_MIGRATIONS: readonly Migration[] = [[CREATE_KEY_VALUES]];

@@ -1,0 +1,77 @@
+import { fetchPage, type PullPage } from '../api/syncApi';
+import type { Transaction } from '../database/database';
+import { deleteServerRecords, storeServerRecords } from '../database/recordStorage';
+import { ENTITY_NAMES, ENTITY_TABLES } from '../database/tables';
+import { finishRestore } from './restore';
+import type { SyncContext } from './syncContext';
+import { storedSyncProgress, type SyncProgress } from './syncProgress';
+
+/** Small enough that parsing and storing a page does not hold up the JavaScript thread. */
+const PAGE_SIZE = 1000;
+
+/** Stores every page since the cursor, and returns the progress after the last one. */
+export async function pullChanges(context: SyncContext): Promise<SyncProgress> {
+  const { api, database, practitionerId, serverClock, signal } = context;
+  const requestPage = (since: string, checkpoint: string | null): Promise<PullPage> =>
+    serverClock.measureOffset(() =>
+      fetchPage(api, { since, checkpoint, limit: PAGE_SIZE }, signal),
+    );
+
+  const { cursor, checkpoint } = await database.read(reader => storedSyncProgress.read(reader));
+  let page = await requestPage(cursor, checkpoint);
+  let isReceiptDue = false;
+  for (;;) {
+    // The server builds the next page while this one is stored.
+    const nextPage = page.hasMore ? requestPage(page.rev, page.checkpoint) : null;
+    // If storing fails, nothing awaits `nextPage`, and its failure would be an unhandled rejection.
+    nextPage?.catch(() => {});
+    const progress = await storePage(context, page);
+    isReceiptDue ||= page.visits.some(visit => visit.practitionerId === practitionerId);
+    if (nextPage) {
+      page = await nextPage;
+    } else if (isReceiptDue) {
+      // The `since` of one more pull tells the server that a hand-over has been received.
+      isReceiptDue = false;
+      page = await requestPage(page.rev, page.checkpoint);
+    } else {
+      return progress;
+    }
+  }
+}
+
+function storePage({ database, serverClock }: SyncContext, page: PullPage): Promise<SyncProgress> {
+  return database.write(async transaction => {
+    for (const entity of ENTITY_NAMES) {
+      const deletions = page.deletions.filter(deletion => deletion.entity === entity);
+      await storeServerRecords(transaction, entity, page[ENTITY_TABLES[entity]]);
+      await deleteServerRecords(
+        transaction,
+        entity,
+        deletions.map(({ entityId }) => entityId),
+      );
+    }
+    const completion = page.hasMore ? null : await finishPull(transaction, page);
+    return storedSyncProgress.update(transaction, {
+      cursor: page.rev,
+      checkpoint: page.checkpoint,
+      clockMeasurement: serverClock.measurement,
+      offlineSince: null,
+      ...completion,
+    });
+  });
+}
+
+async function finishPull(
+  transaction: Transaction,
+  lastPage: PullPage,
+): Promise<Partial<SyncProgress>> {
+  const { isFirstSyncComplete, isRestoring } = await storedSyncProgress.read(transaction);
+  if (isRestoring) {
+    await finishRestore(transaction);
+  }
+  if (!isFirstSyncComplete) {
+    // From now on, a day without visits is known to be empty.
+    transaction.changedTables.add('visits');
+  }
+  return { isFirstSyncComplete: true, isRestoring: false, lastSyncedAt: lastPage.serverTime };
+}
