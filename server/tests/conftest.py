@@ -6,6 +6,7 @@ DATABASE_URL names the PostgreSQL server. Each module in `tests/fixtures/` is lo
 import os
 import secrets
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import pytest
 from fastapi.testclient import TestClient
@@ -24,8 +25,10 @@ SERVER_URL = make_url(
     os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
 ).set(drivername="postgresql+psycopg", database="postgres")
 DATABASE_NAME = f"tournelle_test_{secrets.token_hex(6)}"
+MEDIA_DIRECTORY = TemporaryDirectory(prefix="tournelle_test_")
 
 os.environ["DATABASE_URL"] = SERVER_URL.set(database=DATABASE_NAME).render_as_string(False)
+os.environ["MEDIA_DIRECTORY"] = MEDIA_DIRECTORY.name
 os.environ["REDIS_KEY_PREFIX"] = f"{DATABASE_NAME}:"
 os.environ["SECRET_KEY"] = secrets.token_hex(32)
 os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")

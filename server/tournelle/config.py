@@ -1,6 +1,7 @@
 """Settings, read from environment variables."""
 
 from functools import cache
+from pathlib import Path
 from typing import Annotated
 
 from limits import parse_many
@@ -22,6 +23,8 @@ class Settings(BaseSettings):
     # Connections that one API process uses for requests. It must stay under the size of the
     # thread pool (40), so that a request that holds a connection always gets a thread.
     database_pool_size: int = Field(default=10, ge=1, le=30)
+    # Shared by the API and the workers, and backed up with the database.
+    media_directory: Path = Path.home() / ".local/share/tournelle/media"
     redis_url: str
     redis_key_prefix: str = "tournelle:"
     secret_key: SecretStr = Field(min_length=32)

@@ -52,6 +52,13 @@ class ErrorCode(StrEnum):
     # Geocoding
     ADDRESS_NOT_LOCATED = auto()
 
+    # Media
+    IMAGE_NOT_JPEG = auto()
+    IMAGE_TOO_LARGE = auto()
+    IMAGE_TRUNCATED = auto()
+    MEDIA_NOT_READY = auto()
+    MEDIA_STORAGE_FULL = auto()
+
     # Sync
     ALREADY_EXPORTED = auto()
     CANCELLATION_NOTE_REQUIRED = auto()
@@ -127,6 +134,10 @@ class RateLimitedError(TournelleError):
 
 class ServiceUnavailableError(TournelleError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+class InsufficientStorageError(TournelleError):
+    status_code = HTTPStatus.INSUFFICIENT_STORAGE
 
 
 ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {

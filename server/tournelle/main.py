@@ -15,6 +15,8 @@ from tournelle.body_limit import BodyLimitMiddleware
 from tournelle.config import get_settings
 from tournelle.errors import ErrorBody, register_error_handlers
 from tournelle.geocoding.router import router as geocoding_router
+from tournelle.media.jpeg import MAX_UPLOAD_BODY_SIZE
+from tournelle.media.router import router as media_router
 from tournelle.practices.router import router as practices_router
 from tournelle.sync.router import router as sync_router
 
@@ -22,6 +24,7 @@ ROUTERS = [
     health.router,
     accounts_router,
     practices_router,
+    media_router,
     sync_router,
     geocoding_router,
 ]
@@ -47,7 +50,7 @@ def create_app() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=4)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, limits_by_path={"/media": MAX_UPLOAD_BODY_SIZE})
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

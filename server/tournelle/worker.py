@@ -6,9 +6,13 @@ from celery import Celery
 
 from tournelle.config import get_settings
 
-TASK_MODULES: list[str] = []
+TASK_MODULES: list[str] = [
+    "tournelle.media.tasks",
+]
 
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "sweep-media-jobs": {"task": "tournelle.media.tasks.sweep_media_jobs", "schedule": 60},
+}
 
 
 def build_celery_config() -> dict[str, Any]:

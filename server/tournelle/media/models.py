@@ -1,11 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from tournelle.database import build_enum_type
 from tournelle.sync.base import EntityName, PracticeRow, build_table_args
+
+MAX_PAGE_COUNT = 10
 
 
 class UploadState(StrEnum):
@@ -57,3 +59,13 @@ class MedicalPhoto(PracticeRow, table=True):
     upload_state: UploadState = Field(
         default=UploadState.LOCAL, sa_type=build_enum_type(UploadState)
     )
+
+
+class MediaJob(SQLModel, table=True):
+    """Pending work on the files of a document or photo, committed with the change that needs it."""
+
+    __tablename__ = "media_jobs"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    practice_id: UUID = Field(foreign_key="practices.id", ondelete="CASCADE")
+    entity_id: UUID

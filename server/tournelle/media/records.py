@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tournelle.media.models import DocumentType, UploadState
+from tournelle.media.models import MAX_PAGE_COUNT, DocumentType, UploadState
 from tournelle.schemas import Instant, LongText, ShortText
 from tournelle.sync.base import OMITTED, ChangedFields, SyncedRecord
 
@@ -25,7 +25,7 @@ class DocumentFields(ChangedFields):
     visit_id: UUID = OMITTED
     type: DocumentType = OMITTED
     image_blob_ref: ShortText = OMITTED
-    pages: Annotated[int, Field(ge=1, le=10)] = OMITTED
+    pages: Annotated[int, Field(ge=1, le=MAX_PAGE_COUNT)] = OMITTED
     created_at: Instant = OMITTED
 
 

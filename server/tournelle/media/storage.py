@@ -27,6 +27,9 @@ class MediaFiles:
     def get_preview_path(self, page_number: int) -> Path:
         return self._scor_directory / f"page-{page_number:02}.png"
 
+    def get_scor_path(self, part_number: int) -> Path:
+        return self._scor_directory / f"part-{part_number:02}.pdf"
+
     def list_page_paths(self) -> list[Path]:
         return sorted(self.directory.glob("page-*.jpg"))
 
@@ -35,7 +38,7 @@ class MediaFiles:
         return sorted(self._scor_directory.glob("part-*.pdf"))
 
     async def write_page(self, page_number: int, jpeg: bytes) -> None:
-        """Store `jpeg` durably and atomically. A page that is already stored never changes."""
+        """Store `jpeg` durably and atomically. Raise FileExistsError if other bytes are stored."""
         await to_thread.run_sync(lambda: self.directory.mkdir(0o700, parents=True, exist_ok=True))
         temporary_path = self._create_temporary_path()
         try:
@@ -47,7 +50,7 @@ class MediaFiles:
 
     def write_scor_files(self, *, files: list[bytes], previews: list[bytes]) -> None:
         """Publish all the files with one rename, so that a reader never sees a partial set."""
-        contents = {f"part-{number:02}.pdf": pdf for number, pdf in enumerate(files, 1)}
+        contents = {self.get_scor_path(n).name: pdf for n, pdf in enumerate(files, 1)}
         contents |= {self.get_preview_path(n).name: png for n, png in enumerate(previews, 1)}
         temporary_directory = self._create_temporary_path()
         temporary_directory.mkdir()
@@ -81,6 +84,8 @@ class MediaFiles:
         if not page_path.exists():
             _flush_to_disk(temporary_path)
             temporary_path.replace(page_path)
+        elif page_path.read_bytes() != temporary_path.read_bytes():
+            raise FileExistsError(page_path)
         # The directories of the entity and of the practice may be new too.
         for directory in (self.directory, self.directory.parent, self.directory.parent.parent):
             _flush_to_disk(directory)
