@@ -24,6 +24,7 @@ async function checkRedis(): Promise<void> {
 function printLogins(environment: NodeJS.ProcessEnv): void {
   console.log(`\nPreview: ${environment.PREVIEW_URL}`);
   console.log(`API: ${environment.API_URL}`);
+  console.log(`Mail: ${environment.MAIL_INBOX_URL}`);
   console.log(`Join code: ${logins.joinCode}`);
   console.table(logins.accounts);
 }

@@ -11,7 +11,9 @@ export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 /** The ports of `npm run dev`. Tests and benchmarks replace each with a free one. */
 export const DEFAULT_PORTS = {
   api: 8000,
+  mailInbox: 8025,
   preview: 5173,
+  smtp: 1025,
 };
 
 export type Ports = typeof DEFAULT_PORTS;
@@ -44,6 +46,8 @@ export function createEnvironment({ name, databaseUrl, ports }: StackOptions): N
     ...process.env,
     API_URL: `http://127.0.0.1:${ports.api}`,
     DATABASE_URL: databaseUrl,
+    MAIL_FROM: 'no-reply@example.org',
+    MAIL_INBOX_URL: `http://127.0.0.1:${ports.mailInbox}`,
     MEDIA_DIRECTORY: join(getDataDirectory(name), 'media'),
     PATH: [
       join(getVirtualEnvironmentPath(), 'bin'),
@@ -54,5 +58,6 @@ export function createEnvironment({ name, databaseUrl, ports }: StackOptions): N
     REDIS_KEY_PREFIX: `${name}:`,
     REDIS_URL,
     SECRET_KEY: 'development-only-secret-key-0123456789abcdef',
+    SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
   };
 }

@@ -18,12 +18,16 @@ export function getApiProcess({ ports }: StackOptions, extraArguments = ''): Pro
 }
 
 /** Returns the job worker and the fakes of outside systems. */
-export function getSupportProcesses({ name }: StackOptions): ProcessDefinition[] {
+export function getSupportProcesses({ name, ports }: StackOptions): ProcessDefinition[] {
   const schedulePath = join(getDataDirectory(name), 'celery-schedule');
   return [
     {
       name: 'jobs',
       command: `celery --quiet --app tournelle.worker worker --beat --schedule "${schedulePath}" --pool threads --concurrency 2 --loglevel warning`,
+    },
+    {
+      name: 'mail',
+      command: `python -m dev.mail_sink --smtp-port ${ports.smtp} --http-port ${ports.mailInbox}`,
     },
   ];
 }

@@ -28,6 +28,7 @@ DATABASE_NAME = f"tournelle_test_{secrets.token_hex(6)}"
 MEDIA_DIRECTORY = TemporaryDirectory(prefix="tournelle_test_")
 
 os.environ["DATABASE_URL"] = SERVER_URL.set(database=DATABASE_NAME).render_as_string(False)
+os.environ["MAIL_FROM"] = "no-reply@example.com"
 os.environ["MEDIA_DIRECTORY"] = MEDIA_DIRECTORY.name
 os.environ["REDIS_KEY_PREFIX"] = f"{DATABASE_NAME}:"
 os.environ["SECRET_KEY"] = secrets.token_hex(32)

@@ -6,12 +6,14 @@ from pathlib import Path
 import typer
 from sqlalchemy.exc import OperationalError
 
+from tournelle.accounts.commands import app as account_commands
 from tournelle.geocoding.commands import load_addresses
 from tournelle.main import create_app
 from tournelle.migration import migrate_database
 
 # Local variables in a traceback could hold secrets or patient data.
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(account_commands)
 app.command("load-addresses")(load_addresses)
 
 

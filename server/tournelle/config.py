@@ -5,7 +5,15 @@ from pathlib import Path
 from typing import Annotated
 
 from limits import parse_many
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    EmailStr,
+    Field,
+    SecretStr,
+    UrlConstraints,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings
 
 
@@ -16,6 +24,9 @@ def check_rates(rates: str) -> str:
 
 # One or more rates in the notation of the `limits` package, such as "5/hour;10/day".
 Rates = Annotated[str, AfterValidator(check_rates)]
+SmtpUrl = Annotated[
+    AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtp+starttls", "smtps"], host_required=True)
+]
 
 
 class Settings(BaseSettings):
@@ -28,6 +39,10 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "tournelle:"
     secret_key: SecretStr = Field(min_length=32)
+
+    # Without these two, the routes that must send mail answer 503.
+    smtp_url: SmtpUrl | None = None
+    mail_from: EmailStr | None = None
 
     rate_limit_address_failures: Rates = "100/15 minutes"
     rate_limit_password_failures: Rates = "10/15 minutes"

@@ -10,6 +10,8 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from tournelle import health
+from tournelle.accounts.credentials_router import router as credentials_router
+from tournelle.accounts.devices_router import router as devices_router
 from tournelle.accounts.router import router as accounts_router
 from tournelle.body_limit import BodyLimitMiddleware
 from tournelle.config import get_settings
@@ -17,13 +19,17 @@ from tournelle.errors import ErrorBody, register_error_handlers
 from tournelle.geocoding.router import router as geocoding_router
 from tournelle.media.jpeg import MAX_UPLOAD_BODY_SIZE
 from tournelle.media.router import router as media_router
+from tournelle.practices.members_router import router as members_router
 from tournelle.practices.router import router as practices_router
 from tournelle.sync.router import router as sync_router
 
 ROUTERS = [
     health.router,
     accounts_router,
+    credentials_router,
+    devices_router,
     practices_router,
+    members_router,
     media_router,
     sync_router,
     geocoding_router,

@@ -7,10 +7,13 @@ from celery import Celery
 from tournelle.config import get_settings
 
 TASK_MODULES: list[str] = [
+    "tournelle.accounts.tasks",
+    "tournelle.mail.tasks",
     "tournelle.media.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "purge-codes": {"task": "tournelle.accounts.tasks.purge_codes", "schedule": 3600},
     "sweep-media-jobs": {"task": "tournelle.media.tasks.sweep_media_jobs", "schedule": 60},
 }
 

@@ -1,10 +1,13 @@
-"""The creation of accounts and the check of their credentials. The caller commits."""
+"""Accounts and their passwords. The caller commits."""
 
-from sqlmodel import Session, select
+from uuid import UUID
 
-from tournelle.accounts.models import Account
+from sqlmodel import Session, col, select
+
+from tournelle.accounts.models import Account, Device
 from tournelle.accounts.passwords import hash_password, verify_password
-from tournelle.errors import ErrorCode, UnauthorizedError
+from tournelle.accounts.sessions import end_sessions
+from tournelle.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from tournelle.languages import DEFAULT_LANGUAGE, Language
 
 
@@ -39,3 +42,17 @@ def authenticate_account(session: Session, *, email: str, password: str) -> Acco
     if account is None or not is_match:
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "Wrong email or password")
     return account
+
+
+def confirm_password(account: Account, password: str) -> None:
+    """Raise 403 on a mismatch. A 401 would make the app refresh its tokens."""
+    if not verify_password(password, account.password_hash):
+        raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "The current password is wrong")
+
+
+def set_password(
+    session: Session, *, account: Account, password: str, kept_device_id: UUID | None = None
+) -> None:
+    """Replace the password, and sign out every device except `kept_device_id`."""
+    account.password_hash = hash_password(password)
+    end_sessions(session, col(Device.account_id) == account.id, col(Device.id) != kept_device_id)

@@ -74,6 +74,9 @@ class InviteMemberRequest(ApiModel):
     display_name: Name
     can_plan: bool = False
     access_end_date: CivilDate | None = None
+    practitioner_id: UUID | None = Field(
+        default=None, description="A listed practitioner without an account, whom to invite."
+    )
 
 
 class UpdateMemberRequest(ChangedFields):
@@ -90,6 +93,8 @@ class DeactivateMemberRequest(ApiModel):
 class MemberStatus(StrEnum):
     ACTIVE = "active"
     INVITED = "invited"
+    # Imported from the practice software.
+    NOT_INVITED = "notInvited"
     AWAITING_APPROVAL = "awaitingApproval"
     ACCESS_ENDED = "accessEnded"
     INACTIVE = "inactive"
