@@ -58,7 +58,7 @@ def read_ban_file(
             header = [name.strip().lower() for name in next(rows, [])]
             get_values = _create_column_getter(header)
             for row in rows:
-                if any(row):
+                if any(map(str.strip, row)):
                     if len(row) != len(header):
                         raise ValueError(f"expected {len(header)} columns, found {len(row)}")
                     yield _parse_address(*map(str.strip, get_values(row)))
@@ -98,6 +98,8 @@ def _parse_address(
 ) -> BanAddress | None:
     if not (insee_code and postcode and town_name and street_name and lat and lng):
         return None
+    if "\0" in f"{insee_code}{town_name}{former_town_name}{street_name}{suffix}":
+        raise ValueError("a value contains a NUL character")
     if not (postcode.isdecimal() and len(postcode) in (4, 5)):
         raise ValueError(f"code_postal is {postcode!r}, expected 5 digits")
     if number and not (number.isdecimal() and len(number) <= 5):
