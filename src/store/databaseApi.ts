@@ -20,8 +20,6 @@ export const databaseApi = createApi({
     'noteReadMarks',
     'keyValues',
   ] satisfies TableName[] as TableName[],
-  // `defineQuery` shares structure itself.
-  structuralSharing: false,
   endpoints: () => ({}),
 });
 
@@ -34,6 +32,7 @@ export interface QueryContext {
 
 interface DatabaseQuery<Result, Argument> {
   providesTags: readonly TableName[];
+  structuralSharing: false;
   queryFn(argument: Argument, api: BaseQueryApi): Promise<QueryResult<Result>>;
 }
 
@@ -44,6 +43,8 @@ export function defineQuery<Result, Argument = void>(
 ): DatabaseQuery<Result, Argument> {
   return {
     providesTags: tables,
+    // `shareStructure` replaces it.
+    structuralSharing: false,
     queryFn: (argument, { extra, getState, queryCacheKey = '' }) =>
       toQueryResult(async () => {
         const workspace = (extra as Services).session.getWorkspace();

@@ -13,6 +13,7 @@ export async function createPatient(context: ActionContext, input: PatientInput)
     lat: null,
     lng: null,
     locationSource: null,
+    locatedAddress: null,
     alerts: '',
     contacts: [],
     externalRef: null,
