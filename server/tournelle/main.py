@@ -15,6 +15,9 @@ from tournelle.accounts.devices_router import router as devices_router
 from tournelle.accounts.router import router as accounts_router
 from tournelle.body_limit import BodyLimitMiddleware
 from tournelle.config import get_settings
+from tournelle.connector.imports.service import MAX_IMPORT_BYTES
+from tournelle.connector.router import router as connector_router
+from tournelle.connector.software_router import router as software_router
 from tournelle.errors import ErrorBody, register_error_handlers
 from tournelle.geocoding.router import router as geocoding_router
 from tournelle.media.jpeg import MAX_UPLOAD_BODY_SIZE
@@ -33,7 +36,15 @@ ROUTERS = [
     media_router,
     sync_router,
     geocoding_router,
+    connector_router,
+    software_router,
 ]
+
+BODY_LIMITS_BY_PATH = {
+    "/media": MAX_UPLOAD_BODY_SIZE,
+    "/connector/imports": MAX_IMPORT_BYTES,
+    "/software/imports": MAX_IMPORT_BYTES,
+}
 
 
 @asynccontextmanager
@@ -56,7 +67,7 @@ def create_app() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=4)
-    app.add_middleware(BodyLimitMiddleware, limits_by_path={"/media": MAX_UPLOAD_BODY_SIZE})
+    app.add_middleware(BodyLimitMiddleware, limits_by_path=BODY_LIMITS_BY_PATH)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

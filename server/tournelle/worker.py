@@ -8,12 +8,14 @@ from tournelle.config import get_settings
 
 TASK_MODULES: list[str] = [
     "tournelle.accounts.tasks",
+    "tournelle.connector.tasks",
     "tournelle.mail.tasks",
     "tournelle.media.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "purge-codes": {"task": "tournelle.accounts.tasks.purge_codes", "schedule": 3600},
+    "schedule-exports": {"task": "tournelle.connector.tasks.schedule_exports", "schedule": 60},
     "sweep-media-jobs": {"task": "tournelle.media.tasks.sweep_media_jobs", "schedule": 60},
 }
 

@@ -1,0 +1,93 @@
+"""The records that every reader produces. `None` means that the file does not have the value."""
+
+import datetime as dt
+from collections import Counter
+from dataclasses import dataclass, field
+from zoneinfo import ZoneInfo
+
+from tournelle.connector.problems import Problem, Source
+
+MAX_RECORD_COUNT = 100_000
+
+
+@dataclass(frozen=True, slots=True)
+class ReadContext:
+    time_zone: ZoneInfo
+    phone_region: str
+    today: dt.date
+
+
+@dataclass(slots=True)
+class ContactRow:
+    role: str
+    name: str
+    phone: str | None
+
+
+@dataclass(slots=True, kw_only=True)
+class Row:
+    source: Source
+    external_ref: str
+    # Other keys under which FHIR references name the record, such as `Patient/7`.
+    aliases: tuple[str, ...] = ()
+
+
+@dataclass(slots=True, kw_only=True)
+class PatientRow(Row):
+    last_name: str
+    first_name: str | None = None
+    birth_date: dt.date | None = None
+    phone: str | None = None
+    address: str | None = None
+    access_info: str | None = None
+    alerts: str | None = None
+    contacts: list[ContactRow] | None = None
+    is_active: bool | None = None
+
+
+@dataclass(slots=True, kw_only=True)
+class PractitionerRow(Row):
+    display_name: str
+    email: str | None = None
+    phone: str | None = None
+
+
+@dataclass(slots=True, kw_only=True)
+class CareRow(Row):
+    patient_key: str
+    label: str
+    act_code: str | None = None
+    instructions: str | None = None
+    frequency: str | None = None
+    start_date: dt.date | None = None
+    end_date: dt.date | None = None
+    # The software no longer wants this care given: it is completed, suspended or only a draft.
+    is_ended: bool = False
+
+
+@dataclass(slots=True, kw_only=True)
+class VisitRow(Row):
+    patient_key: str
+    # References, e-mail addresses or names; the first that names a practitioner is used.
+    practitioner_keys: tuple[str, ...] = ()
+    date: dt.date
+    time: str
+    duration_min: int | None = None
+    care_items: list[str] | None = None
+    # `external_ref` values or aliases of the care plan items to give.
+    care_keys: tuple[str, ...] = ()
+    # The software no longer expects this visit: it is cancelled, missed or already given.
+    is_closed: bool = False
+
+
+@dataclass(slots=True)
+class ImportRows:
+    patients: list[PatientRow] = field(default_factory=list)
+    practitioners: list[PractitionerRow] = field(default_factory=list)
+    care_items: list[CareRow] = field(default_factory=list)
+    visits: list[VisitRow] = field(default_factory=list)
+    rejections: list[Problem] = field(default_factory=list)
+    warnings: list[Problem] = field(default_factory=list)
+    skipped_resource_types: Counter[str] = field(default_factory=Counter)
+    ignored_columns: list[str] = field(default_factory=list)
+    ignored_sheets: list[str] = field(default_factory=list)

@@ -1,0 +1,240 @@
+"""Reads a table of patients, of care plan items or of visits."""
+
+import datetime as dt
+import re
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from typing import TypeVar
+
+from tournelle.connector.problems import (
+    FileError,
+    ImportField,
+    ProblemCode,
+    RecordError,
+    Source,
+)
+from tournelle.connector.readers import cells
+from tournelle.connector.readers.cells import Cell
+from tournelle.connector.readers.columns import Header
+from tournelle.connector.readers.rows import CareRow, ImportRows, PatientRow, ReadContext, VisitRow
+from tournelle.connector.readers.spreadsheets import Table
+from tournelle.connector.readers.text import fold_text, normalize_key
+
+Value = TypeVar("Value")
+
+_DATE_FIELDS = (
+    ImportField.BIRTH_DATE,
+    ImportField.DATE,
+    ImportField.START_DATE,
+    ImportField.END_DATE,
+)
+_OPEN_STATUSES = (
+    "actif,active,oui,o,vrai,1,yes,true,en cours,prevu,prevue,planifie,confirme,a faire,"
+    "planned,booked,confirmed"
+)
+_CLOSED_STATUSES = (
+    "inactif,inactive,non,n,faux,0,no,false,archive,archivee,archived,decede,decedee,decede e,dcd,"
+    "deceased,sorti,sortie,annule,annulee,cancelled,canceled,termine,terminee,suspendu,fait,"
+    "realise,effectue,done,completed"
+)
+_IS_OPEN_BY_STATUS = dict.fromkeys(_OPEN_STATUSES.split(","), True) | dict.fromkeys(
+    _CLOSED_STATUSES.split(","), False
+)
+# A comma before a digit is a decimal separator, as in "0,4 ml".
+_CARE_SEPARATOR = re.compile(r"[;|\n]|, (?!\d)| \+ ")
+
+
+def _parse_is_open(cell: Cell) -> bool:
+    is_open = _IS_OPEN_BY_STATUS.get(fold_text(str(cell)))
+    if is_open is None:
+        raise ValueError("cell is not a known status")
+    return is_open
+
+
+@dataclass(frozen=True, slots=True)
+class _Record:
+    source: Source
+    values: Mapping[ImportField, Cell]
+
+    def get_text(self, field: ImportField) -> str | None:
+        return self.parse(field, str)
+
+    def parse(self, field: ImportField, parser: Callable[[Cell], Value]) -> Value | None:
+        cell = self.values.get(field)
+        if not cell:
+            return None
+        try:
+            return parser(cell)
+        except cells.AmbiguousYearError as error:
+            raise RecordError(ProblemCode.AMBIGUOUS_YEAR, field, cell) from error
+        except ValueError as error:
+            raise RecordError(ProblemCode.INVALID_VALUE, field, cell) from error
+
+    def require(self, field: ImportField, parser: Callable[[Cell], Value]) -> Value:
+        value = self.parse(field, parser)
+        if value is None:
+            raise RecordError(ProblemCode.MISSING_VALUE, field)
+        return value
+
+    def get_is_open(self) -> bool | None:
+        is_open = self.parse(ImportField.STATUS, _parse_is_open)
+        return self.parse(ImportField.IS_ACTIVE, _parse_is_open) if is_open is None else is_open
+
+
+def _read_phone(record: _Record, context: ReadContext, result: ImportRows) -> str | None:
+    for field in (ImportField.MOBILE_PHONE, ImportField.PHONE):
+        if text := record.get_text(field):
+            try:
+                return cells.parse_phone(text, context.phone_region)
+            except ValueError:
+                error = RecordError(ProblemCode.PHONE_IGNORED, field, text)
+                result.warnings.append(error.to_problem(record.source))
+    return None
+
+
+def _read_address(record: _Record) -> str | None:
+    street = record.get_text(ImportField.ADDRESS)
+    if not street:
+        return None
+    postcode = record.get_text(ImportField.POSTCODE)
+    if postcode and postcode.isdecimal():
+        postcode = postcode.zfill(5)
+    locality = " ".join(filter(None, [postcode, record.get_text(ImportField.CITY)]))
+    return ", ".join(filter(None, [*street.split("\n"), locality]))
+
+
+def _read_patient(record: _Record, context: ReadContext, result: ImportRows) -> PatientRow:
+    is_deceased = record.parse(ImportField.DEATH_DATE, cells.parse_date) is not None
+    return PatientRow(
+        source=record.source,
+        external_ref=record.require(ImportField.PATIENT, cells.parse_reference),
+        last_name=record.require(ImportField.LAST_NAME, str),
+        first_name=record.get_text(ImportField.FIRST_NAME),
+        birth_date=record.parse(
+            ImportField.BIRTH_DATE, lambda cell: cells.parse_birth_date(cell, context.today)
+        ),
+        phone=_read_phone(record, context, result),
+        address=_read_address(record),
+        access_info=record.get_text(ImportField.ACCESS_INFO),
+        alerts=record.get_text(ImportField.ALERTS),
+        is_active=False if is_deceased else None,
+    )
+
+
+def _read_care_item(record: _Record) -> CareRow:
+    patient_key = record.require(ImportField.PATIENT, cells.parse_reference)
+    label = record.require(ImportField.CARE, str)
+    start_date = record.parse(ImportField.START_DATE, cells.parse_date)
+    derived_ref = f"{normalize_key(patient_key)}/{fold_text(label)}/{start_date or ''}"
+    return CareRow(
+        source=record.source,
+        external_ref=record.parse(ImportField.REFERENCE, cells.parse_reference) or derived_ref,
+        patient_key=patient_key,
+        label=label,
+        act_code=record.get_text(ImportField.ACT_CODE),
+        instructions=record.get_text(ImportField.INSTRUCTIONS),
+        frequency=record.get_text(ImportField.FREQUENCY),
+        start_date=start_date,
+        end_date=record.parse(ImportField.END_DATE, cells.parse_date),
+        is_ended=record.get_is_open() is False,
+    )
+
+
+def _read_time(record: _Record) -> dt.time:
+    if time := record.parse(ImportField.TIME, cells.parse_time):
+        return time
+    if cells.split_date_and_time(record.values[ImportField.DATE])[1] is None:
+        raise RecordError(ProblemCode.MISSING_VALUE, ImportField.TIME)
+    return record.require(ImportField.DATE, cells.parse_time)
+
+
+def _read_visit(record: _Record) -> VisitRow:
+    patient_key = record.require(ImportField.PATIENT, cells.parse_reference)
+    date = record.require(ImportField.DATE, cells.parse_date)
+    time = _read_time(record).isoformat("minutes")
+    reference = record.parse(ImportField.REFERENCE, cells.parse_reference)
+    practitioner_key = record.get_text(ImportField.PRACTITIONER)
+    labels = _CARE_SEPARATOR.split(record.get_text(ImportField.CARE) or "")
+    return VisitRow(
+        source=record.source,
+        external_ref=reference or f"{normalize_key(patient_key)}/{date}T{time}",
+        patient_key=patient_key,
+        practitioner_keys=(practitioner_key,) if practitioner_key else (),
+        date=date,
+        time=time,
+        duration_min=record.parse(ImportField.DURATION, cells.parse_duration_min),
+        care_items=[label.strip() for label in labels if label.strip()] or None,
+        is_closed=record.get_is_open() is False,
+    )
+
+
+def _check_date_order(records: list[_Record]) -> None:
+    """Refuses a table that has dates such as 01/31/2027 and none such as 31/01/2027."""
+    month_first_error = None
+    for record in records:
+        for field in _DATE_FIELDS:
+            day, month = cells.get_day_and_month(record.values.get(field, "")) or (0, 0)
+            if day > 12 >= month:
+                return
+            if month > 12 >= day and month_first_error is None:
+                value = str(record.values[field])
+                code = ProblemCode.MONTH_FIRST_DATES
+                month_first_error = FileError(code, record.source, field, value)
+    if month_first_error:
+        raise month_first_error
+
+
+def _read_records(
+    table: Table, header: Header, columns: Mapping[ImportField, int], result: ImportRows
+) -> list[_Record]:
+    records = []
+    for index in range(header.row_index + 1, len(table.rows)):
+        row = table.rows[index]
+        if not row or row == table.rows[header.row_index]:
+            continue
+        source = Source(table.sheet, index + 1)
+        # In a CSV file, an unquoted delimiter shifts the following values into other columns.
+        if table.sheet is None and any(row[header.column_count :]):
+            result.rejections.append(RecordError(ProblemCode.EXTRA_CELLS).to_problem(source))
+            continue
+        values = {field: row[column] for field, column in columns.items() if column < len(row)}
+        records.append(_Record(source, values))
+    return records
+
+
+def read_table(table: Table, header: Header, context: ReadContext, result: ImportRows) -> None:
+    """Adds the table's rows to `result`. A visit or care row that has a name is also a patient."""
+    columns = dict(header.column_indexes)
+    has_visits = ImportField.DATE in columns or ImportField.TIME in columns
+    has_care_items = ImportField.CARE in columns and not has_visits
+    has_only_patients = not has_visits and not has_care_items
+    if has_only_patients and ImportField.REFERENCE in columns:
+        columns.setdefault(ImportField.PATIENT, columns[ImportField.REFERENCE])
+
+    required_fields = [ImportField.PATIENT]
+    required_fields += [ImportField.DATE] if has_visits else []
+    required_fields += [ImportField.LAST_NAME] if has_only_patients else []
+    for field in required_fields:
+        if field not in columns:
+            source = Source(table.sheet, header.row_index + 1)
+            raise FileError(ProblemCode.MISSING_COLUMN, source, field)
+
+    records = _read_records(table, header, columns, result)
+    _check_date_order(records)
+    result.ignored_columns += header.ignored_columns
+    for record in records:
+        try:
+            if has_only_patients:
+                is_open = record.get_is_open()
+                patient = _read_patient(record, context, result)
+                patient.is_active = is_open if patient.is_active is None else patient.is_active
+                result.patients.append(patient)
+                continue
+            if record.get_text(ImportField.LAST_NAME) and ImportField.FIRST_NAME in columns:
+                result.patients.append(_read_patient(record, context, result))
+            if has_visits:
+                result.visits.append(_read_visit(record))
+            else:
+                result.care_items.append(_read_care_item(record))
+        except RecordError as error:
+            result.rejections.append(error.to_problem(record.source))
