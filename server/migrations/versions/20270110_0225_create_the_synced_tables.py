@@ -425,6 +425,8 @@ def upgrade() -> None:
             sa.Enum("pending", "exported", name="exportstate", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("completion_key", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("overridden_moves", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["practice_id", "patient_id"],
             ["patients.practice_id", "patients.id"],

@@ -18,6 +18,7 @@ class Note(PracticeRow, table=True):
         acknowledged_by_visit_id="visits",
     )
     entity_name = EntityName.NOTE
+    conflict_free_columns = frozenset({"acknowledged_by_visit_id"})
 
     patient_id: UUID
     visit_id: UUID | None = None

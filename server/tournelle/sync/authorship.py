@@ -1,13 +1,16 @@
 """Who wrote a value, and when."""
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Self
 from uuid import UUID
 
 from tournelle.clock import format_instant, get_current_time
 from tournelle.schemas import JsonObject
 from tournelle.sync.base import SyncedRow
+
+# A device whose `updatedAt` is further ahead of the server's clock loses its conflicts.
+MAX_CLOCK_LEAD = timedelta(minutes=5)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)

@@ -45,6 +45,8 @@ class SyncedRow(SQLModel):
     entity_name: ClassVar[EntityName]
     # Maps the columns that merge as a whole to the name of their group.
     merge_groups: ClassVar[Mapping[str, str]] = {}
+    # The columns whose losing edits make no conflict record.
+    conflict_free_columns: ClassVar[frozenset[str]] = frozenset()
 
     id: UUID = Field(default_factory=uuid4)
     rev: int = Field(default=0, sa_type=BigInteger)

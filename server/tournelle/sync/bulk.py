@@ -1,17 +1,22 @@
-"""Inserts any number of rows in one statement with one parameter."""
+"""Reads or inserts any number of rows in one statement with one parameter."""
 
 from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Table, TextClause, text
-from sqlmodel import Session, SQLModel
+from uuid import UUID
+from sqlalchemy import ARRAY, ColumnElement, Table, TextClause, Uuid, any_, literal, text
+from sqlmodel import Session, SQLModel, col
 
 from tournelle.sync.serialization import encode_json
 
 
 def get_table(model: type[SQLModel]) -> Table:
     return SQLModel.metadata.tables[str(model.__tablename__)]
+
+
+def match_ids(id_column: UUID, ids: Sequence[UUID]) -> ColumnElement[bool]:
+    return col(id_column) == any_(literal(ids, ARRAY(Uuid)))
 
 
 @cache

@@ -72,6 +72,7 @@ class Conflict(PracticeRow, table=True):
     __tablename__ = "conflicts"
     __table_args__ = build_table_args(recipient_id="practitioners")
     entity_name = EntityName.CONFLICT
+    conflict_free_columns = frozenset({"dismissed_at"})
 
     type: ConflictType = Field(sa_type=build_enum_type(ConflictType))
     entity: EntityName = Field(sa_type=build_enum_type(EntityName))

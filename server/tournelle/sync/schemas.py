@@ -3,10 +3,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import BeforeValidator, ConfigDict, Field, ValidationError
 from pydantic.json_schema import SkipJsonSchema
 
-from tournelle.errors import ErrorCode
+from tournelle.errors import ErrorCode, describe_validation_issues
 from tournelle.media.records import (
     DocumentFields,
     DocumentRecord,
@@ -118,7 +118,16 @@ class SyncChange(ApiModel):
 class MalformedChange(ApiModel):
     """A change that is not a valid `SyncChange`. It gets a 422 of its own."""
 
+    model_config = ConfigDict(extra="allow")
+
     id: UUID
+
+    def describe_issues(self) -> str:
+        try:
+            SyncChange.model_validate({"id": self.id, **(self.model_extra or {})})
+        except ValidationError as error:
+            return describe_validation_issues(error.errors())
+        return "The change is invalid"
 
 
 class PushRequest(ApiModel):
@@ -153,8 +162,3 @@ class SyncProgress(ApiModel):
     practitioner_id: UUID
     last_synced_rev: Revision
     last_synced_at: Instant
-
-
-class VisitPage(ApiModel):
-    visits: list[VisitRecord]
-    next_cursor: UUID | None

@@ -19,13 +19,14 @@ from sqlmodel import Session, col, select
 from tournelle.clock import get_current_time
 from tournelle.sync.authorship import Author, FieldWrite
 from tournelle.sync.base import SyncedRow, Values
-from tournelle.sync.bulk import get_table, insert_rows
+from tournelle.sync.bulk import get_table, insert_rows, match_ids
+from tournelle.practices.models import Practitioner
+from tournelle.sync.notifications import REVISION_CHANNEL, notify_access_change
 from tournelle.sync.models import ChangeLogEntry, Operation
 
 Row = TypeVar("Row", bound=SyncedRow)
 RowKey = tuple[type[SyncedRow], UUID]
 
-REVISION_CHANNEL = "revisions"
 BOOKKEEPING_COLUMNS = frozenset(SyncedRow.model_fields) | {"practice_id"}
 
 LOCK_COUNTER = text("""
@@ -72,13 +73,14 @@ class Writer:
         """Read the rows in one query, so that `get_row` needs none for them."""
         unknown_ids = [row_id for row_id in row_ids if (model, row_id) not in self._rows]
         if unknown_ids:
-            rows = self._select_rows(model, model.id == any_(literal(unknown_ids, ARRAY(Uuid))))
+            rows = self._select_rows(model, match_ids(model.id, unknown_ids))
             self._rows.update({(model, row_id): None for row_id in unknown_ids})
             self._rows.update({(model, row.id): row for row in rows})
 
     def get_row(self, model: type[Row], row_id: UUID) -> Row | None:
         """Return the practice's row with the staged writes applied, even if it is deleted."""
-        self.load_rows(model, [row_id])
+        if (model, row_id) not in self._rows:
+            self.load_rows(model, [row_id])
         return cast("Row | None", self._rows[model, row_id])
 
     def find_rows(self, model: type[Row], *conditions: ColumnElement[bool] | bool) -> list[Row]:
@@ -155,6 +157,8 @@ class Writer:
             ADVANCE_COUNTER,
             {"practice_id": self.practice_id, "rev": self.rev, "checkpoint": self.checkpoint},
         )
+        if Practitioner in self._staged_rows:
+            notify_access_change(self.session, practice_id=self.practice_id)
         self._staged_rows.clear()
         self._staged_log_entries.clear()
 
@@ -169,7 +173,7 @@ class Writer:
             raise ValueError(f"{row.entity_name} {row.id} is not in practice {self.practice_id}")
         return locked_row
 
-    def _assign_values(self, row: SyncedRow, values: dict[str, Any]) -> None:
+    def _assign_values(self, row: SyncedRow, values: Values) -> None:
         # A plain assignment would make the session issue an UPDATE of its own for each row.
         for name, value in values.items():
             set_committed_value(row, name, value)

@@ -8,10 +8,17 @@ from sqlmodel import Field
 
 from tournelle.database import build_enum_type
 from tournelle.schemas import JsonObject
-from tournelle.sync.base import EntityName, ExportState, PracticeRow, build_table_args
+from tournelle.sync.base import EntityName, ExportState, PracticeRow, Values, build_table_args
 
 SCHEDULE_COLUMNS = ("date", "time")
-STATUS_COLUMNS = ("status", "started_at", "completed_at", "performed_care", "is_late_entry")
+ASSIGNMENT_COLUMNS = ("practitioner_id", *SCHEDULE_COLUMNS)
+NOT_COMPLETED_VALUES: Values = {
+    "completed_at": None,
+    "completion_key": None,
+    "performed_care": None,
+    "is_late_entry": False,
+}
+STATUS_COLUMNS = ("status", "started_at", *NOT_COMPLETED_VALUES)
 
 
 class VisitStatus(StrEnum):
@@ -46,6 +53,7 @@ class Visit(PracticeRow, table=True):
     merge_groups = dict.fromkeys(SCHEDULE_COLUMNS, "schedule") | dict.fromkeys(
         STATUS_COLUMNS, "status"
     )
+    conflict_free_columns = frozenset({"order", "started_at"})
 
     patient_id: UUID
     practitioner_id: UUID
@@ -68,6 +76,12 @@ class Visit(PracticeRow, table=True):
     export_state: ExportState = Field(
         default=ExportState.PENDING, sa_type=build_enum_type(ExportState)
     )
+
+    # Server only. `completedAt` as the device sent it, which names the completion in a reopen.
+    # It differs from `completed_at` when the device's clock was ahead.
+    completion_key: dt.datetime | None = None
+    # Server only. The moves that lost to the completion, by merge group. A reopen applies them.
+    overridden_moves: JsonObject = Field(default_factory=dict, sa_type=JSONB)
 
 
 class VisitSeries(PracticeRow, table=True):

@@ -46,6 +46,11 @@ class VisitRecord(SyncedRecord):
     export_state: ExportState
 
 
+class VisitPage(ApiModel):
+    visits: list[VisitRecord]
+    next_cursor: UUID | None = Field(description="The `cursor` of the next page, if there is one.")
+
+
 class VisitFields(ChangedFields):
     patient_id: UUID = OMITTED
     practitioner_id: UUID = OMITTED

@@ -1,0 +1,230 @@
+"""Applies a device's queued changes: read in bulk, merge in memory, write in bulk."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from pydantic import ValidationError
+from sqlmodel import Session, select
+
+from tournelle.accounts.access import Member
+from tournelle.clock import get_civil_date
+from tournelle.errors import (
+    ErrorCode,
+    ForbiddenError,
+    InvalidInputError,
+    MissingReferenceError,
+    TournelleError,
+    describe_validation_issues,
+)
+from tournelle.schemas import JsonObject
+from tournelle.sync.authorship import MAX_CLOCK_LEAD, Author
+from tournelle.sync.base import EntityName, SyncedRow
+from tournelle.sync.bulk import insert_rows, match_ids
+from tournelle.sync.edit import Edit, PushContext
+from tournelle.sync.entities import ENTITIES_BY_NAME, MODELS_BY_TABLE_NAME
+from tournelle.sync.models import ChangeOutcome, Conflict, Operation
+from tournelle.sync.policy import Policy
+from tournelle.sync.revisions import check_checkpoint
+from tournelle.sync.schemas import MalformedChange, SyncChange
+from tournelle.sync.writer import Writer, open_writer
+
+PushedChange = SyncChange | MalformedChange
+
+
+@dataclass(frozen=True, slots=True)
+class Outcome:
+    status_code: int = HTTPStatus.OK
+    error_code: ErrorCode | None = None
+    message: str | None = None
+
+
+def push_changes(
+    session: Session, *, member: Member, changes: Sequence[PushedChange], checkpoint: UUID | None
+) -> JsonObject:
+    """Apply `changes` in order and return a `PushResponse` body. The caller commits."""
+    practice_id = member.practice.id
+    check_checkpoint(session, practice_id=practice_id, checkpoint=checkpoint)
+    with open_writer(session, practice_id=practice_id) as writer:
+        # Read under the lock: a concurrent copy of this batch has then committed its outcomes.
+        outcomes = load_outcomes(writer, changes)
+        new_changes = {change.id: change for change in changes if change.id not in outcomes}
+        new_outcomes = apply_changes(writer, member, new_changes.values())
+        store_outcomes(writer, new_outcomes)
+
+    outcomes |= new_outcomes
+    load_changed_rows(writer, (change for change in changes if isinstance(change, SyncChange)))
+    results = [build_result(writer, member, change, outcomes[change.id]) for change in changes]
+    return {"results": results, "checkpoint": writer.checkpoint}
+
+
+def apply_changes(
+    writer: Writer, member: Member, changes: Iterable[PushedChange]
+) -> dict[UUID, Outcome]:
+    outcomes: dict[UUID, Outcome] = {}
+    edits: dict[UUID, Edit] = {}
+    for change in changes:
+        try:
+            edits[change.id] = parse_change(member, change, received_at=writer.received_at)
+        except TournelleError as error:
+            outcomes[change.id] = Outcome(error.status_code, error.code, error.message)
+
+    context = PushContext(
+        writer=writer,
+        practice=member.practice,
+        practitioner=member.practitioner,
+        edits=list(edits.values()),
+    )
+    load_changed_rows(writer, context.edits)
+    load_referenced_rows(writer, context.edits)
+    for change_id, edit in edits.items():
+        try:
+            apply_edit(context, edit)
+            outcomes[change_id] = Outcome()
+        except TournelleError as error:
+            outcomes[change_id] = Outcome(error.status_code, error.code, error.message)
+    return outcomes
+
+
+def get_policy(entity_name: EntityName) -> Policy[Any]:
+    policy = ENTITIES_BY_NAME[entity_name].policy
+    if policy is None:
+        message = f"A device cannot change a {entity_name} through sync"
+        raise ForbiddenError(ErrorCode.OPERATION_NOT_ALLOWED, message)
+    return policy
+
+
+def parse_change(member: Member, change: PushedChange, *, received_at: datetime) -> Edit:
+    if isinstance(change, MalformedChange):
+        raise InvalidInputError(ErrorCode.INVALID_INPUT, change.describe_issues())
+    policy = get_policy(change.entity)
+    policy.check_operation(change.op)
+    try:
+        fields = policy.fields_schema.model_validate(change.changed_fields)
+    except ValidationError as error:
+        message = describe_validation_issues(error.errors())
+        raise InvalidInputError(ErrorCode.INVALID_INPUT, message) from None
+
+    author = Author(
+        practitioner_id=member.practitioner.id,
+        device_id=member.device_id,
+        updated_at=min(change.updated_at, received_at),
+        is_clock_ahead=change.updated_at > received_at + MAX_CLOCK_LEAD,
+    )
+    check_access_end(member, author.updated_at)
+    return Edit(
+        entity=change.entity,
+        entity_id=change.entity_id,
+        op=change.op,
+        base_rev=change.rev or 0,
+        values=fields.get_values(),
+        author=author,
+    )
+
+
+def check_access_end(member: Member, updated_at: datetime) -> None:
+    end_date = member.practitioner.access_end_date
+    if end_date and get_civil_date(updated_at, member.practice.time_zone) > end_date:
+        raise ForbiddenError(ErrorCode.ACCESS_ENDED, f"updatedAt is after accessEndDate {end_date}")
+
+
+def apply_edit(context: PushContext, edit: Edit) -> None:
+    policy = get_policy(edit.entity)
+    row = context.writer.get_row(policy.model, edit.entity_id)
+    if edit.op == Operation.CREATE:
+        if row is None:
+            check_references(context.writer, edit)
+            policy.create_row(context, edit)
+    elif row is None:
+        message = f"The practice has no {edit.entity} {edit.entity_id}"
+        raise MissingReferenceError(ErrorCode.MISSING_REFERENCE, message)
+    elif edit.op == Operation.UPDATE:
+        check_references(context.writer, edit)
+        policy.update_row(context, edit, row)
+    elif row.deleted_at is None:
+        policy.delete_row(context, edit, row)
+
+
+def check_references(writer: Writer, edit: Edit) -> None:
+    for table_name, row_id in get_policy(edit.entity).list_references(edit.values):
+        model = MODELS_BY_TABLE_NAME[table_name]
+        if writer.get_row(model, row_id) is None:
+            message = f"The practice has no {model.entity_name} {row_id}"
+            raise MissingReferenceError(ErrorCode.MISSING_REFERENCE, message)
+
+
+def load_rows(writer: Writer, keys: Iterable[tuple[type[SyncedRow], UUID]]) -> None:
+    ids_by_model: dict[type[SyncedRow], set[UUID]] = defaultdict(set)
+    for model, row_id in keys:
+        ids_by_model[model].add(row_id)
+    for model, row_ids in ids_by_model.items():
+        writer.load_rows(model, row_ids)
+
+
+def load_changed_rows(writer: Writer, changes: Iterable[Edit | SyncChange]) -> None:
+    keys = ((ENTITIES_BY_NAME[change.entity].model, change.entity_id) for change in changes)
+    load_rows(writer, keys)
+
+
+def load_referenced_rows(writer: Writer, edits: Iterable[Edit]) -> None:
+    keys = (
+        (MODELS_BY_TABLE_NAME[table_name], row_id)
+        for edit in edits
+        for table_name, row_id in get_policy(edit.entity).list_references(edit.values)
+    )
+    load_rows(writer, keys)
+
+
+def load_outcomes(writer: Writer, changes: Sequence[PushedChange]) -> dict[UUID, Outcome]:
+    statement = select(ChangeOutcome).where(
+        ChangeOutcome.practice_id == writer.practice_id,
+        match_ids(ChangeOutcome.change_id, [change.id for change in changes]),
+    )
+    return {
+        stored.change_id: Outcome(stored.status_code, stored.error_code, stored.message)
+        for stored in writer.session.exec(statement)
+    }
+
+
+def store_outcomes(writer: Writer, outcomes: dict[UUID, Outcome]) -> None:
+    rows = [
+        {
+            "practice_id": writer.practice_id,
+            "change_id": change_id,
+            "status_code": outcome.status_code,
+            "error_code": outcome.error_code,
+            "message": outcome.message,
+        }
+        for change_id, outcome in outcomes.items()
+        if outcome.status_code != HTTPStatus.FAILED_DEPENDENCY
+    ]
+    insert_rows(writer.session, ChangeOutcome, rows)
+
+
+def build_result(
+    writer: Writer, member: Member, change: PushedChange, outcome: Outcome
+) -> JsonObject:
+    return {
+        "changeId": change.id,
+        "statusCode": outcome.status_code,
+        "errorCode": outcome.error_code,
+        "message": outcome.message,
+        "record": build_visible_record(writer, member, change),
+    }
+
+
+def build_visible_record(writer: Writer, member: Member, change: PushedChange) -> JsonObject | None:
+    """Return the change's record, unless the member could not pull it."""
+    if member.is_push_only or isinstance(change, MalformedChange):
+        return None
+    entity = ENTITIES_BY_NAME[change.entity]
+    row = writer.get_row(entity.model, change.entity_id)
+    if row is None or row.deleted_at or entity.policy is None:
+        return None
+    if isinstance(row, Conflict) and row.recipient_id != member.practitioner.id:
+        return None
+    return entity.build_record(row)

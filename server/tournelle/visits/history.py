@@ -1,0 +1,52 @@
+"""What a visit looked like to the author of an edit, read back from the change log."""
+
+from collections.abc import Iterable
+
+from tournelle.sync.base import Values
+from tournelle.sync.edit import Edit, PushContext
+from tournelle.visits.models import Visit
+from tournelle.visits.schemas import VisitFields
+
+
+def parse_stored_values(stored_values: Values) -> Values:
+    """Convert column values from the JSON form that the log stores."""
+    return VisitFields.model_validate(stored_values).get_values()
+
+
+def was_assigned(context: PushContext, edit: Edit, visit: Visit) -> bool:
+    """Return whether the edit's author was assigned the visit at `base_rev` or since."""
+    if visit.practitioner_id == context.practitioner.id:
+        return True
+    if visit.rev <= edit.base_rev:
+        return False
+    return any(
+        entry.old_values.get("practitioner_id") == str(context.practitioner.id)
+        for entry in context.writer.list_log_entries(visit, after_rev=edit.base_rev)
+    )
+
+
+def get_intended_values(
+    context: PushContext, edit: Edit, visit: Visit, column_names: Iterable[str]
+) -> Values:
+    """Return the columns as the author's device shows them after the edit.
+
+    A column that the edit leaves out has its value at `base_rev`, unless the same device has
+    written it since.
+    """
+    values = {name: edit.values.get(name, getattr(visit, name)) for name in column_names}
+    stale_names = {
+        name
+        for name in values
+        if name not in edit.values and edit.get_concurrent_write(visit, name)
+    }
+    if not stale_names:
+        return values
+
+    stored_values: Values = {}
+    for entry in context.writer.list_log_entries(visit, after_rev=edit.base_rev):
+        for name in stale_names & entry.old_values.keys():
+            if entry.device_id == edit.author.device_id:
+                stored_values[name] = entry.new_values[name]
+            else:
+                stored_values.setdefault(name, entry.old_values[name])
+    return values | parse_stored_values(stored_values)
