@@ -1,0 +1,130 @@
+"""The stream needs a real server: the test client buffers whole responses."""
+
+import json
+import socket
+from contextlib import ExitStack
+from threading import Thread
+
+import httpx
+import pytest
+import uvicorn
+from sqlalchemy import text
+
+from tests import factories
+from tests.changes import build_start, pull_page, push_change
+from tournelle.accounts.models import Device
+from tournelle.clock import get_current_time
+from tournelle.config import get_settings
+from tournelle.main import create_app
+from tournelle.sync import events
+from tournelle.sync.notifications import notify_access_change
+
+
+@pytest.fixture
+def server_url(engine):
+    """A second application, which shares only PostgreSQL with the one behind `client`."""
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        server = uvicorn.Server(uvicorn.Config(create_app(), log_level="warning"))
+        thread = Thread(target=server.run, args=([listening_socket],))
+        thread.start()
+        yield f"http://127.0.0.1:{listening_socket.getsockname()[1]}"
+        server.should_exit = True
+        thread.join()
+
+
+@pytest.fixture
+def open_stream(server_url):
+    """Return a function that connects a device, and returns the `rev` of each of its events."""
+    with ExitStack() as stack:
+        http_client = stack.enter_context(httpx.Client(base_url=server_url, timeout=10))
+
+        def connect(device_client):
+            headers = {"Authorization": device_client.headers["Authorization"]}
+            response = stack.enter_context(http_client.stream("GET", "/events", headers=headers))
+            lines = (line for line in response.iter_lines() if line.startswith("data: "))
+            return (json.loads(line.removeprefix("data: "))["rev"] for line in lines)
+
+        yield connect
+
+
+def wait_for_next_rev(stream, current_rev):
+    return next(rev for rev in stream if rev != current_rev)
+
+
+def test_stream_starts_with_the_latest_rev(open_stream, nurse_client):
+    assert next(open_stream(nurse_client)) == pull_page(nurse_client)["rev"]
+
+
+def test_commit_in_another_application_reaches_the_stream(
+    open_stream, visit, nurse_client, colleague_client
+):
+    stream = open_stream(colleague_client)
+    first_rev = next(stream)
+
+    result = push_change(nurse_client, build_start(visit))
+
+    assert wait_for_next_rev(stream, first_rev) == result["record"]["rev"]
+
+
+def test_commit_in_another_practice_is_not_sent(open_stream, session, visit, nurse_client):
+    stream = open_stream(nurse_client)
+    first_rev = next(stream)
+    other_practice = factories.create_practice(session)
+    for _ in range(10):
+        factories.create_patient(session, other_practice)
+
+    factories.update_row(session, visit, time="09:00")
+
+    assert wait_for_next_rev(stream, first_rev) == str(visit.rev)
+
+
+def test_heartbeat_repeats_the_rev(monkeypatch, open_stream, nurse_client):
+    monkeypatch.setattr(events, "HEARTBEAT_INTERVAL_SECONDS", 0.05)
+    stream = open_stream(nurse_client)
+
+    assert len({next(stream) for _ in range(4)}) == 1
+
+
+def test_deactivation_closes_the_stream(open_stream, session, nurse, nurse_client):
+    stream = open_stream(nurse_client)
+    next(stream)
+
+    factories.update_row(session, nurse, active=False)
+
+    assert len(list(stream)) <= 2
+
+
+def test_device_revocation_closes_the_stream(open_stream, session, practice, nurse_client):
+    stream = open_stream(nurse_client)
+    next(stream)
+
+    session.get(Device, nurse_client.device_id).revoked_at = get_current_time()
+    notify_access_change(session, practice_id=practice.id)
+    session.commit()
+
+    assert len(list(stream)) <= 1
+
+
+def test_api_answers_while_streams_outnumber_connections(open_stream, server_url, nurse_client):
+    streams = [open_stream(nurse_client) for _ in range(2 * get_settings().database_pool_size)]
+    for stream in streams:
+        next(stream)
+
+    assert httpx.get(f"{server_url}/health").status_code == 200
+
+
+def test_commit_made_while_the_listener_was_disconnected_is_sent(
+    open_stream, session, visit, nurse_client
+):
+    stream = open_stream(nurse_client)
+    first_rev = next(stream)
+    session.execute(
+        text("""
+            SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+            WHERE datname = current_database() AND query LIKE 'LISTEN %'
+        """)
+    )
+
+    factories.update_row(session, visit, time="09:00")
+
+    assert wait_for_next_rev(stream, first_rev) == str(visit.rev)
