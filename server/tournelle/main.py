@@ -24,7 +24,9 @@ from tournelle.media.jpeg import MAX_UPLOAD_BODY_SIZE
 from tournelle.media.router import router as media_router
 from tournelle.practices.members_router import router as members_router
 from tournelle.practices.router import router as practices_router
+from tournelle.sync.notifications import run_listener
 from tournelle.sync.router import router as sync_router
+from tournelle.visits.router import router as visits_router
 
 ROUTERS = [
     health.router,
@@ -35,6 +37,7 @@ ROUTERS = [
     members_router,
     media_router,
     sync_router,
+    visits_router,
     geocoding_router,
     connector_router,
     software_router,
@@ -50,7 +53,8 @@ BODY_LIMITS_BY_PATH = {
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_semaphore = anyio.Semaphore(get_settings().database_pool_size)
-    yield
+    async with run_listener() as app.state.notification_listener:
+        yield
 
 
 def create_app() -> FastAPI:

@@ -125,9 +125,12 @@ def test_writer_refuses_a_foreign_row(session, patient, other_practice):
 
 
 @pytest.mark.parametrize(
-    "route", ["GET /sync?since=0", "POST /sync/changes", "GET /sync/progress", "GET /visits", "GET /events"]
+    "route",
+    ["GET /sync?since=0", "POST /sync/changes", "GET /sync/progress", "GET /visits", "GET /events"],
 )
 def test_route_needs_a_membership(client, account_client, route):
-    status_codes = [caller.request(*route.split()).status_code for caller in (client, account_client)]
+    status_codes = [
+        caller.request(*route.split()).status_code for caller in (client, account_client)
+    ]
 
     assert status_codes == [401, 403]

@@ -123,7 +123,9 @@ def test_change_with_a_missing_reference_applies_on_retry(nurse_client):
 def test_invalid_first_change_does_not_block_199_others(patient, nurse, nurse_client):
     changes = [build_visit_create(patient, nurse) for _ in range(199)]
 
-    response = post_changes(nurse_client, build_visit_create(patient, nurse, time="03:30"), *changes)
+    response = post_changes(
+        nurse_client, build_visit_create(patient, nurse, time="03:30"), *changes
+    )
 
     assert response.status_code == 422
     assert [result["statusCode"] for result in response.json()["results"]] == [422] + [200] * 199
@@ -186,7 +188,7 @@ def test_create_names_its_missing_fields(nurse_client):
 
 
 def test_text_is_stored_unchanged(patient, nurse_client):
-    text = "D’Arc'); DROP TABLE notes; -- \\u0000 %s :rows \"é\" 🩹\n<b>"
+    text = 'D’Arc\'); DROP TABLE notes; -- \\u0000 %s :rows "é" 🩹\n<b>'
     push_change(nurse_client, build_note_create(patient, text=text))
 
     assert pull_page(nurse_client)["notes"][0]["text"] == text

@@ -49,7 +49,9 @@ def test_nurse_cannot_cancel_the_visit_of_a_colleague(visit, colleague_client):
 
 
 def test_nurse_cannot_delete_the_visit_of_a_colleague(visit, colleague_client):
-    assert get_outcome(push_change(colleague_client, build_delete(visit))) == PLANNING_RIGHT_REQUIRED
+    assert (
+        get_outcome(push_change(colleague_client, build_delete(visit))) == PLANNING_RIGHT_REQUIRED
+    )
 
 
 def test_coordinator_cannot_start_the_visit_of_a_colleague(visit, coordinator_client):
@@ -134,7 +136,9 @@ def test_time_range(visit, nurse_client, time, expected_code):
     assert push_change(nurse_client, build_update(visit, time=time))["errorCode"] == expected_code
 
 
-@pytest.mark.parametrize(("duration", "expected_status"), [(4, 422), (5, 200), (240, 200), (241, 422)])
+@pytest.mark.parametrize(
+    ("duration", "expected_status"), [(4, 422), (5, 200), (240, 200), (241, 422)]
+)
 def test_duration_range(patient, nurse, nurse_client, duration, expected_status):
     result = push_change(nurse_client, build_visit_create(patient, nurse, durationMin=duration))
 

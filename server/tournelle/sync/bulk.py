@@ -3,8 +3,8 @@
 from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any
-
 from uuid import UUID
+
 from sqlalchemy import ARRAY, ColumnElement, Table, TextClause, Uuid, any_, literal, text
 from sqlmodel import Session, SQLModel, col
 

@@ -2,13 +2,11 @@
 
 from datetime import timedelta
 from functools import cache
-from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     DateTime,
-    Select,
+    Executable,
     String,
     bindparam,
     cast,
@@ -22,13 +20,12 @@ from sqlmodel import Session
 
 from tournelle.accounts.access import Member
 from tournelle.clock import get_civil_date, get_current_time
-from tournelle.errors import ErrorCode, GoneError
 from tournelle.practices.models import Practice
 from tournelle.schemas import JsonObject
 from tournelle.sync.bulk import get_table
 from tournelle.sync.entities import ENTITIES, ENTITIES_BY_NAME, Entity
 from tournelle.sync.models import Conflict
-from tournelle.sync.revisions import check_checkpoint, get_latest_revision
+from tournelle.sync.revisions import get_latest_revision
 from tournelle.sync.writer import get_practice_column
 from tournelle.visits.models import Visit
 
@@ -53,7 +50,7 @@ def build_conditions(entity: Entity) -> list[ColumnElement[bool]]:
 
 
 @cache
-def build_page_statement() -> Select[Any]:
+def build_page_statement() -> Executable:
     """Select the row count and the last revision of each entity in the next `limit` rows."""
     limit = bindparam("limit", type_=get_table(Visit).columns.rev.type)
     candidates = union_all(
@@ -75,7 +72,7 @@ def build_page_statement() -> Select[Any]:
 
 
 @cache
-def build_records_statement(entity: Entity) -> Select[Any]:
+def build_records_statement(entity: Entity) -> Executable:
     """Select the record's columns in order, followed by `deleted_at`."""
     columns = get_table(entity.model).columns
     record_columns = [
@@ -87,9 +84,7 @@ def build_records_statement(entity: Entity) -> Select[Any]:
     )
 
 
-def pull_records(
-    session: Session, *, member: Member, since: int, limit: int
-) -> JsonObject:
+def pull_records(session: Session, *, member: Member, since: int, limit: int) -> JsonObject:
     """Return a `PullResponse` body. `session` must have no transaction in progress."""
     practice_id = member.practice.id
     connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})

@@ -9,20 +9,20 @@ session.commit()
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from typing import Any, TypeVar, cast
+from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Column, ColumnElement, Uuid, any_, literal, text
+from sqlalchemy import Column, ColumnElement, text
 from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import Session, col, select
 
 from tournelle.clock import get_current_time
+from tournelle.practices.models import Practitioner
 from tournelle.sync.authorship import Author, FieldWrite
 from tournelle.sync.base import SyncedRow, Values
 from tournelle.sync.bulk import get_table, insert_rows, match_ids
-from tournelle.practices.models import Practitioner
-from tournelle.sync.notifications import REVISION_CHANNEL, notify_access_change
 from tournelle.sync.models import ChangeLogEntry, Operation
+from tournelle.sync.notifications import REVISION_CHANNEL, notify_access_change
 
 Row = TypeVar("Row", bound=SyncedRow)
 RowKey = tuple[type[SyncedRow], UUID]
