@@ -1,6 +1,7 @@
 import { openEventStream } from '../../src/services/platform/native/eventStream';
 import type { Platform } from '../../src/services/platform/platform';
 import { createMemoryPlatform } from '../platform/createMemoryPlatform';
+import { browserCapture } from './browserCapture';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSqlite } from './browserSqlite';
 import { subscribeToSimulation } from './simulations';
@@ -8,6 +9,7 @@ import { subscribeToSimulation } from './simulations';
 /** The stand-ins of the browser preview. Their data survives a reload. */
 export function createPreviewPlatform(): Platform {
   return createMemoryPlatform({
+    ...browserCapture,
     apiUrl: `${location.origin}/api`,
     connectivity: { subscribe: listener => subscribeToSimulation('airplaneMode', listener) },
     deviceInfo: { name: 'Browser preview', languageTags: navigator.languages },

@@ -1,6 +1,9 @@
 /** Device conditions that the preview can simulate, with their labels in the simulation bar. */
 export const SIMULATION_LABELS = {
   airplaneMode: 'Airplane mode',
+  cameraDenied: 'Camera denied',
+  noScanner: 'No scanner',
+  storageFull: 'Storage full',
 };
 
 export type Simulation = keyof typeof SIMULATION_LABELS;

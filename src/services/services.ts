@@ -1,5 +1,6 @@
 import { ApiClient } from './api/apiClient';
 import { type Clock, systemClock } from './clock';
+import { createMediaQueues } from './media/mediaQueues';
 import type { Platform } from './platform/platform';
 import { Session } from './session/session';
 
@@ -32,6 +33,16 @@ export async function syncInBackground(platform: Platform): Promise<void> {
 function createServices(platform: Platform): Services {
   const clock = platform.clock ?? systemClock;
   const api = new ApiClient(platform);
-  const session = new Session({ api, clock, platform, createUploadQueues: () => [] });
+  const { fileSystem } = platform;
+  const session: Session = new Session({
+    api,
+    clock,
+    platform,
+    createUploadQueues: (workspaceName, database) =>
+      createMediaQueues(
+        { api, clock, database, fileSystem, workspaceName },
+        () => session.workspace,
+      ),
+  });
   return { platform, clock, api, session };
 }

@@ -17,6 +17,7 @@ export const databaseApi = createApi({
   tagTypes: [
     ...Object.values(ENTITY_TABLES),
     'changes',
+    'mediaFiles',
     'noteReadMarks',
     'keyValues',
   ] satisfies TableName[] as TableName[],

@@ -1,5 +1,6 @@
 import type { Change } from '../../domain/changes';
 import type { Entities, EntityName, VisitStatus } from '../../domain/entities';
+import type { MediaFile } from '../media/mediaFiles';
 
 /** JSON text that parses to `Value`. */
 export type JsonText<Value> = string & { readonly parsedType?: Value };
@@ -48,6 +49,7 @@ export interface Tables {
   measurements: RecordTable<'measurement'> & VisitChild & { measuredAt: string };
   conflicts: RecordTable<'conflict'> & { dismissedAt: string | null };
   changes: ChangeTable;
+  mediaFiles: MediaFile;
   noteReadMarks: { noteId: string };
   keyValues: { key: string; value: string };
 }
