@@ -28,6 +28,7 @@ def create_row(session, row):
 
 
 def update_row(session, row, **values):
+    """Return the updated row; `row` itself may keep its old values."""
     with open_row_writer(session, row) as writer:
         updated_row = writer.update_row(row, values, author=Author())
     session.commit()

@@ -73,7 +73,7 @@ def test_commit_in_another_practice_is_not_sent(open_stream, session, visit, nur
     for _ in range(10):
         factories.create_patient(session, other_practice)
 
-    factories.update_row(session, visit, time="09:00")
+    visit = factories.update_row(session, visit, time="09:00")
 
     assert wait_for_next_rev(stream, first_rev) == str(visit.rev)
 
@@ -125,6 +125,6 @@ def test_commit_made_while_the_listener_was_disconnected_is_sent(
         """)
     )
 
-    factories.update_row(session, visit, time="09:00")
+    visit = factories.update_row(session, visit, time="09:00")
 
     assert wait_for_next_rev(stream, first_rev) == str(visit.rev)

@@ -91,7 +91,7 @@ def test_completion_applies_without_its_start(visit, nurse_client):
 
 
 def test_late_entry_completes_a_missed_visit(session, visit, nurse_client):
-    factories.update_row(session, visit, status=VisitStatus.MISSED)
+    visit = factories.update_row(session, visit, status=VisitStatus.MISSED)
 
     record = push_change(nurse_client, build_completion(visit, isLateEntry=True))["record"]
 
@@ -124,7 +124,7 @@ def test_completion_by_a_nurse_who_was_never_assigned_is_stored_apart(
 def test_completion_by_a_nurse_who_saw_the_reassignment_is_stored_apart(
     session, visit, colleague, nurse_client
 ):
-    factories.update_row(session, visit, practitioner_id=colleague.id)
+    visit = factories.update_row(session, visit, practitioner_id=colleague.id)
 
     assert get_outcome(push_change(nurse_client, build_completion(visit))) == (409, "double_care")
 
@@ -133,7 +133,7 @@ def test_completion_by_a_nurse_who_saw_the_reassignment_is_stored_apart(
 def completions(session, visit, colleague):
     """The nurse's completion, and that of the colleague to whom the visit was then handed."""
     nurse_completion = build_completion(visit, "08:15")
-    factories.update_row(session, visit, practitioner_id=colleague.id)
+    visit = factories.update_row(session, visit, practitioner_id=colleague.id)
     return nurse_completion, build_completion(visit, "08:40")
 
 

@@ -74,7 +74,7 @@ def test_nurse_undoes_her_synced_handover_within_ten_minutes(
 
 @pytest.mark.parametrize("status", [VisitStatus.DONE, VisitStatus.CANCELLED])
 def test_finished_visit_cannot_be_moved(session, visit, coordinator_client, status):
-    factories.update_row(session, visit, status=status)
+    visit = factories.update_row(session, visit, status=status)
 
     result = push_change(coordinator_client, build_update(visit, time="09:00"))
 
@@ -82,7 +82,7 @@ def test_finished_visit_cannot_be_moved(session, visit, coordinator_client, stat
 
 
 def test_done_visit_cannot_be_deleted(session, visit, coordinator_client):
-    factories.update_row(session, visit, status=VisitStatus.DONE)
+    visit = factories.update_row(session, visit, status=VisitStatus.DONE)
 
     result = push_change(coordinator_client, build_delete(visit))
 
@@ -94,7 +94,7 @@ def test_done_visit_cannot_be_deleted(session, visit, coordinator_client):
     [("cancelled", "inProgress"), ("done", "planned"), ("planned", "missed")],
 )
 def test_invalid_transition_is_refused(session, visit, nurse_client, from_status, to_status):
-    factories.update_row(session, visit, status=VisitStatus(from_status))
+    visit = factories.update_row(session, visit, status=VisitStatus(from_status))
 
     result = push_change(nurse_client, build_update(visit, status=to_status))
 

@@ -13,7 +13,7 @@ from tournelle.sync.base import ExportState, Values
 from tournelle.sync.conflicts import AuthoredValues, create_conflict
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.merge import Merge, has_priority, split_merge_groups
-from tournelle.sync.models import Conflict
+from tournelle.sync.models import Conflict, ConflictType
 from tournelle.sync.policy import get_last_author
 from tournelle.sync.serialization import convert_to_json
 from tournelle.visits.checks import check_permission
@@ -28,6 +28,7 @@ from tournelle.visits.rules import VisitAction
 
 # What a double care alert shows of each completion.
 ALERT_COLUMNS = ("patient_id", "practitioner_id", "date", "time", "status", "completed_at")
+SUPERSEDED_FIELDS = {"status", "startedAt", "practitionerId", "date", "time", "order"}
 
 
 def complete_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
@@ -39,6 +40,7 @@ def complete_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
     status_values = build_status_values(context, edit, visit, completion_key)
     assignment = get_intended_values(context, edit, visit, ("date", "time"))
     assignment["practitioner_id"] = context.practitioner.id
+    delete_superseded_conflicts(context, edit, visit)
     if can_complete(context, edit, visit):
         apply_completion(context, edit, visit, status_values, assignment)
     else:
@@ -51,6 +53,22 @@ def is_current_completion(context: PushContext, visit: Visit, completion_key: da
         and visit.practitioner_id == context.practitioner.id
         and completion_key in (visit.completed_at, visit.completion_key)
     )
+
+
+def delete_superseded_conflicts(context: PushContext, edit: Edit, visit: Visit) -> None:
+    """Withdraw the conflicts of the author's start and moves, which her completion now carries."""
+    column_names = ("status", "date", "practitioner_id", "deleted_at")
+    if not any(edit.get_concurrent_write(visit, name) for name in column_names):
+        return
+    for conflict in context.writer.find_rows(
+        Conflict,
+        Conflict.entity_id == visit.id,
+        Conflict.recipient_id == context.practitioner.id,
+        Conflict.type == ConflictType.EDIT,
+        Conflict.rev > edit.base_rev,
+    ):
+        if conflict.losing_values.keys() <= SUPERSEDED_FIELDS:
+            context.writer.delete_row(conflict, author=Author(is_generated=True))
 
 
 def can_complete(context: PushContext, edit: Edit, visit: Visit) -> bool:
