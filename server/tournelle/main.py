@@ -26,6 +26,7 @@ from tournelle.practices.members_router import router as members_router
 from tournelle.practices.router import router as practices_router
 from tournelle.sync.notifications import run_listener
 from tournelle.sync.router import router as sync_router
+from tournelle.visits.audit_trail import router as audit_trail_router
 from tournelle.visits.router import router as visits_router
 
 ROUTERS = [
@@ -37,6 +38,7 @@ ROUTERS = [
     members_router,
     media_router,
     sync_router,
+    audit_trail_router,
     visits_router,
     geocoding_router,
     connector_router,
