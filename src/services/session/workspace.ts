@@ -110,20 +110,25 @@ export class Workspace {
   ): Promise<Workspace> {
     const { api, clock, platform } = dependencies;
     const database = await Database.open(platform.sqlite, access.name, WORKSPACE_MIGRATIONS);
-    const uploadQueues = dependencies.createUploadQueues(access.name, database);
-    const { deviceId, practitionerId } = access;
-    const engine = await SyncEngine.open({
-      api,
-      clock,
-      database,
-      deviceId,
-      practitionerId,
-      isPushOnly: !access.member,
-      uploadQueues,
-    });
-    const workspace = new Workspace(dependencies, access, database, engine, uploadQueues);
-    await workspace.loadMember();
-    return workspace;
+    try {
+      const uploadQueues = dependencies.createUploadQueues(access.name, database);
+      const { deviceId, practitionerId } = access;
+      const engine = await SyncEngine.open({
+        api,
+        clock,
+        database,
+        deviceId,
+        practitionerId,
+        isPushOnly: !access.member,
+        uploadQueues,
+      });
+      const workspace = new Workspace(dependencies, access, database, engine, uploadQueues);
+      await workspace.loadMember();
+      return workspace;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
   }
 
   /** Runs `action` in one transaction. It resolves once that is on disk, and syncs afterwards. */

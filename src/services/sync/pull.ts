@@ -9,8 +9,11 @@ import { storedSyncProgress, type SyncProgress } from './syncProgress';
 /** Small enough that parsing and storing a page does not hold up the JavaScript thread. */
 const PAGE_SIZE = 1000;
 
-/** Stores every page since the cursor, and returns the progress after the last one. */
-export async function pullChanges(context: SyncContext): Promise<SyncProgress> {
+/** Stores every page since the cursor. A page and its cursor commit together. */
+export async function pullChanges(
+  context: SyncContext,
+  onPageStored: (progress: SyncProgress, hasMore: boolean) => void,
+): Promise<void> {
   const { api, database, practitionerId, serverClock, signal } = context;
   const requestPage = (since: string, checkpoint: string | null): Promise<PullPage> =>
     serverClock.measureOffset(() =>
@@ -25,7 +28,7 @@ export async function pullChanges(context: SyncContext): Promise<SyncProgress> {
     const nextPage = page.hasMore ? requestPage(page.rev, page.checkpoint) : null;
     // If storing fails, nothing awaits `nextPage`, and its failure would be an unhandled rejection.
     nextPage?.catch(() => {});
-    const progress = await storePage(context, page);
+    onPageStored(await storePage(context, page), page.hasMore);
     isReceiptDue ||= page.visits.some(visit => visit.practitionerId === practitionerId);
     if (nextPage) {
       page = await nextPage;
@@ -34,7 +37,7 @@ export async function pullChanges(context: SyncContext): Promise<SyncProgress> {
       isReceiptDue = false;
       page = await requestPage(page.rev, page.checkpoint);
     } else {
-      return progress;
+      return;
     }
   }
 }

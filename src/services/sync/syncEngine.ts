@@ -51,7 +51,7 @@ export class SyncEngine {
     this.uploadTasks = uploadQueues.map(
       queue => new RetryingTask(signal => queue.uploadPending(signal), clock),
     );
-    this.setProgress(progress);
+    this.setProgress(progress, false);
     database.commits.subscribe(tables => {
       if (this.isQueueChanged(tables)) {
         // This fails only once the database is closed.
@@ -147,8 +147,7 @@ export class SyncEngine {
 
   private async pull(context: SyncContext): Promise<void> {
     if (!this.options.isPushOnly) {
-      this.setProgress(await pullChanges(context));
-      this.setState({ isCaughtUp: true });
+      await pullChanges(context, (progress, hasMore) => this.setProgress(progress, !hasMore));
     }
   }
 
@@ -194,10 +193,11 @@ export class SyncEngine {
     this.setState(counts);
   }
 
-  private setProgress(progress: SyncProgress): void {
+  private setProgress(progress: SyncProgress, isCaughtUp: boolean): void {
     const { cursor, isFirstSyncComplete, lastSyncedAt, offlineSince } = progress;
     this.cursor = cursor;
     this.setState({
+      isCaughtUp,
       isFirstSyncComplete,
       lastSyncedAt,
       offlineSince,
