@@ -46,13 +46,13 @@ export class MemoryNetwork {
     }
     if (result === 'stall') {
       await new Promise<void>(resolve => {
-        this.clock.startTimer(resolve, config.timeout ?? Infinity);
+        this.clock.startTimer(resolve, config.timeout || Infinity);
         config.signal?.addEventListener?.('abort', () => resolve());
       });
       throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);
     }
-    const data = typeof result.body === 'string' ? result.body : JSON.stringify(result.body);
-    const response = { status: result.status, statusText: '', headers: {}, config, data };
+    const body = await encodeBody(result.body, config);
+    const response = { status: result.status, statusText: '', config, ...body };
     if (result.status >= 400) {
       throw new AxiosError(`HTTP ${result.status}`, undefined, config, undefined, response);
     }
@@ -114,6 +114,15 @@ export class MemoryNetwork {
     this.openStreams.clear();
     streams.forEach(stream => stream.onClose(statusCode));
   }
+}
+
+async function encodeBody(body: unknown, config: InternalAxiosRequestConfig) {
+  if (body instanceof Blob) {
+    return { data: await body.arrayBuffer(), headers: { 'content-type': 'image/jpeg' } };
+  }
+  const text = typeof body === 'string' ? body : JSON.stringify(body);
+  const data = config.responseType === 'arraybuffer' ? new TextEncoder().encode(text).buffer : text;
+  return { data, headers: { 'content-type': 'application/json' } };
 }
 
 function toMemoryRequest(config: InternalAxiosRequestConfig): MemoryRequest {

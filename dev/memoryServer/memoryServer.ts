@@ -4,6 +4,7 @@ import { getOldestSyncedDate } from '../../src/domain/visitSchedule';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../../src/services/database/tables';
 import { type Account, Accounts } from './accounts';
 import { HttpError, type MemoryRequest, type MemoryResponse, type RouteHandler } from './http';
+import { MediaStore } from './mediaStore';
 import { type Author, mergeChange, type Outcome, type SyncChange } from './merge';
 import { type LogEntry, RecordStore } from './recordStore';
 
@@ -23,6 +24,7 @@ export class MemoryServer {
   /** Returns the refusal of a change, to stand in for the real server's checks. */
   checkChange: (change: SyncChange) => Outcome | null = () => null;
   private readonly routes = new Map<string, RouteHandler>();
+  readonly media = new MediaStore(this);
   private outcomes = new Map<string, Outcome & { revision: number }>();
 
   constructor(

@@ -9,7 +9,12 @@ export type TabParamList = {
 /** The screens of a signed-in member. Parameters hold ids and civil dates, never patient data. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DocumentCapture: { patientId: string; visitId: string };
+  DocumentViewer: { patientId: string; documentId: string };
+  MedicalPhoto: { patientId: string; visitId?: string };
   NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
+  PhotoComparison: { patientId: string; photoId: string };
+  PhotoViewer: { patientId: string; photoId: string };
   SyncStatus: undefined;
   VisitDetail: { visitId: string };
 };

@@ -5,6 +5,7 @@ from functools import cached_property
 from typing import Any
 
 from tournelle.media.models import Document, MedicalPhoto
+from tournelle.media.policy import DocumentPolicy, MedicalPhotoPolicy
 from tournelle.media.records import DocumentRecord, MedicalPhotoRecord
 from tournelle.notes.models import Note
 from tournelle.notes.policy import NotePolicy
@@ -53,8 +54,8 @@ ENTITIES = [
     Entity(Visit, VisitRecord, "visits", VisitPolicy()),
     Entity(VisitSeries, VisitSeriesRecord, "visitSeries"),
     Entity(Note, NoteRecord, "notes", NotePolicy()),
-    Entity(Document, DocumentRecord, "documents"),
-    Entity(MedicalPhoto, MedicalPhotoRecord, "medicalPhotos"),
+    Entity(Document, DocumentRecord, "documents", DocumentPolicy()),
+    Entity(MedicalPhoto, MedicalPhotoRecord, "medicalPhotos", MedicalPhotoPolicy()),
     Entity(Measurement, MeasurementRecord, "measurements", MeasurementPolicy()),
     Entity(Conflict, ConflictRecord, "conflicts", ConflictPolicy()),
 ]

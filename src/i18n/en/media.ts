@@ -1,5 +1,4 @@
 export const media = {
-  title: 'Documents and photos',
   documents: 'Documents',
   photos: 'Photos',
   page: 'Page {{number}}',
@@ -72,7 +71,6 @@ export const media = {
     comment: 'Comment',
     commentPlaceholder: 'Size, appearance, dressing…',
     privacy: 'Stays in the patient’s record, never in your gallery.',
-    save: 'Save photo',
     saved: 'Photo saved',
   },
   bodySites: {

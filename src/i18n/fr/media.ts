@@ -1,7 +1,6 @@
 import type { media as english } from '../en/media';
 
 export const media: typeof english = {
-  title: 'Documents et photos',
   documents: 'Documents',
   photos: 'Photos',
   page: 'Page {{number}}',
@@ -74,7 +73,6 @@ export const media: typeof english = {
     comment: 'Commentaire',
     commentPlaceholder: 'Taille, aspect, pansement…',
     privacy: 'Reste dans le dossier du patient, jamais dans votre galerie.',
-    save: 'Enregistrer la photo',
     saved: 'Photo enregistrée',
   },
   bodySites: {
