@@ -1,10 +1,15 @@
-import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
+import {
+  type CivilDate,
+  countDaysBetween,
+  getAgeInYears,
+  type Instant,
+  toCivilDate,
+  toCivilTime,
+} from '../domain/civilDates';
 import { i18n } from './i18n';
 
 const DATE_PATTERNS = {
@@ -32,17 +37,21 @@ const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [1, 'tomorrow'],
 ]);
 
-/** A `date` is civil (`yyyy-MM-dd`). An `instant` is ISO 8601, shown in the practice's time zone. */
+/** Instants are shown in the practice's time zone. */
 export interface Formatters {
-  formatDate(date: string, pattern?: keyof typeof DATE_PATTERNS): string;
+  formatDate(date: CivilDate, pattern?: keyof typeof DATE_PATTERNS): string;
   /** "Today", "Tomorrow", "Yesterday", "Tue 12 Jan", or "12 Jan 2025" in another year. */
-  formatRelativeDate(date: string): string;
+  formatRelativeDate(date: CivilDate): string;
+  /** The same for use inside a sentence: "tomorrow". */
+  formatDayInSentence(date: CivilDate): string;
   /** "07:12" */
-  formatTime(instant: string): string;
-  /** For use inside a sentence: "yesterday 19:20", "Tue 12 Jan 19:20". */
-  formatRelativeDateTime(instant: string): string;
+  formatTime(instant: Instant): string;
+  /** For use inside a sentence: "today 07:12", "Tue 12 Jan 19:20". */
+  formatRelativeDateTime(instant: Instant): string;
+  /** "07:12" today, and like `formatRelativeDateTime` on any other day. */
+  formatRecentTime(instant: Instant): string;
   /** "84 years" */
-  formatAge(birthDate: string): string;
+  formatAge(birthDate: CivilDate): string;
   /** "15 min" */
   formatDuration(minutes: number): string;
 }
@@ -51,33 +60,37 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function createFormatters(language: string, timeZone: string, today: string): Formatters {
+export function createFormatters(language: string, timeZone: string, today: CivilDate): Formatters {
   const t = i18n.getFixedT(language);
   const locale = language === 'fr' ? fr : enGB;
 
   const formatDate: Formatters['formatDate'] = (date, pattern = 'short') =>
     format(parseISO(date), DATE_PATTERNS[pattern], { locale });
 
-  const formatTime = (instant: string): string => format(new TZDate(instant, timeZone), 'HH:mm');
+  const formatTime = (instant: Instant): string => toCivilTime(instant, timeZone);
 
-  function formatDayInSentence(date: string): string {
-    const key = RELATIVE_DAY_KEYS.get(differenceInCalendarDays(parseISO(date), parseISO(today)));
+  function formatDayInSentence(date: CivilDate): string {
+    const key = RELATIVE_DAY_KEYS.get(countDaysBetween(today, date));
     if (key) {
       return t(`common.${key}`).toLowerCase();
     }
     return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
   }
 
+  const formatRelativeDateTime = (instant: Instant): string =>
+    `${formatDayInSentence(toCivilDate(instant, timeZone))} ${formatTime(instant)}`;
+
   return {
     formatDate,
+    formatDayInSentence,
     formatTime,
+    formatRelativeDateTime,
     formatRelativeDate: date => capitalize(formatDayInSentence(date)),
-    formatRelativeDateTime: instant => {
-      const date = format(new TZDate(instant, timeZone), 'yyyy-MM-dd');
-      return `${formatDayInSentence(date)} ${formatTime(instant)}`;
-    },
-    formatAge: birthDate =>
-      t('common.age', { count: differenceInYears(parseISO(today), parseISO(birthDate)) }),
+    formatRecentTime: instant =>
+      toCivilDate(instant, timeZone) === today
+        ? formatTime(instant)
+        : formatRelativeDateTime(instant),
+    formatAge: birthDate => t('common.age', { count: getAgeInYears(birthDate, today) }),
     formatDuration: minutes => t('common.minutes', { count: minutes }),
   };
 }

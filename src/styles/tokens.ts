@@ -10,6 +10,7 @@ export const sizes = {
   floatingButton: 56,
   /** Bottom padding that keeps a list's last row clear of the floating button. */
   floatingButtonClearance: 88,
+  listPaneWidth: 390,
   maxContentWidth: 720,
   maxDialogWidth: 520,
   twoPaneMinWidth: 768,

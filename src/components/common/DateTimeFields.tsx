@@ -2,7 +2,7 @@ import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { type ReactNode, useState } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
-import { usePracticeCalendar } from '../PracticeCalendarContext';
+import { useToday } from '../../store/useToday';
 import { DateTimePrompt } from './DateTimePrompt';
 import type { FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -28,7 +28,7 @@ function DateTimeField({
   ...fieldProps
 }: Props & { mode: 'date' | 'time' }): ReactNode {
   const { formatRelativeDate } = useFormatters();
-  const { today } = usePracticeCalendar();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
   const text = value && isDate ? formatRelativeDate(value) : value;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/tokens';
+import { SyncPill } from '../SyncPill';
 import { AppText } from './AppText';
 import { HeaderBand } from './HeaderBand';
 
@@ -17,10 +18,13 @@ export function TabHeader({ title, actions, children }: Props): ReactNode {
     <HeaderBand>
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" color="onHeader" style={styles.title}>
-            {title}
-          </AppText>
-          {actions}
+          <View style={styles.title}>
+            <AppText role="heading" variant="title" color="onHeader" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+            {actions}
+          </View>
+          <SyncPill />
         </View>
         {children}
       </View>
@@ -31,5 +35,5 @@ export function TabHeader({ title, actions, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   titleRow: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.touchTarget },
-  title: { flexGrow: 1 },
+  title: { alignItems: 'center', flexDirection: 'row', flexGrow: 1 },
 });

@@ -3,8 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { sizes } from '../../styles/tokens';
 
-const LIST_PANE_WIDTH = 390;
-
 const DetailPaneContext = createContext(false);
 
 /** Returns whether the window is wide enough to show a list beside its detail. */
@@ -40,6 +38,6 @@ export function TwoPaneLayout({ list, detail }: Props): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  listPane: { width: LIST_PANE_WIDTH },
+  listPane: { width: sizes.listPaneWidth },
   detailPane: { borderLeftWidth: 1 },
 });

@@ -16,6 +16,7 @@ export { useDiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
 export { Field } from './Field';
 export { FloatingButton } from './FloatingButton';
+export { FormSheet } from './FormSheet';
 export { FormTextField } from './FormTextField';
 export { HeaderBand } from './HeaderBand';
 export { HeaderOverlap } from './HeaderOverlap';

@@ -1,0 +1,89 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CareItem } from '../../domain/entities';
+import { toggleCareItem } from '../../services/actions/careChecklistActions';
+import { useRunAction } from '../../store/hooks';
+import type { RoundItem } from '../../store/queries/roundQueries';
+import { AppText, Checkbox, Divider, Icon, ListRow, useToast } from '../common';
+import { useCareChecklist } from './useCareChecklist';
+
+interface Props {
+  item: RoundItem;
+  /** Shows checkboxes. Otherwise the list shows what is planned, or what was performed. */
+  isEditable: boolean;
+}
+
+export function CareChecklist({ item, isEditable }: Props): ReactNode {
+  const runAction = useRunAction();
+  const { showError } = useToast();
+  const careItems = useCareChecklist(item);
+  return (
+    <View>
+      {careItems.map((careItem, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {isEditable ? (
+            <Checkbox
+              label={careItem.label}
+              description={careItem.instructions ?? undefined}
+              trailing={<ActCode careItem={careItem} />}
+              isChecked={careItem.isPerformed}
+              onChange={() =>
+                runAction(toggleCareItem, { visitId: item.id, index }).catch(showError)
+              }
+            />
+          ) : (
+            <CareRow careItem={careItem} isVisitDone={item.visit.status === 'done'} />
+          )}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function CareRow({
+  careItem,
+  isVisitDone,
+}: {
+  careItem: CareItem;
+  isVisitDone: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const trailing = <ActCode careItem={careItem} />;
+  if (isVisitDone && !careItem.isPerformed) {
+    return (
+      <ListRow
+        title={careItem.label}
+        subtitle={t('visit.care.notPerformed')}
+        leading={<Icon icon={faCircleXmark} color="danger" size={20} />}
+        trailing={trailing}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={careItem.label}
+      subtitle={careItem.instructions ?? undefined}
+      leading={
+        <Icon
+          icon={isVisitDone ? faCircleCheck : faKitMedical}
+          color={isVisitDone ? 'success' : 'primary'}
+          size={20}
+        />
+      }
+      trailing={trailing}
+    />
+  );
+}
+
+function ActCode({ careItem }: { careItem: CareItem }): ReactNode {
+  return careItem.actCode ? (
+    <AppText variant="caption" color="textMuted">
+      {careItem.actCode}
+    </AppText>
+  ) : null;
+}

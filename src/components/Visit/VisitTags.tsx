@@ -1,0 +1,75 @@
+import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faThumbtack } from '@fortawesome/free-solid-svg-icons/faThumbtack';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { isOpenStatus } from '../../domain/visitStatus';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { RoundItem } from '../../store/queries/roundQueries';
+import { spacing } from '../../styles/tokens';
+import { Tag } from '../common';
+import { formatColleagueName } from './names';
+
+interface Props {
+  item: RoundItem;
+  /** A row flags the highlighted notes. A card shows them, with the patient's alerts. */
+  variant: 'row' | 'card';
+}
+
+export function VisitTags({ item, variant }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { visit, patient, colleagueVisit } = item;
+  const hasInstruction =
+    isOpenStatus(item.displayedStatus) &&
+    item.nextVisitNotes.some(note => note.visitId !== visit.id);
+
+  const tags = [
+    variant === 'card' && patient?.alerts && (
+      <Tag key="alerts" tone="danger" icon={faTriangleExclamation} label={patient.alerts} />
+    ),
+    colleagueVisit && (
+      <Tag
+        key="colleague"
+        tone="colleague"
+        icon={faUserCheck}
+        label={t('visit.tags.visitedByColleague', {
+          name: formatColleagueName(colleagueVisit.practitionerName),
+          time: colleagueVisit.completedAt && formatTime(colleagueVisit.completedAt),
+        })}
+      />
+    ),
+    variant === 'row' && hasInstruction && (
+      <Tag
+        key="instruction"
+        tone="instruction"
+        icon={faThumbtack}
+        label={t('visit.tags.instruction')}
+      />
+    ),
+    item.isUnfinished && (
+      <Tag
+        key="unfinished"
+        tone="warning"
+        icon={faHourglassHalf}
+        label={t('visit.tags.unfinished')}
+      />
+    ),
+    visit.origin === 'unplanned' && (
+      <Tag key="unplanned" tone="primary" icon={faBolt} label={t('visit.tags.unplanned')} />
+    ),
+    visit.isLateEntry && (
+      <Tag key="lateEntry" icon={faClockRotateLeft} label={t('visit.tags.lateEntry')} />
+    ),
+  ].filter(Boolean);
+
+  return tags.length > 0 && <View style={styles.tags}>{tags}</View>;
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
+});

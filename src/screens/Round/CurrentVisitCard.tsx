@@ -1,0 +1,154 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faPenToSquare } from '@fortawesome/free-solid-svg-icons/faPenToSquare';
+import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Card,
+  IconText,
+  Notice,
+  StatusChip,
+  Touchable,
+} from '../../components/common';
+import { useExternalLinks } from '../../components/useExternalLinks';
+import { CareChecklist } from '../../components/Visit/CareChecklist';
+import { formatPatientName } from '../../components/Visit/names';
+import { useCareChecklist } from '../../components/Visit/useCareChecklist';
+import type { VisitProgress } from '../../components/Visit/useVisitProgress';
+import { VisitTags } from '../../components/Visit/VisitTags';
+import type { RoundItem } from '../../store/queries/roundQueries';
+import { useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+
+interface Props {
+  item: RoundItem;
+  progress: VisitProgress;
+  onOpen(visitId: string): void;
+  onAddNote(item: RoundItem): void;
+  onLongPress?(): void;
+}
+
+/** The next visit with Start, or a started one with its care items and Complete. */
+export function CurrentVisitCard({
+  item,
+  progress,
+  onOpen,
+  onAddNote,
+  onLongPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { openDirections } = useExternalLinks();
+  const careItems = useCareChecklist(item);
+  const { visit, patient } = item;
+  const isStarted = visit.status === 'inProgress';
+  return (
+    <Card testID="current-visit" style={[styles.card, { borderColor: colors.accent }]}>
+      <Touchable onPress={() => onOpen(item.id)} onLongPress={onLongPress} style={styles.summary}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" color="primary">
+            {t(isStarted ? 'round.now' : 'round.next', { time: visit.time })}
+          </AppText>
+          <StatusChip status={item.displayedStatus} />
+        </View>
+        <AppText variant="subtitle">{formatPatientName(patient)}</AppText>
+        {!isStarted && careItems.length > 0 && (
+          <AppText color="textMuted">
+            {careItems.map(careItem => careItem.label).join(', ')}
+          </AppText>
+        )}
+        {patient && (
+          <View style={styles.access}>
+            <IconText
+              icon={faLocationDot}
+              text={patient.address}
+              variant="caption"
+              color="textMuted"
+            />
+            {patient.accessInfo !== '' && (
+              <IconText
+                icon={faKey}
+                text={patient.accessInfo}
+                variant="caption"
+                color="textMuted"
+              />
+            )}
+          </View>
+        )}
+        <VisitTags item={item} variant="card" />
+      </Touchable>
+      {item.nextVisitNotes.map(note => (
+        <Notice
+          key={note.id}
+          tone="instruction"
+          title={note.visitId === item.id ? t('visit.notes.forNextVisit') : undefined}
+          message={note.text}
+        />
+      ))}
+      {isStarted && <CareChecklist item={item} isEditable />}
+      {isStarted ? (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={faPenToSquare}
+            label={t('visit.actions.addNote')}
+            onPress={() => onAddNote(item)}
+          />
+          <Button
+            icon={faCheck}
+            label={t('visit.actions.complete')}
+            isDisabled={progress.isLocked}
+            onPress={() => progress.complete(item, careItems)}
+          />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          {patient && (
+            <Button
+              variant="secondary"
+              icon={faDiamondTurnRight}
+              label={t('visit.actions.navigate')}
+              onPress={() => openDirections(patient)}
+            />
+          )}
+          <Button
+            icon={faPlay}
+            label={t('visit.actions.start')}
+            isDisabled={progress.isLocked}
+            onPress={() => progress.start(item)}
+          />
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderWidth: 2,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.md,
+  },
+  summary: { gap: 2 },
+  titleRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  access: {
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingTop: 2,
+    rowGap: 2,
+  },
+});

@@ -1,0 +1,152 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice, SegmentedControl } from '../../components/common';
+import { AddNoteSheet } from '../../components/Note/AddNoteSheet';
+import { ReorderableList } from '../../components/ReorderableList';
+import { formatPatientName } from '../../components/Visit/names';
+import { useVisitProgress } from '../../components/Visit/useVisitProgress';
+import { VisitRow } from '../../components/Visit/VisitRow';
+import type { DayPeriod } from '../../domain/visitSchedule';
+import type { Round, RoundItem } from '../../store/queries/roundQueries';
+import { sizes, spacing } from '../../styles/tokens';
+import { CurrentVisitCard } from './CurrentVisitCard';
+import { ReorderRow } from './ReorderRow';
+import { RoundAlerts } from './RoundAlerts';
+import type { RoundLayout } from './roundLayout';
+import { RoundSummary } from './RoundSummary';
+import { RoundToolbar } from './RoundToolbar';
+import { useMoveVisit } from './useMoveVisit';
+
+const PERIODS = ['morning', 'evening'] as const;
+
+interface Props {
+  round: Round;
+  layout: RoundLayout;
+  isToday: boolean;
+  selectedVisitId: string | undefined;
+  onChangePeriod(period: DayPeriod): void;
+  onOpenVisit(visitId: string): void;
+}
+
+export function RoundList({
+  round,
+  layout,
+  isToday,
+  selectedVisitId,
+  onChangePeriod,
+  onOpenVisit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { period, periodCounts, finishedItems, startedItems, plannedItems } = layout;
+  const progress = useVisitProgress();
+  const moveVisit = useMoveVisit(plannedItems);
+  const [isReorderRequested, setIsReorderRequested] = useState(false);
+  const [finishedExpansion, setFinishedExpansion] = useState<boolean | null>(null);
+  const [noteItem, setNoteItem] = useState<RoundItem | null>(null);
+
+  const canReorder = plannedItems.length > 1;
+  const isReordering = canReorder && isReorderRequested;
+  const isPeriodFinished = startedItems.length + plannedItems.length === 0;
+  const isFinishedExpanded = !isReordering && (finishedExpansion ?? (isPeriodFinished || !isToday));
+  const nextItem = startedItems.length === 0 ? plannedItems[0] : undefined;
+
+  function renderVisit(item: RoundItem, startDrag?: () => void): ReactNode {
+    const isCurrent =
+      isToday && (item.id === nextItem?.id || item.displayedStatus === 'inProgress');
+    return isCurrent ? (
+      <CurrentVisitCard
+        key={item.id}
+        item={item}
+        progress={progress}
+        onOpen={onOpenVisit}
+        onAddNote={setNoteItem}
+        onLongPress={startDrag}
+      />
+    ) : (
+      <VisitRow
+        key={item.id}
+        item={item}
+        isSelected={item.id === selectedVisitId}
+        onPress={onOpenVisit}
+        onLongPress={startDrag}
+      />
+    );
+  }
+
+  function renderReorderRow(item: RoundItem, startDrag: () => void): ReactNode {
+    const index = plannedItems.indexOf(item);
+    return (
+      <ReorderRow
+        item={item}
+        isFirst={index === 0}
+        isLast={index === plannedItems.length - 1}
+        onStartDrag={startDrag}
+        onMove={offset => moveVisit(index, index + offset)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <RoundSummary round={round} />
+      <View style={styles.header}>
+        <RoundAlerts unfinishedItems={round.unfinishedItems} onOpenVisit={onOpenVisit} />
+        {PERIODS.every(value => periodCounts[value] > 0) && (
+          <SegmentedControl
+            options={PERIODS.map(value => ({
+              value,
+              label: t(`round.periods.${value}`, { count: periodCounts[value] }),
+            }))}
+            value={period}
+            onChange={onChangePeriod}
+          />
+        )}
+        {isToday && isPeriodFinished && <Notice tone="success" message={t('round.allFinished')} />}
+        <RoundToolbar
+          finishedCount={finishedItems.length}
+          isFinishedExpanded={isFinishedExpanded}
+          onToggleFinished={() => setFinishedExpansion(!isFinishedExpanded)}
+          canReorder={canReorder}
+          isReordering={isReordering}
+          onToggleReordering={() => setIsReorderRequested(!isReordering)}
+        />
+        {isFinishedExpanded && finishedItems.map(item => renderVisit(item))}
+        {!isReordering && startedItems.map(item => renderVisit(item))}
+      </View>
+    </>
+  );
+
+  return (
+    // A step shifts the layout, so the second tap of a double tap could land on any control.
+    <View style={[styles.fill, progress.isLocked && styles.locked]}>
+      <ReorderableList
+        items={plannedItems}
+        renderItem={(item, startDrag) => (
+          <View style={styles.cell}>
+            {(isReordering ? renderReorderRow : renderVisit)(item, startDrag)}
+          </View>
+        )}
+        onMove={moveVisit}
+        header={header}
+        contentContainerStyle={styles.content}
+      />
+      {noteItem && (
+        <AddNoteSheet
+          patientId={noteItem.visit.patientId}
+          patientName={formatPatientName(noteItem.patient)}
+          visitId={noteItem.id}
+          onClose={() => setNoteItem(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  content: { paddingBottom: sizes.floatingButtonClearance },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  cell: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, HeaderOverlap } from '../../components/common';
+import { isOpenStatus } from '../../domain/visitStatus';
+import type { Round } from '../../store/queries/roundQueries';
+import { type ColorName, useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+
+const OVERSCROLL_HEIGHT = 1000;
+
+export function RoundSummary({ round }: { round: Round }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const statuses = round.items.map(item => item.displayedStatus);
+  const doneCount = statuses.filter(status => status === 'done').length;
+  const missedCount = statuses.filter(status => status === 'missed').length;
+  const divider = <View style={{ backgroundColor: colors.border, width: 1 }} />;
+  return (
+    <HeaderOverlap>
+      {/* Keeps the band whole while iOS lets the list be pulled past its top. */}
+      <View style={[styles.overscroll, { backgroundColor: colors.header }]} />
+      <Card style={styles.card}>
+        <Figure count={doneCount} label={t('round.summary.done')} color="success" />
+        {divider}
+        {missedCount > 0 ? (
+          <Figure count={missedCount} label={t('round.summary.missed')} color="danger" />
+        ) : (
+          <Figure
+            count={statuses.filter(isOpenStatus).length}
+            label={t('round.summary.toDo')}
+            color="neutral"
+          />
+        )}
+        {divider}
+        <Figure
+          count={round.unreadNoteCount}
+          label={t('round.summary.newNotes')}
+          color="instruction"
+        />
+      </Card>
+    </HeaderOverlap>
+  );
+}
+
+function Figure({
+  count,
+  label,
+  color,
+}: {
+  count: number;
+  label: string;
+  color: ColorName;
+}): ReactNode {
+  return (
+    <View accessible style={styles.figure}>
+      <AppText variant="title" color={color}>
+        {count}
+      </AppText>
+      <AppText variant="captionStrong" color={color} isCentered>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overscroll: {
+    height: OVERSCROLL_HEIGHT,
+    left: 0,
+    position: 'absolute',
+    right: 0,
+    top: -OVERSCROLL_HEIGHT,
+  },
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  figure: { alignItems: 'center', flex: 1 },
+});

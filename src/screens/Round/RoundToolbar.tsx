@@ -1,0 +1,73 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faSort } from '@fortawesome/free-solid-svg-icons/faSort';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, IconText, Touchable } from '../../components/common';
+import { sizes, spacing } from '../../styles/tokens';
+
+interface Props {
+  finishedCount: number;
+  isFinishedExpanded: boolean;
+  onToggleFinished(): void;
+  canReorder: boolean;
+  isReordering: boolean;
+  onToggleReordering(): void;
+}
+
+export function RoundToolbar(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const { finishedCount, isFinishedExpanded, canReorder, isReordering } = props;
+  if (finishedCount === 0 && !canReorder) {
+    return null;
+  }
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.start}>
+        {isReordering && (
+          <AppText variant="caption" color="textMuted" style={styles.hint}>
+            {t('round.reorder.hint')}
+          </AppText>
+        )}
+        {!isReordering && finishedCount > 0 && (
+          <Touchable
+            aria-expanded={isFinishedExpanded}
+            onPress={props.onToggleFinished}
+            style={styles.toggle}
+          >
+            <IconText
+              icon={isFinishedExpanded ? faChevronDown : faChevronRight}
+              text={t('round.finishedVisits', { count: finishedCount })}
+              variant="captionStrong"
+              color="textMuted"
+            />
+          </Touchable>
+        )}
+      </View>
+      {canReorder && (
+        <Button
+          variant="text"
+          icon={isReordering ? faCheck : faSort}
+          label={t(isReordering ? 'common.done' : 'round.reorder.start')}
+          accessibilityLabel={isReordering ? t('round.reorder.finish') : undefined}
+          onPress={props.onToggleReordering}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets already leave space above and below the text.
+  toolbar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  start: { flex: 1, paddingLeft: spacing.xs },
+  hint: { paddingVertical: spacing.sm },
+  toggle: { justifyContent: 'center', minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,52 @@
+import { type DayPeriod, getDayPeriod } from '../../domain/visitSchedule';
+import { isOpenStatus } from '../../domain/visitStatus';
+import type { RoundItem } from '../../store/queries/roundQueries';
+
+export interface RoundLayout {
+  period: DayPeriod;
+  periodCounts: Record<DayPeriod, number>;
+  /** The period's done, missed and cancelled visits. */
+  finishedItems: RoundItem[];
+  startedItems: RoundItem[];
+  plannedItems: RoundItem[];
+}
+
+function getPeriod(item: RoundItem): DayPeriod {
+  return getDayPeriod(item.visit.time);
+}
+
+/**
+ * Returns the period that the nurse is working on. It follows her progress instead of the clock:
+ * a late morning stays on screen, and a skipped morning visit does not hide a started evening.
+ */
+function getCurrentPeriod(items: readonly RoundItem[]): DayPeriod {
+  const eveningItems = items.filter(item => getPeriod(item) === 'evening');
+  const hasEveningBegun = eveningItems.some(item => item.displayedStatus === 'done');
+  const isPlanned = (item: RoundItem): boolean => item.displayedStatus === 'planned';
+  const currentItem =
+    items.find(item => item.displayedStatus === 'inProgress') ??
+    (hasEveningBegun ? eveningItems.find(isPlanned) : undefined) ??
+    items.find(isPlanned) ??
+    items[0];
+  return currentItem ? getPeriod(currentItem) : 'morning';
+}
+
+/** Splits a day's ordered `items`. `chosenPeriod` applies as long as it has visits. */
+export function getRoundLayout(
+  items: readonly RoundItem[],
+  chosenPeriod: DayPeriod | null,
+): RoundLayout {
+  const morning = items.filter(item => getPeriod(item) === 'morning');
+  const evening = items.filter(item => getPeriod(item) === 'evening');
+  const periodCounts = { morning: morning.length, evening: evening.length };
+  const period =
+    chosenPeriod && periodCounts[chosenPeriod] > 0 ? chosenPeriod : getCurrentPeriod(items);
+  const periodItems = period === 'morning' ? morning : evening;
+  return {
+    period,
+    periodCounts,
+    finishedItems: periodItems.filter(item => !isOpenStatus(item.displayedStatus)),
+    startedItems: periodItems.filter(item => item.displayedStatus === 'inProgress'),
+    plannedItems: periodItems.filter(item => item.displayedStatus === 'planned'),
+  };
+}

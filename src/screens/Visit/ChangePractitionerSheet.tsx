@@ -1,0 +1,72 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, FormSheet, Icon, ListRow, Notice, useToast } from '../../components/common';
+import { OverlapWarning } from '../../components/Visit/OverlapWarning';
+import type { Practitioner } from '../../domain/entities';
+import { placeVisits, reassignVisit } from '../../services/actions/visitScheduleActions';
+import { useMembership, useRunAction } from '../../store/hooks';
+import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
+import type { SheetProps } from './sectionProps';
+
+export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const runAction = useRunAction();
+  const user = useMembership().practitioner;
+  const { data: practitioners } = useGetPractitionersQuery();
+  const [assignee, setAssignee] = useState<Practitioner | null>(null);
+  const { id: visitId, practitionerId, date, time, durationMin } = detail.visit;
+  const candidates = practitioners?.filter(({ id, active }) => active && id !== practitionerId);
+
+  async function assignVisit(): Promise<void> {
+    if (!assignee) {
+      return;
+    }
+    const previousPlacements = await runAction(reassignVisit, {
+      visitId,
+      practitionerId: assignee.id,
+    });
+    onClose();
+    showToast({
+      message: t('visit.toasts.reassigned', { name: assignee.displayName }),
+      // Taking a visit back from a colleague needs the planning right.
+      onUndo: user.canPlan ? () => runAction(placeVisits, previousPlacements) : undefined,
+    });
+  }
+
+  return (
+    <FormSheet
+      title={t('visit.actions.changePractitioner')}
+      submitLabel={t('visit.schedule.assign')}
+      isSubmitDisabled={!assignee}
+      onSubmit={assignVisit}
+      onClose={onClose}
+    >
+      {candidates?.length === 0 && <Notice message={t('visit.schedule.noColleague')} />}
+      <View role="radiogroup" aria-label={t('visit.actions.changePractitioner')}>
+        {candidates?.map(candidate => (
+          <ListRow
+            key={candidate.id}
+            role="radio"
+            aria-checked={candidate.id === assignee?.id}
+            title={
+              candidate.id === user.id
+                ? t('common.selfName', { name: candidate.displayName })
+                : candidate.displayName
+            }
+            leading={<Avatar name={candidate.displayName} />}
+            trailing={
+              candidate.id === assignee?.id ? <Icon icon={faCircleCheck} size={22} /> : null
+            }
+            onPress={() => setAssignee(candidate)}
+          />
+        ))}
+      </View>
+      {assignee && (
+        <OverlapWarning slot={{ visitId, practitionerId: assignee.id, date, time, durationMin }} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card } from '../../components/common';
+import { HighlightedNote } from '../../components/Note/HighlightedNote';
+import { NoteItem } from '../../components/Note/NoteItem';
+import type { Note } from '../../domain/entities';
+import { isOpenStatus } from '../../domain/visitStatus';
+import { markNotesRead } from '../../services/actions/noteActions';
+import { useRunAction } from '../../store/hooks';
+import type { SectionProps } from './sectionProps';
+
+function useMarkNotesRead(notes: readonly Note[]): void {
+  const runAction = useRunAction();
+  useEffect(() => {
+    if (notes.length > 0) {
+      // If this fails the notes stay unread, which is the safe outcome.
+      runAction(markNotesRead, { noteIds: notes.map(note => note.id) }).catch(() => {});
+    }
+  }, [notes, runAction]);
+}
+
+export function HighlightedNotesSection({ detail }: SectionProps): ReactNode {
+  useMarkNotesRead(detail.nextVisitNotes);
+  return detail.nextVisitNotes.map(note => (
+    <HighlightedNote
+      key={note.id}
+      note={note}
+      isForThisVisit={
+        note.acknowledgedByVisitId === detail.id ||
+        (isOpenStatus(detail.displayedStatus) && note.visitId !== detail.id)
+      }
+    />
+  ));
+}
+
+export function LatestNotesSection({ detail }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  useMarkNotesRead(detail.latestNotes);
+  if (detail.latestNotes.length === 0 && detail.noteCount > 0) {
+    return null;
+  }
+  return (
+    <Card title={t('visit.notes.title')}>
+      {detail.latestNotes.map(note => (
+        <NoteItem key={note.id} note={note} />
+      ))}
+      {detail.noteCount === 0 && <AppText color="textMuted">{t('visit.notes.empty')}</AppText>}
+    </Card>
+  );
+}

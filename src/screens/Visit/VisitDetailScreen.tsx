@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import type { RootScreenProps } from '../../routes/types';
+import { VisitDetailView } from './VisitDetailView';
+
+export function VisitDetailScreen({ route }: RootScreenProps<'VisitDetail'>): ReactNode {
+  return <VisitDetailView visitId={route.params.visitId} />;
+}
