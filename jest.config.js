@@ -16,6 +16,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 30_000,
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],

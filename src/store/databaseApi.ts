@@ -41,7 +41,7 @@ interface DatabaseQuery<Result, Argument> {
 export function defineQuery<Result, Argument = void>(
   tables: readonly TableName[],
   read: (context: QueryContext, argument: Argument) => Promise<Result>,
-): DatabaseQuery<Result, Argument> {
+): DatabaseQuery<Result, NoInfer<Argument>> {
   return {
     providesTags: tables,
     // `shareStructure` replaces it.
