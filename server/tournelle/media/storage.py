@@ -2,6 +2,7 @@
 
 import os
 import shutil
+from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Self
@@ -40,11 +41,12 @@ class MediaFiles:
     async def write_page(self, page_number: int, jpeg: bytes) -> None:
         """Store `jpeg` durably and atomically. Raise FileExistsError if other bytes are stored."""
         await to_thread.run_sync(lambda: self.directory.mkdir(0o700, parents=True, exist_ok=True))
-        temporary_path = self._create_temporary_path()
+        page_path = self.get_page_path(page_number)
+        temporary_path = _create_temporary_path(page_path)
         try:
             async with aiofiles.open(temporary_path, "wb") as file:
                 await file.write(jpeg)
-            await to_thread.run_sync(self._publish_page, temporary_path, page_number)
+            await to_thread.run_sync(self._publish_page, temporary_path, page_path, jpeg)
         finally:
             await to_thread.run_sync(lambda: temporary_path.unlink(missing_ok=True))
 
@@ -52,7 +54,7 @@ class MediaFiles:
         """Publish all the files with one rename, so that a reader never sees a partial set."""
         contents = {self.get_scor_path(n).name: pdf for n, pdf in enumerate(files, 1)}
         contents |= {self.get_preview_path(n).name: png for n, png in enumerate(previews, 1)}
-        temporary_directory = self._create_temporary_path()
+        temporary_directory = _create_temporary_path(self._scor_directory)
         temporary_directory.mkdir()
         try:
             for name, content in contents.items():
@@ -66,6 +68,7 @@ class MediaFiles:
                 raise
         finally:
             shutil.rmtree(temporary_directory, ignore_errors=True)
+        _delete_abandoned_writes(self._scor_directory)
         _flush_to_disk(self.directory)
 
     def delete(self) -> None:
@@ -76,19 +79,31 @@ class MediaFiles:
     def _scor_directory(self) -> Path:
         return self.directory / "scor"
 
-    def _create_temporary_path(self) -> Path:
-        return self.directory / f".{uuid4()}.tmp"
-
-    def _publish_page(self, temporary_path: Path, page_number: int) -> None:
-        page_path = self.get_page_path(page_number)
+    def _publish_page(self, temporary_path: Path, page_path: Path, jpeg: bytes) -> None:
         if not page_path.exists():
-            _flush_to_disk(temporary_path)
-            temporary_path.replace(page_path)
-        elif page_path.read_bytes() != temporary_path.read_bytes():
+            # A concurrent upload of the page may publish first and delete `temporary_path`.
+            with suppress(FileNotFoundError):
+                _flush_to_disk(temporary_path)
+                temporary_path.replace(page_path)
+        if page_path.read_bytes() != jpeg:
             raise FileExistsError(page_path)
+        _delete_abandoned_writes(page_path)
         # The directories of the entity and of the practice may be new too.
         for directory in (self.directory, self.directory.parent, self.directory.parent.parent):
             _flush_to_disk(directory)
+
+
+def _create_temporary_path(target: Path) -> Path:
+    return target.with_name(f".{target.name}.{uuid4()}.tmp")
+
+
+def _delete_abandoned_writes(target: Path) -> None:
+    """Delete what killed processes left while they wrote `target`, which is now published."""
+    for path in target.parent.glob(f".{target.name}.*.tmp"):
+        if path.is_dir():
+            shutil.rmtree(path, ignore_errors=True)
+        else:
+            path.unlink(missing_ok=True)
 
 
 def _flush_to_disk(path: Path) -> None:
