@@ -1,6 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { InviteMemberScreen } from '../screens/Members/InviteMemberScreen';
+import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
+import { MembersScreen } from '../screens/Members/MembersScreen';
+import { ChangePasswordScreen } from '../screens/Settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
+import { EditPracticeScreen } from '../screens/Settings/EditPracticeScreen';
+import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
+import { useKeepScreenOn } from '../screens/Settings/useKeepScreenOn';
 import { VisitDetailScreen } from '../screens/Visit/VisitDetailScreen';
+import { useMembership } from '../store/hooks';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -8,10 +18,24 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** The tabs, and the detail screens that open over them. */
 export function RootNavigator(): ReactNode {
+  const { canPlan } = useMembership().practitioner;
+  useKeepScreenOn();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      {canPlan && (
+        <>
+          <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+          <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

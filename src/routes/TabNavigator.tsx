@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { RoundScreen } from '../screens/Round/RoundScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { renderTabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -10,6 +11,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Round" component={RoundScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

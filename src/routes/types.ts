@@ -4,11 +4,20 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Round: undefined;
+  Settings: undefined;
 };
 
 /** The screens of a signed-in member. Parameters hold ids and civil dates, never patient data. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Devices: { practitionerId: string } | undefined;
+  EditPractice: undefined;
+  EditProfile: undefined;
+  InviteMember: { practitionerId: string } | undefined;
+  MemberDetail: { practitionerId: string };
+  Members: undefined;
   DocumentCapture: { patientId: string; visitId: string };
   DocumentViewer: { patientId: string; documentId: string };
   MedicalPhoto: { patientId: string; visitId?: string };

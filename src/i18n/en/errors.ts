@@ -38,4 +38,25 @@ export const errors = {
   image_truncated: 'The image is damaged. Delete this item and take it again.',
   media_storage_full: 'The server is out of storage. The image stays here until there is room.',
   too_many_pages: 'A document holds at most 10 pages. Scan the others as a second document.',
+
+  // Accounts and practices
+  access_ended: 'Your access to this practice has ended.',
+  already_member: 'This account is already listed in a practice. Look under Members.',
+  changes_pending: 'Some of your work has not been sent. Sync it first.',
+  end_date_in_past: 'Choose today or a later date.',
+  incomplete_code: 'Enter the 6 digits from the e-mail.',
+  incomplete_join_code: 'A join code has 8 characters.',
+  invalid_code: 'This code is wrong or has expired. Check it, or ask for a new one.',
+  invalid_credentials: 'Wrong e-mail or password.',
+  invalid_email: 'Enter a valid e-mail address.',
+  invalid_input: 'This was not accepted. Check what you entered.',
+  invalid_postcode: 'A postcode has 5 digits.',
+  last_coordinator:
+    'The practice needs one permanent coordinator. Give a colleague the planning right first.',
+  member_inactive: 'Your account is inactive in this practice. Contact its coordinator.',
+  password_too_short: 'Use at least 12 characters.',
+  rate_limited: 'Too many attempts. Wait a while, then try again.',
+  service_unavailable: 'The service is unavailable. Please try again in a moment.',
+  unknown_join_code: 'Unknown join code. Check it with your coordinator.',
+  wrong_password: 'Wrong password.',
 };

@@ -1,6 +1,11 @@
+export { auth } from './auth';
 export { common } from './common';
+export { devices } from './devices';
 export { errors } from './errors';
 export { media } from './media';
+export { members } from './members';
+export { practiceForm } from './practiceForm';
 export { round } from './round';
+export { settings } from './settings';
 export { syncPill } from './syncPill';
 export { visit } from './visit';

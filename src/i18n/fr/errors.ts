@@ -42,4 +42,26 @@ export const errors: typeof english = {
   media_storage_full: 'Le serveur est plein. L’image reste ici en attendant.',
   too_many_pages:
     'Un document compte 10 pages au plus. Scannez les autres dans un second document.',
+
+  // Accounts and practices
+  access_ended: 'Votre accès à ce cabinet a pris fin.',
+  already_member: 'Ce compte figure déjà dans un cabinet. Voyez la liste des membres.',
+  changes_pending: 'Une partie de votre travail n’a pas été envoyée. Synchronisez-la d’abord.',
+  end_date_in_past: 'Choisissez aujourd’hui ou une date ultérieure.',
+  incomplete_code: 'Saisissez les 6 chiffres de l’e-mail.',
+  incomplete_join_code: 'Le code du cabinet compte 8 caractères.',
+  invalid_code: 'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un nouveau.',
+  invalid_credentials: 'Adresse e-mail ou mot de passe incorrect.',
+  invalid_email: 'Saisissez une adresse e-mail valide.',
+  invalid_input: 'Cette saisie n’a pas été acceptée. Vérifiez-la.',
+  invalid_postcode: 'Un code postal compte 5 chiffres.',
+  last_coordinator:
+    'Le cabinet doit garder une personne à sa coordination. Donnez d’abord le droit de planification à un(e) collègue.',
+  member_inactive:
+    'Votre compte est inactif dans ce cabinet. Contactez la personne qui le coordonne.',
+  password_too_short: 'Utilisez au moins 12 caractères.',
+  rate_limited: 'Trop de tentatives. Patientez un moment, puis réessayez.',
+  service_unavailable: 'Le service est indisponible. Réessayez dans un instant.',
+  unknown_join_code: 'Code inconnu. Vérifiez-le auprès de votre cabinet.',
+  wrong_password: 'Mot de passe incorrect.',
 };

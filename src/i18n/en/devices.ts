@@ -1,0 +1,20 @@
+export const devices = {
+  title: 'Devices',
+  memberTitle: 'Devices · {{name}}',
+  description: 'See the last sync, or revoke a lost phone',
+  unnamed: 'Unnamed device',
+  lastSync: 'Last synced {{time}}',
+  neverSynced: 'Never synced',
+  signedOut: 'Signed out',
+  revoked: 'Revoked',
+  revoke: 'Revoke',
+  revokeNamed: 'Revoke {{name}}',
+  confirmTitle: 'Revoke {{name}}?',
+  confirmMessage:
+    'It loses access now, and erases its patient data as soon as it is online. Signing in on it again with the password sends its unsent changes.',
+  revocationDone: '{{name}} has been revoked.',
+  lostTitle: 'Lost or stolen phone?',
+  lostMessage: 'Revoke it here. If the password was saved on it, that needs changing too.',
+  emptyTitle: 'No devices',
+  emptyMessage: 'A device appears here after its first sign-in.',
+};

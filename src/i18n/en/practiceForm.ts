@@ -1,0 +1,20 @@
+export const practiceForm = {
+  name: 'Practice name',
+  postcode: 'Postcode (optional)',
+  postcodeHint: 'Helps to find your patients’ addresses on the map.',
+  territory: 'Territory',
+  territoryHint: 'Sets the time of visits and the dialling code of phone numbers.',
+  territories: {
+    FR: 'Metropolitan France',
+    GP: 'Guadeloupe',
+    MQ: 'Martinique',
+    GF: 'French Guiana',
+    RE: 'Réunion',
+    YT: 'Mayotte',
+    PM: 'Saint Pierre and Miquelon',
+    BL: 'Saint Barthélemy',
+    MF: 'Saint Martin',
+    PF: 'French Polynesia (Tahiti)',
+    NC: 'New Caledonia',
+  },
+};

@@ -1,0 +1,80 @@
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
+import { faPeopleArrows } from '@fortawesome/free-solid-svg-icons/faPeopleArrows';
+import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
+import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import { useNavigation } from '@react-navigation/native';
+import { type ComponentProps, Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOutcomeToast } from '../../components/account/useOutcomeToast';
+import { Card, Divider, ListRow } from '../../components/common';
+import { type MemberSummary, useActivateMemberMutation } from '../../store/queries/memberQueries';
+import type { DeactivationType } from './DeactivationSheet';
+
+interface Props {
+  member: MemberSummary;
+  onDeactivate(type: DeactivationType): void;
+}
+
+export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reportOutcome = useOutcomeToast();
+  const [activateMember, { isLoading }] = useActivateMemberMutation();
+  const { practitioner, status, upcomingVisitCount: count } = member;
+  const { id: practitionerId, displayName: name } = practitioner;
+  const rows: ComponentProps<typeof ListRow>[] = [];
+
+  if (practitioner.authSubject) {
+    rows.push({
+      title: t('devices.title'),
+      subtitle: t('devices.description'),
+      icon: faMobileScreen,
+      onPress: () => navigation.navigate('Devices', { practitionerId }),
+    });
+  } else {
+    rows.push({
+      title: t(status === 'invited' ? 'members.invite.again' : 'members.invite.listed'),
+      icon: faPaperPlane,
+      onPress: () => navigation.navigate('InviteMember', { practitionerId }),
+    });
+  }
+  if (count > 0 && (status === 'inactive' || status === 'accessEnded')) {
+    rows.push({
+      title: t('members.handOver.action'),
+      subtitle: t('members.uncoveredVisits', { count }),
+      icon: faPeopleArrows,
+      onPress: () => onDeactivate('handOver'),
+    });
+  }
+  if (status !== 'inactive') {
+    const type = status === 'invited' ? 'cancelInvitation' : 'deactivate';
+    rows.push({
+      title: t(`members.${type}.action`),
+      icon: faUserSlash,
+      isDestructive: true,
+      trailing: null,
+      onPress: () => onDeactivate(type),
+    });
+  } else if (practitioner.authSubject) {
+    rows.push({
+      title: t('members.reactivate'),
+      icon: faUserCheck,
+      isDisabled: isLoading,
+      trailing: null,
+      onPress: () =>
+        reportOutcome(activateMember({ practitionerId }), t('members.reactivated', { name })),
+    });
+  }
+
+  return (
+    <Card isList>
+      {rows.map((row, index) => (
+        <Fragment key={row.title}>
+          {index > 0 && <Divider />}
+          <ListRow {...row} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,127 @@
+import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberList } from '../../components/account/useMemberList';
+import { useOutcomeToast } from '../../components/account/useOutcomeToast';
+import {
+  Avatar,
+  BackHeader,
+  Card,
+  ConfirmDialog,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  LoadingState,
+  Screen,
+  useToast,
+} from '../../components/common';
+import { formatPhoneNumber } from '../../domain/phoneNumbers';
+import type { RootScreenProps } from '../../routes/types';
+import { useMembership } from '../../store/hooks';
+import { type MemberSummary, useUpdateMemberMutation } from '../../store/queries/memberQueries';
+import { type Access, AccessCard } from './AccessCard';
+import { DeactivationSheet, type DeactivationType } from './DeactivationSheet';
+import { MemberActionsCard } from './MemberActionsCard';
+import { MemberStatusTag } from './MemberStatusTag';
+
+export function MemberDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MemberDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { memberList, error, refetch } = useMemberList();
+  const [deactivationType, setDeactivationType] = useState<DeactivationType>();
+  const members = memberList?.members ?? [];
+  const member = members.find(
+    ({ practitioner }) => practitioner.id === route.params.practitionerId,
+  );
+
+  function renderFallback(): ReactNode {
+    if (memberList) {
+      return <EmptyState icon={faUserSlash} title={t('members.notListed')} />;
+    }
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  }
+
+  return (
+    <Screen header={<BackHeader title={t('members.detailTitle')} />}>
+      {member ? (
+        <>
+          <IdentityCard member={member} />
+          {member.status !== 'inactive' && <MemberAccess member={member} />}
+          <MemberActionsCard member={member} onDeactivate={setDeactivationType} />
+        </>
+      ) : (
+        renderFallback()
+      )}
+      {member && deactivationType && (
+        <DeactivationSheet
+          type={deactivationType}
+          member={member}
+          colleagues={members.filter(other => other !== member && other.status === 'active')}
+          onClose={() => setDeactivationType(undefined)}
+          onDone={() => {
+            const name = member.practitioner.displayName;
+            showToast({ message: t(`members.${deactivationType}.done`, { name }) });
+            setDeactivationType(undefined);
+            if (navigation.isFocused()) {
+              navigation.goBack();
+            }
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function IdentityCard({ member }: { member: MemberSummary }): ReactNode {
+  const { phoneRegion } = useMembership().practice;
+  const { displayName, email, phone } = member.practitioner;
+  return (
+    <Card isList>
+      <ListRow
+        title={displayName}
+        subtitle={phone ? `${email}\n${formatPhoneNumber(phone, phoneRegion)}` : email}
+        leading={<Avatar name={displayName} size={52} />}
+        trailing={<MemberStatusTag status={member.status} />}
+      />
+    </Card>
+  );
+}
+
+function MemberAccess({ member: { practitioner } }: { member: MemberSummary }): ReactNode {
+  const { t } = useTranslation();
+  const reportOutcome = useOutcomeToast();
+  const isSelf = useMembership().practitioner.id === practitioner.id;
+  const [updateMember, { isLoading }] = useUpdateMemberMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function saveAccess(fields: Partial<Access>): Promise<void> {
+    setIsConfirming(false);
+    const request = updateMember({ practitionerId: practitioner.id, ...fields });
+    return reportOutcome(request, t('members.access.saved'));
+  }
+
+  return (
+    <>
+      <AccessCard
+        access={practitioner}
+        isDisabled={isLoading}
+        onChange={fields =>
+          isSelf && fields.canPlan === false ? setIsConfirming(true) : saveAccess(fields)
+        }
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('members.access.resignTitle')}
+          message={t('members.access.resignMessage')}
+          confirmLabel={t('members.access.resign')}
+          isDestructive
+          onConfirm={() => saveAccess({ canPlan: false })}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberList } from '../../components/account/useMemberList';
+import {
+  BackHeader,
+  Button,
+  Card,
+  Divider,
+  ErrorState,
+  LoadingState,
+  Screen,
+} from '../../components/common';
+import type { RootScreenProps } from '../../routes/types';
+import type { MemberSummary } from '../../store/queries/memberQueries';
+import { JoinRequestCard } from './JoinRequestCard';
+import { MemberRow } from './MemberRow';
+import { PracticeCodeCard } from './PracticeCodeCard';
+
+export function MembersScreen({ navigation }: RootScreenProps<'Members'>): ReactNode {
+  const { t } = useTranslation();
+  const { memberList, error, refetch } = useMemberList();
+  const header = <BackHeader title={t('members.title')} />;
+  if (!memberList) {
+    return (
+      <Screen header={header}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+
+  const selectMembers = (...statuses: MemberSummary['status'][]): MemberSummary[] =>
+    memberList.members.filter(({ status }) => statuses.includes(status));
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={t('members.invite.title')}
+          icon={faUserPlus}
+          onPress={() => navigation.navigate('InviteMember')}
+        />
+      }
+    >
+      {selectMembers('awaitingApproval').map(({ practitioner }) => (
+        <JoinRequestCard key={practitioner.id} practitioner={practitioner} />
+      ))}
+      <MemberGroup
+        title={t('members.team')}
+        members={selectMembers('active', 'invited', 'notInvited')}
+      />
+      <PracticeCodeCard joinCode={memberList.joinCode} />
+      <MemberGroup title={t('members.former')} members={selectMembers('accessEnded', 'inactive')} />
+    </Screen>
+  );
+}
+
+function MemberGroup({ title, members }: { title: string; members: MemberSummary[] }): ReactNode {
+  if (members.length === 0) {
+    return null;
+  }
+  return (
+    <Card isList title={title}>
+      {members.map((member, index) => (
+        <Fragment key={member.practitioner.id}>
+          {index > 0 && <Divider />}
+          <MemberRow member={member} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

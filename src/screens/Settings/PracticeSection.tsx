@@ -1,0 +1,50 @@
+import { faHouseMedical } from '@fortawesome/free-solid-svg-icons/faHouseMedical';
+import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberList } from '../../components/account/useMemberList';
+import { useRoleDescription } from '../../components/account/useRoleDescription';
+import { Card, Divider, ListRow, Tag } from '../../components/common';
+import { useMembership } from '../../store/hooks';
+
+export function PracticeSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { practice, practitioner } = useMembership();
+  const roleDescription = useRoleDescription(practitioner);
+  return (
+    <Card isList title={t('settings.practice')}>
+      <ListRow
+        title={practice.name}
+        subtitle={roleDescription}
+        icon={faHouseMedical}
+        onPress={practitioner.canPlan ? () => navigation.navigate('EditPractice') : undefined}
+      />
+      {practitioner.canPlan && (
+        <>
+          <Divider />
+          <MembersRow />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function MembersRow(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { memberList } = useMemberList();
+  const count = memberList?.members.filter(({ status }) => status === 'awaitingApproval').length;
+  return (
+    <ListRow
+      title={t('members.title')}
+      subtitle={t('settings.membersDescription')}
+      icon={faUserGroup}
+      trailing={
+        count ? <Tag tone="warning" label={t('members.requestCount', { count })} /> : undefined
+      }
+      onPress={() => navigation.navigate('Members')}
+    />
+  );
+}
