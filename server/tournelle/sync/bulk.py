@@ -5,10 +5,9 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
+import orjson
 from sqlalchemy import ARRAY, ColumnElement, Table, TextClause, Uuid, any_, literal, text
 from sqlmodel import Session, SQLModel, col
-
-from tournelle.sync.serialization import encode_json
 
 
 def get_table(model: type[SQLModel]) -> Table:
@@ -45,4 +44,5 @@ def insert_rows(
     """Insert `rows`, each of which maps every column's name to its value."""
     if rows:
         statement = build_insert_statement(get_table(model), replaces_existing)
-        session.connection().execute(statement, {"rows": encode_json(rows).decode()})
+        rows_json = orjson.dumps(rows, option=orjson.OPT_UTC_Z).decode()
+        session.connection().execute(statement, {"rows": rows_json})

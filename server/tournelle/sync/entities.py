@@ -1,7 +1,6 @@
 """The registry of synced entities. An entity without a policy is read-only for devices."""
 
 from dataclasses import dataclass
-from functools import cached_property
 from typing import Any
 
 from tournelle.media.models import Document, MedicalPhoto
@@ -15,7 +14,6 @@ from tournelle.patients.policy import CarePlanItemPolicy, MeasurementPolicy, Pat
 from tournelle.patients.schemas import CarePlanItemRecord, MeasurementRecord, PatientRecord
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.practices.records import PracticeRecord, PractitionerRecord
-from tournelle.schemas import JsonObject
 from tournelle.sync.base import SyncedRecord, SyncedRow
 from tournelle.sync.conflict_policy import ConflictPolicy
 from tournelle.sync.models import Conflict
@@ -33,17 +31,6 @@ class Entity:
     # The key of the entity's records in a pull.
     collection_name: str
     policy: Policy[Any] | None = None
-
-    @cached_property
-    def columns_by_field(self) -> dict[str, str]:
-        """Map each JSON field of the record to its column."""
-        fields = self.record_schema.model_fields
-        return {field.alias or name: name for name, field in fields.items()}
-
-    def build_record(self, row: SyncedRow) -> JsonObject:
-        record = {field: getattr(row, name) for field, name in self.columns_by_field.items()}
-        record["rev"] = str(row.rev)
-        return record
 
 
 ENTITIES = [

@@ -3,11 +3,11 @@
 from datetime import timedelta
 from functools import cache
 
+from orjson import Fragment
 from sqlalchemy import (
     ColumnElement,
     DateTime,
     Executable,
-    String,
     bindparam,
     cast,
     func,
@@ -20,13 +20,17 @@ from sqlmodel import Session
 
 from tournelle.accounts.access import Member
 from tournelle.clock import get_civil_date, get_current_time
-from tournelle.practices.models import Practice
+from tournelle.practices.records import PracticeRecord
 from tournelle.schemas import JsonObject
+from tournelle.sync.base import EntityName
 from tournelle.sync.bulk import get_table
 from tournelle.sync.entities import ENTITIES, ENTITIES_BY_NAME, Entity
-from tournelle.sync.models import Conflict
+from tournelle.sync.records import (
+    build_member_parameters,
+    build_record_json,
+    build_visibility_conditions,
+)
 from tournelle.sync.revisions import get_latest_revision
-from tournelle.sync.writer import get_practice_column
 from tournelle.visits.models import Visit
 
 VISIT_WINDOW = timedelta(days=60)
@@ -35,12 +39,7 @@ VISIT_WINDOW = timedelta(days=60)
 def build_conditions(entity: Entity) -> list[ColumnElement[bool]]:
     """Match the entity's rows that changed after `since` and that the member receives."""
     columns = get_table(entity.model).columns
-    conditions = [
-        get_practice_column(entity.model) == bindparam("practice_id"),
-        columns.rev > bindparam("since"),
-    ]
-    if entity.model is Conflict:
-        conditions.append(columns.recipient_id == bindparam("practitioner_id"))
+    conditions = [*build_visibility_conditions(entity), columns.rev > bindparam("since")]
     if entity.model is Visit:
         # A visit that was moved out of the window is sent too, since a device may still hold it.
         moved_at = cast(columns.field_writes["schedule"]["updated_at"].astext, DateTime(True))
@@ -73,14 +72,19 @@ def build_page_statement() -> Executable:
 
 @cache
 def build_records_statement(entity: Entity) -> Executable:
-    """Select the record's columns in order, followed by `deleted_at`."""
+    """Select the entity's records as one comma-separated text, and its deleted ids."""
     columns = get_table(entity.model).columns
-    record_columns = [
-        cast(columns.rev, String) if name == "rev" else columns[name]
-        for name in entity.columns_by_field.values()
-    ]
-    return select(*record_columns, columns.deleted_at).where(
-        *build_conditions(entity), columns.rev <= bindparam("last_rev")
+    # A patient's records repeat many values, so they compress better when they are adjacent.
+    sort_column = columns.get("patient_id", columns.rev)
+    rows = (
+        select(columns.id, columns.deleted_at, build_record_json(entity).label("json"))
+        .where(*build_conditions(entity), columns.rev <= bindparam("last_rev"))
+        .order_by(sort_column, columns.rev)
+        .subquery()
+    )
+    return select(
+        func.string_agg(rows.c.json, literal_column("','")).filter(rows.c.deleted_at.is_(None)),
+        func.array_agg(rows.c.id).filter(rows.c.deleted_at.is_not(None)),
     )
 
 
@@ -91,9 +95,7 @@ def pull_records(session: Session, *, member: Member, since: int, limit: int) ->
     latest_rev, latest_checkpoint = get_latest_revision(session, practice_id=practice_id)
 
     now = get_current_time()
-    parameters = {
-        "practice_id": practice_id,
-        "practitioner_id": member.practitioner.id,
+    parameters = build_member_parameters(member) | {
         "first_date": get_civil_date(now, member.practice.time_zone) - VISIT_WINDOW,
         "since": since,
         "limit": limit,
@@ -112,9 +114,12 @@ def pull_records(session: Session, *, member: Member, since: int, limit: int) ->
         **{entity.collection_name: [] for entity in ENTITIES},
         "deletions": [],
     }
-    for summary in summaries:
-        add_records(session, page, ENTITIES_BY_NAME[summary.entity], parameters, last_rev)
-    restrict_join_code(session, page, member, parameters, latest_rev)
+    entity_names = {summary.entity for summary in summaries}
+    for entity_name in entity_names - {EntityName.PRACTICE}:
+        add_records(session, page, ENTITIES_BY_NAME[entity_name], parameters, last_rev)
+    # A change of the member's planning right changes her record of the practice.
+    if entity_names & {EntityName.PRACTICE, EntityName.PRACTITIONER}:
+        page["practices"] = [build_practice_record(session, member)]
     return page
 
 
@@ -122,25 +127,19 @@ def add_records(
     session: Session, page: JsonObject, entity: Entity, parameters: JsonObject, last_rev: int
 ) -> None:
     statement = build_records_statement(entity)
-    field_names = list(entity.columns_by_field)
-    for row in session.connection().execute(statement, parameters | {"last_rev": last_rev}).all():
-        if row[-1] is None:
-            page[entity.collection_name].append(dict(zip(field_names, row, strict=False)))
-        else:
-            page["deletions"].append({"entity": entity.model.entity_name, "entityId": row.id})
+    result = session.connection().execute(statement, parameters | {"last_rev": last_rev})
+    records, deleted_ids = result.one()
+    page[entity.collection_name] = Fragment(f"[{records or ''}]")
+    page["deletions"] += [
+        {"entity": entity.model.entity_name, "entityId": row_id} for row_id in deleted_ids or ()
+    ]
 
 
-def restrict_join_code(
-    session: Session, page: JsonObject, member: Member, parameters: JsonObject, latest_rev: int
-) -> None:
-    """Give `joinCode` to coordinators only, and resend it when the member's rights may differ."""
-    can_plan = member.practitioner.can_plan
-    for record in page["practitioners"]:
-        if record["id"] == member.practitioner.id:
-            can_plan = record["canPlan"]
-            if not page["practices"]:
-                entity = ENTITIES_BY_NAME[Practice.entity_name]
-                add_records(session, page, entity, parameters | {"since": 0}, latest_rev)
-    if not can_plan:
-        for record in page["practices"]:
-            record["joinCode"] = None
+def build_practice_record(session: Session, member: Member) -> JsonObject:
+    # Both rows were read before the snapshot began.
+    session.refresh(member.practice)
+    session.refresh(member.practitioner)
+    record = PracticeRecord.model_validate(member.practice)
+    if not member.practitioner.can_plan:
+        record.join_code = None
+    return record.model_dump(mode="json")

@@ -8,6 +8,7 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
+from orjson import Fragment
 from pydantic import ValidationError
 from sqlmodel import Session, select
 
@@ -27,8 +28,9 @@ from tournelle.sync.base import EntityName, SyncedRow
 from tournelle.sync.bulk import insert_rows, match_ids
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.entities import ENTITIES_BY_NAME, MODELS_BY_TABLE_NAME
-from tournelle.sync.models import ChangeOutcome, Conflict, Operation
+from tournelle.sync.models import ChangeOutcome, Operation
 from tournelle.sync.policy import Policy
+from tournelle.sync.records import select_records_by_id
 from tournelle.sync.revisions import check_checkpoint
 from tournelle.sync.schemas import MalformedChange, SyncChange
 from tournelle.sync.writer import Writer, open_writer
@@ -57,8 +59,10 @@ def push_changes(
         store_outcomes(writer, new_outcomes)
 
     outcomes |= new_outcomes
-    load_changed_rows(writer, (change for change in changes if isinstance(change, SyncChange)))
-    results = [build_result(writer, member, change, outcomes[change.id]) for change in changes]
+    records = load_records(session, member, changes)
+    results = [
+        build_result(change, outcomes[change.id], records.get(change.id)) for change in changes
+    ]
     return {"results": results, "checkpoint": writer.checkpoint}
 
 
@@ -79,8 +83,7 @@ def apply_changes(
         practitioner=member.practitioner,
         edits=list(edits.values()),
     )
-    load_changed_rows(writer, context.edits)
-    load_referenced_rows(writer, context.edits)
+    load_rows(writer, context.edits)
     for change_id, edit in edits.items():
         try:
             apply_edit(context, edit)
@@ -157,26 +160,16 @@ def check_references(writer: Writer, edit: Edit) -> None:
             raise MissingReferenceError(ErrorCode.MISSING_REFERENCE, message)
 
 
-def load_rows(writer: Writer, keys: Iterable[tuple[type[SyncedRow], UUID]]) -> None:
+def load_rows(writer: Writer, edits: Iterable[Edit]) -> None:
+    """Read the rows that the edits change or refer to, in one query for each table."""
     ids_by_model: dict[type[SyncedRow], set[UUID]] = defaultdict(set)
-    for model, row_id in keys:
-        ids_by_model[model].add(row_id)
+    for edit in edits:
+        policy = get_policy(edit.entity)
+        ids_by_model[policy.model].add(edit.entity_id)
+        for table_name, row_id in policy.list_references(edit.values):
+            ids_by_model[MODELS_BY_TABLE_NAME[table_name]].add(row_id)
     for model, row_ids in ids_by_model.items():
         writer.load_rows(model, row_ids)
-
-
-def load_changed_rows(writer: Writer, changes: Iterable[Edit | SyncChange]) -> None:
-    keys = ((ENTITIES_BY_NAME[change.entity].model, change.entity_id) for change in changes)
-    load_rows(writer, keys)
-
-
-def load_referenced_rows(writer: Writer, edits: Iterable[Edit]) -> None:
-    keys = (
-        (MODELS_BY_TABLE_NAME[table_name], row_id)
-        for edit in edits
-        for table_name, row_id in get_policy(edit.entity).list_references(edit.values)
-    )
-    load_rows(writer, keys)
 
 
 def load_outcomes(writer: Writer, changes: Sequence[PushedChange]) -> dict[UUID, Outcome]:
@@ -205,26 +198,32 @@ def store_outcomes(writer: Writer, outcomes: dict[UUID, Outcome]) -> None:
     insert_rows(writer.session, ChangeOutcome, rows)
 
 
-def build_result(
-    writer: Writer, member: Member, change: PushedChange, outcome: Outcome
-) -> JsonObject:
+def load_records(
+    session: Session, member: Member, changes: Sequence[PushedChange]
+) -> dict[UUID, Fragment]:
+    """Return each change's record by change id, unless the member could not pull it."""
+    if member.is_push_only:
+        return {}
+    changes_by_entity: dict[EntityName, list[SyncChange]] = defaultdict(list)
+    for change in changes:
+        if isinstance(change, SyncChange) and ENTITIES_BY_NAME[change.entity].policy:
+            changes_by_entity[change.entity].append(change)
+
+    records: dict[UUID, Fragment] = {}
+    for entity_name, entity_changes in changes_by_entity.items():
+        row_ids = [change.entity_id for change in entity_changes]
+        records_by_row_id = select_records_by_id(session, member, entity_name, row_ids)
+        for change in entity_changes:
+            if record := records_by_row_id.get(change.entity_id):
+                records[change.id] = record
+    return records
+
+
+def build_result(change: PushedChange, outcome: Outcome, record: Fragment | None) -> JsonObject:
     return {
         "changeId": change.id,
         "statusCode": outcome.status_code,
         "errorCode": outcome.error_code,
         "message": outcome.message,
-        "record": build_visible_record(writer, member, change),
+        "record": record,
     }
-
-
-def build_visible_record(writer: Writer, member: Member, change: PushedChange) -> JsonObject | None:
-    """Return the change's record, unless the member could not pull it."""
-    if member.is_push_only or isinstance(change, MalformedChange):
-        return None
-    entity = ENTITIES_BY_NAME[change.entity]
-    row = writer.get_row(entity.model, change.entity_id)
-    if row is None or row.deleted_at or entity.policy is None:
-        return None
-    if isinstance(row, Conflict) and row.recipient_id != member.practitioner.id:
-        return None
-    return entity.build_record(row)

@@ -39,7 +39,10 @@ def pull_records(
     """Return the records that changed after `since`. 410 means that the server was restored."""
     check_cursor(session, practice_id=member.practice.id, since=since, checkpoint=checkpoint)
     progress.commit_progress(session, device_id=member.device_id, rev=since)
-    return build_json_response(pull.pull_records(session, member=member, since=since, limit=limit))
+    page = pull.pull_records(session, member=member, since=since, limit=limit)
+    # A rollback would make psycopg discard the connection's prepared statements.
+    session.commit()
+    return build_json_response(page)
 
 
 @router.post(

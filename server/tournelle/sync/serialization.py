@@ -1,4 +1,4 @@
-"""JSON encoding of rows without schema validation, which is several times slower."""
+"""JSON encoding without schema validation, for the large bodies of pull and push."""
 
 from collections.abc import Mapping
 from datetime import date, datetime

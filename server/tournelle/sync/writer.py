@@ -13,7 +13,6 @@ from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
 from sqlalchemy import Column, ColumnElement, text
-from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import Session, col, select
 
 from tournelle.clock import get_current_time
@@ -48,7 +47,8 @@ def get_practice_column(model: type[SyncedRow]) -> Column[UUID]:
 
 
 def get_column_values(row: SyncedRow) -> Values:
-    return {name: getattr(row, name) for name in type(row).model_fields}
+    values = vars(row)
+    return {name: values[name] for name in type(row).model_fields}
 
 
 class Writer:
@@ -175,8 +175,7 @@ class Writer:
 
     def _assign_values(self, row: SyncedRow, values: Values) -> None:
         # A plain assignment would make the session issue an UPDATE of its own for each row.
-        for name, value in values.items():
-            set_committed_value(row, name, value)
+        vars(row).update(values)
 
     def _stage_write(
         self,
