@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, update
+from sqlalchemy import bindparam, func, update
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -13,14 +13,16 @@ from tournelle.clock import get_current_time
 from tournelle.errors import ErrorCode, NotFoundError
 from tournelle.practices.models import Practitioner
 
+UPDATE_LAST_SYNC = (
+    update(Device)
+    .where(col(Device.id) == bindparam("device_id"))
+    .values(last_synced_rev=bindparam("rev"), last_synced_at=bindparam("synced_at"))
+)
+
 
 def record_device_sync(session: Session, *, device_id: UUID, rev: int) -> None:
-    session.exec(
-        update(Device)
-        .where(col(Device.id) == device_id)
-        .values(last_synced_rev=rev, last_synced_at=get_current_time())
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {"device_id": device_id, "rev": rev, "synced_at": get_current_time()}
+    session.connection().execute(UPDATE_LAST_SYNC, parameters)
 
 
 def list_devices(

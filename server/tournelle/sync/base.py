@@ -1,13 +1,14 @@
 """The base classes of synced tables, of their records and of their `changedFields`."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, ClassVar
+from typing import Any, ClassVar, Self, cast
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import class_mapper
 from sqlalchemy.schema import SchemaItem
 from sqlmodel import Field, SQLModel
 
@@ -55,6 +56,20 @@ class SyncedRow(SQLModel):
     deleted_at: datetime | None = None
     # The last write of each merge group since the creation: see `FieldWrite`.
     field_writes: JsonObject = Field(default_factory=dict, sa_type=JSONB)
+
+    @classmethod
+    def build_row(cls, values: Values) -> Self:
+        """Like the constructor, without its per-attribute events: use it for many rows."""
+        row: Self = class_mapper(cls).class_manager.new_instance()
+        for name, field in cls.model_fields.items():
+            if name in values:
+                vars(row)[name] = values[name]
+            elif field.is_required():
+                raise ValueError(f"{cls.entity_name} requires a value for {name}")
+            else:
+                factory = cast("Callable[[], object] | None", field.default_factory)
+                vars(row)[name] = factory() if factory else field.default
+        return row
 
     @classmethod
     def get_merge_group(cls, column_name: str) -> str:

@@ -1,21 +1,38 @@
 """Reads or inserts any number of rows in one statement with one parameter."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ARRAY, ColumnElement, Table, TextClause, Uuid, any_, literal, text
-from sqlmodel import Session, SQLModel, col
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Table,
+    Text,
+    TextClause,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    text,
+)
+from sqlmodel import Session, SQLModel
 
 
 def get_table(model: type[SQLModel]) -> Table:
     return SQLModel.metadata.tables[str(model.__tablename__)]
 
 
-def match_ids(id_column: UUID, ids: Sequence[UUID]) -> ColumnElement[bool]:
-    return col(id_column) == any_(literal(ids, ARRAY(Uuid)))
+def match_ids(id_column: ColumnElement[UUID]) -> ColumnElement[bool]:
+    """Match the ids in the `ids` parameter, whose value comes from `format_ids`."""
+    return id_column == any_(cast(bindparam("ids", type_=Text), ARRAY(Uuid)))
+
+
+def format_ids(ids: Iterable[UUID]) -> str:
+    """Return an array literal, which is much faster to send than a list."""
+    return "{" + ",".join(row_id.hex for row_id in ids) + "}"
 
 
 @cache

@@ -76,7 +76,7 @@ class Policy(Generic[Row]):
         if missing_columns := get_required_columns(self.model) - set(values):
             message = f"Missing fields: {format_field_names(missing_columns)}"
             raise InvalidInputError(ErrorCode.INVALID_INPUT, message)
-        row = self.model(**values)
+        row = self.model.build_row(values)
         self.check_create(context, edit, row)
         return context.writer.create_row(row, author=edit.author)
 

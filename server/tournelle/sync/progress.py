@@ -10,10 +10,12 @@ from tournelle.accounts.models import Account, Device
 from tournelle.practices.models import Practitioner
 from tournelle.sync.schemas import SyncProgress
 
+# Every pull reports its progress again, so that commit need not wait for the disk.
+DISABLE_SYNCHRONOUS_COMMIT = text("SET LOCAL synchronous_commit = off")
+
 
 def commit_progress(session: Session, *, device_id: UUID, rev: int) -> None:
-    # Every pull reports its progress again, so this commit does not wait for the disk.
-    session.connection().execute(text("SET LOCAL synchronous_commit = off"))
+    session.connection().execute(DISABLE_SYNCHRONOUS_COMMIT)
     record_device_sync(session, device_id=device_id, rev=rev)
     session.commit()
 

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from orjson import Fragment
 from pydantic import ValidationError
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from tournelle.accounts.access import Member
@@ -25,7 +26,7 @@ from tournelle.errors import (
 from tournelle.schemas import JsonObject
 from tournelle.sync.authorship import MAX_CLOCK_LEAD, Author
 from tournelle.sync.base import EntityName, SyncedRow
-from tournelle.sync.bulk import insert_rows, match_ids
+from tournelle.sync.bulk import format_ids, get_table, insert_rows, match_ids
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.entities import ENTITIES_BY_NAME, MODELS_BY_TABLE_NAME
 from tournelle.sync.models import ChangeOutcome, Operation
@@ -36,6 +37,11 @@ from tournelle.sync.schemas import MalformedChange, SyncChange
 from tournelle.sync.writer import Writer, open_writer
 
 PushedChange = SyncChange | MalformedChange
+
+SELECT_OUTCOMES = select(ChangeOutcome).where(
+    ChangeOutcome.practice_id == bindparam("practice_id"),
+    match_ids(get_table(ChangeOutcome).columns.change_id),
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -173,13 +179,11 @@ def load_rows(writer: Writer, edits: Iterable[Edit]) -> None:
 
 
 def load_outcomes(writer: Writer, changes: Sequence[PushedChange]) -> dict[UUID, Outcome]:
-    statement = select(ChangeOutcome).where(
-        ChangeOutcome.practice_id == writer.practice_id,
-        match_ids(ChangeOutcome.change_id, [change.id for change in changes]),
-    )
+    change_ids = format_ids(change.id for change in changes)
+    parameters = {"practice_id": writer.practice_id, "ids": change_ids}
     return {
         stored.change_id: Outcome(stored.status_code, stored.error_code, stored.message)
-        for stored in writer.session.exec(statement)
+        for stored in writer.session.connection().execute(SELECT_OUTCOMES, parameters)
     }
 
 

@@ -9,17 +9,19 @@ session.commit()
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from functools import cache
 from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import Column, ColumnElement, text
+from sqlalchemy import Column, ColumnElement, bindparam, text
 from sqlmodel import Session, col, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from tournelle.clock import get_current_time
 from tournelle.practices.models import Practitioner
 from tournelle.sync.authorship import Author, FieldWrite
 from tournelle.sync.base import SyncedRow, Values
-from tournelle.sync.bulk import get_table, insert_rows, match_ids
+from tournelle.sync.bulk import format_ids, get_table, insert_rows, match_ids
 from tournelle.sync.models import ChangeLogEntry, Operation
 from tournelle.sync.notifications import REVISION_CHANNEL, notify_access_change
 
@@ -44,6 +46,17 @@ ADVANCE_COUNTER = text(f"""
 def get_practice_column(model: type[SyncedRow]) -> Column[UUID]:
     columns = get_table(model).columns
     return cast("Column[UUID]", columns.get("practice_id", columns["id"]))
+
+
+def build_practice_statement(model: type[Row]) -> SelectOfScalar[Row]:
+    statement = select(model).where(get_practice_column(model) == bindparam("practice_id"))
+    # The session may hold a copy that it read before the lock was taken.
+    return statement.execution_options(populate_existing=True)
+
+
+@cache
+def build_id_statement(model: type[SyncedRow]) -> SelectOfScalar[SyncedRow]:
+    return build_practice_statement(model).where(match_ids(get_table(model).columns.id))
 
 
 def get_column_values(row: SyncedRow) -> Values:
@@ -73,7 +86,8 @@ class Writer:
         """Read the rows in one query, so that `get_row` needs none for them."""
         unknown_ids = [row_id for row_id in row_ids if (model, row_id) not in self._rows]
         if unknown_ids:
-            rows = self._select_rows(model, match_ids(model.id, unknown_ids))
+            parameters = {"practice_id": self.practice_id, "ids": format_ids(unknown_ids)}
+            rows = self.session.exec(build_id_statement(model), params=parameters).all()
             self._rows.update({(model, row_id): None for row_id in unknown_ids})
             self._rows.update({(model, row.id): row for row in rows})
 
@@ -86,10 +100,9 @@ class Writer:
     def find_rows(self, model: type[Row], *conditions: ColumnElement[bool] | bool) -> list[Row]:
         """Return the practice's rows that match `conditions`, deleted ones included."""
         self.flush()
-        return [
-            cast("Row", self._rows.setdefault((model, row.id), row))
-            for row in self._select_rows(model, *conditions)
-        ]
+        statement = build_practice_statement(model).where(*conditions)
+        rows = self.session.exec(statement, params={"practice_id": self.practice_id})
+        return [cast("Row", self._rows.setdefault((model, row.id), row)) for row in rows]
 
     def list_log_entries(self, row: SyncedRow, *, after_rev: int) -> list[ChangeLogEntry]:
         """Return the writes of `row` after `after_rev`, oldest first."""
@@ -161,11 +174,6 @@ class Writer:
             notify_access_change(self.session, practice_id=self.practice_id)
         self._staged_rows.clear()
         self._staged_log_entries.clear()
-
-    def _select_rows(self, model: type[Row], *conditions: ColumnElement[bool] | bool) -> list[Row]:
-        statement = select(model).where(get_practice_column(model) == self.practice_id, *conditions)
-        # The session may hold a copy that it read before the lock was taken.
-        return list(self.session.exec(statement.execution_options(populate_existing=True)))
 
     def _get_locked_row(self, row: Row) -> Row:
         locked_row = self.get_row(type(row), row.id)
