@@ -151,7 +151,8 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 def describe_validation_issues(issues: Iterable[Mapping[str, Any]]) -> str:
     """Name each invalid field and its rule. The values are left out: they may be patient data."""
     descriptions = [f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in issues]
-    return "; ".join(descriptions[:MAX_REPORTED_ISSUE_COUNT])
+    # Pydantic quotes the first invalid character of a UUID, and PostgreSQL cannot store NUL.
+    return "; ".join(descriptions[:MAX_REPORTED_ISSUE_COUNT]).replace("\x00", "NUL")
 
 
 def build_error_response(

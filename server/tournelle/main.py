@@ -1,5 +1,6 @@
 """The API application: `uvicorn tournelle.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -77,4 +78,6 @@ def create_app() -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    # A full garbage collection would otherwise scan every imported object during a request.
+    gc.freeze()
     return app

@@ -138,6 +138,7 @@ def test_invalid_first_change_does_not_block_199_others(patient, nurse, nurse_cl
         {"entity": "invoice"},
         {"op": "merge"},
         {"entityId": "12"},
+        {"entityId": "\x00"},
         {"rev": "-1"},
         {"updatedAt": "0001-01-01T00:00:00+14:00"},
         {"changedFields": [1]},

@@ -183,6 +183,27 @@ def test_reopen_of_a_separate_completion_withdraws_the_alerts(
     assert list_alerts(colleague_client) == []
 
 
+def test_separate_completion_entered_again_with_the_same_time_is_kept(visit, colleague_client):
+    completion = build_completion(visit)
+
+    push_changes(
+        colleague_client, completion, build_reopen(visit, completion), build_completion(visit)
+    )
+
+    assert len(list_done_visits(colleague_client)) == 1
+
+
+def test_completion_withdraws_the_conflict_of_its_deleted_start(
+    visit, nurse_client, coordinator_client
+):
+    push_change(nurse_client, build_start(visit))
+    push_change(coordinator_client, build_delete(visit))
+
+    push_change(nurse_client, build_completion(visit))
+
+    assert pull_page(nurse_client)["conflicts"] == []
+
+
 def test_reopen_returns_the_visit_to_in_progress(visit, nurse_client):
     completion = build_completion(visit)
 

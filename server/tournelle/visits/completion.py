@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid5
 
+from pydantic.alias_generators import to_camel
 from sqlmodel import col
 
 from tournelle.clock import format_instant
@@ -19,7 +20,9 @@ from tournelle.sync.serialization import convert_to_json
 from tournelle.visits.checks import check_permission
 from tournelle.visits.history import get_intended_values, parse_stored_values, was_assigned
 from tournelle.visits.models import (
+    ASSIGNMENT_COLUMNS,
     NOT_COMPLETED_VALUES,
+    STATUS_COLUMNS,
     Visit,
     VisitOrigin,
     VisitStatus,
@@ -28,7 +31,7 @@ from tournelle.visits.rules import VisitAction
 
 # What a double care alert shows of each completion.
 ALERT_COLUMNS = ("patient_id", "practitioner_id", "date", "time", "status", "completed_at")
-SUPERSEDED_FIELDS = {"status", "startedAt", "practitionerId", "date", "time", "order"}
+SUPERSEDED_FIELDS = {to_camel(name) for name in (*STATUS_COLUMNS, *ASSIGNMENT_COLUMNS, "order")}
 
 
 def complete_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
@@ -152,7 +155,8 @@ def get_separate_visit_id(context: PushContext, visit: Visit, completion_key: da
 def create_separate_visit(context: PushContext, edit: Edit, visit: Visit, values: Values) -> None:
     """Keep the completion as an unplanned visit, warn of double care, and answer 409."""
     visit_id = get_separate_visit_id(context, visit, values["completion_key"])
-    if context.writer.get_row(Visit, visit_id) is None:
+    separate_visit = context.writer.get_row(Visit, visit_id)
+    if separate_visit is None:
         separate_visit = Visit(
             id=visit_id,
             practice_id=visit.practice_id,
@@ -165,6 +169,10 @@ def create_separate_visit(context: PushContext, edit: Edit, visit: Visit, values
             **values,
         )
         context.writer.create_row(separate_visit, author=edit.author)
+        warn_of_double_care(context, edit, visit, separate_visit)
+    elif separate_visit.deleted_at:
+        # The completion was undone, then entered again with the same time.
+        context.writer.update_row(separate_visit, values | {"deleted_at": None}, author=edit.author)
         warn_of_double_care(context, edit, visit, separate_visit)
     message = f"The completion of visit {visit.id} is stored as visit {visit_id}"
     raise ConflictError(ErrorCode.DOUBLE_CARE, message)
