@@ -1,5 +1,7 @@
 import type { Platform } from '../../src/services/platform/platform';
+import { DrawnMapView } from './DrawnMapView';
 import { createMemoryCapture } from './memoryCapture';
+import { createMemoryGeolocation } from './memoryGeolocation';
 import { createMemorySecureStorage } from './memorySecureStorage';
 import { createMemorySqlite } from './memorySqlite';
 import { TextDateTimePicker } from './TextDateTimePicker';
@@ -14,6 +16,8 @@ export function createMemoryPlatform(overrides: Partial<Platform> = {}): Platfor
     dateTimePicker: { presentation: 'inline', Picker: TextDateTimePicker },
     deviceInfo: { name: 'Test phone', languageTags: ['en-GB'] },
     display: { setKeepAwake: () => {}, hideLaunchScreen: async () => {} },
+    geolocation: createMemoryGeolocation(),
+    maps: { View: DrawnMapView },
     openEventStream: () => () => {},
     secureStorage: createMemorySecureStorage(),
     sqlite: createMemorySqlite(),

@@ -1,10 +1,12 @@
 import { openEventStream } from '../../src/services/platform/native/eventStream';
 import type { Platform } from '../../src/services/platform/platform';
 import { createMemoryPlatform } from '../platform/createMemoryPlatform';
+import { DrawnMapView } from '../platform/DrawnMapView';
+import { createMemoryGeolocation } from '../platform/memoryGeolocation';
 import { browserCapture } from './browserCapture';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSqlite } from './browserSqlite';
-import { subscribeToSimulation } from './simulations';
+import { isSimulating, subscribeToSimulation } from './simulations';
 
 /** The stand-ins of the browser preview. Their data survives a reload. */
 export function createPreviewPlatform(): Platform {
@@ -13,6 +15,12 @@ export function createPreviewPlatform(): Platform {
     apiUrl: `${location.origin}/api`,
     connectivity: { subscribe: listener => subscribeToSimulation('airplaneMode', listener) },
     deviceInfo: { name: 'Browser preview', languageTags: navigator.languages },
+    geolocation: createMemoryGeolocation({ isGranted: () => !isSimulating('locationDenied') }),
+    maps: {
+      get View() {
+        return isSimulating('noMap') ? null : DrawnMapView;
+      },
+    },
     openEventStream,
     secureStorage: browserSecureStorage,
     sqlite: browserSqlite,

@@ -2,6 +2,8 @@
 export const SIMULATION_LABELS = {
   airplaneMode: 'Airplane mode',
   cameraDenied: 'Camera denied',
+  locationDenied: 'Location denied',
+  noMap: 'No map',
   noScanner: 'No scanner',
   storageFull: 'Storage full',
 };

@@ -43,6 +43,7 @@ def build_patients(practice: Practice) -> list[Patient]:
             id=get_patient_id(practice, f"{patient.first_name} {patient.last_name}"),
             practice_id=practice.id,
             location_source=LocationSource.GEOCODED,
+            located_address=patient.address,
             **dict(patient),
         )
         for patient in SAMPLE.patients

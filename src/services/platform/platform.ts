@@ -12,7 +12,9 @@ import type { DocumentScanner } from './documentScanner';
 import type { OpenEventStream } from './eventStream';
 import type { FileSystem } from './fileSystem';
 import type { Gallery } from './gallery';
+import type { Geolocation } from './geolocation';
 import type { ImageProcessor } from './imageProcessor';
+import type { Maps } from './maps';
 import type { SecureStorage } from './secureStorage';
 import type { Sqlite } from './sqlite';
 
@@ -32,9 +34,11 @@ export interface Platform {
   documentScanner: DocumentScanner;
   fileSystem: FileSystem;
   gallery: Gallery;
+  geolocation: Geolocation;
   imageProcessor: ImageProcessor;
   /** Defaults to the adapter that axios chooses for the runtime. */
   httpAdapter?: AxiosAdapter;
+  maps: Maps;
   openEventStream: OpenEventStream;
   secureStorage: SecureStorage;
   sqlite: Sqlite;

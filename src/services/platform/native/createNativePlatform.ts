@@ -14,7 +14,9 @@ import { documentScanner } from './documentScanner';
 import { openEventStream } from './eventStream';
 import { fileSystem } from './fileSystem';
 import { gallery } from './gallery';
+import { geolocation } from './geolocation';
 import { imageProcessor } from './imageProcessor';
+import { createMaps } from './maps';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 
@@ -32,7 +34,9 @@ export function createNativePlatform(): Platform {
     documentScanner,
     fileSystem,
     gallery,
+    geolocation,
     imageProcessor,
+    maps: createMaps(Config.GOOGLE_MAPS_API_KEY),
     openEventStream,
     secureStorage,
     sqlite,
