@@ -1,0 +1,145 @@
+import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
+import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Card,
+  HeaderBand,
+  IconButton,
+  Notice,
+  Screen,
+  SegmentedControl,
+  TwoPaneLayout,
+  useIsTwoPane,
+} from '../../components/common';
+import { usePlatform } from '../../components/PlatformContext';
+import type { CivilDate } from '../../domain/civilDates';
+import { type DayPeriod, getDayPeriod } from '../../domain/visitSchedule';
+import type { TabScreenProps } from '../../routes/types';
+import { useRound } from '../../store/useRound';
+import { useToday } from '../../store/useToday';
+import { spacing } from '../../styles/tokens';
+import { RoundHeader } from '../Round/RoundHeader';
+import { getRoundLayout } from '../Round/roundLayout';
+import { RoundState } from '../Round/RoundPlaceholder';
+import { findCurrentVisit, numberVisits } from './mapStops';
+import { MapVisitList } from './MapVisitList';
+import { type MapVisitActions, MapVisitRow } from './MapVisitRow';
+import { RoundMap } from './RoundMap';
+
+const DAY_PERIODS: DayPeriod[] = ['morning', 'evening'];
+
+export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isTwoPane = useIsTwoPane();
+  const MapView = usePlatform().maps.View;
+  // A null date follows the calendar, and a null period follows the round's progress.
+  const [chosenDate, setChosenDate] = useState<CivilDate | null>(null);
+  const [chosenPeriod, setChosenPeriod] = useState<DayPeriod | null>(null);
+  const [isListChosen, setIsListChosen] = useState(false);
+  const date = chosenDate ?? today;
+  const roundResult = useRound(date);
+  const items = roundResult.availability === 'ready' ? roundResult.round?.items : undefined;
+  const { period, periodCounts } = getRoundLayout(items ?? [], chosenPeriod);
+  const visits = useMemo(
+    () => numberVisits(items?.filter(({ visit }) => getDayPeriod(visit.time) === period) ?? []),
+    [items, period],
+  );
+  const actions = useMemo<MapVisitActions>(
+    () => ({
+      onOpenVisit: visitId => navigation.navigate('VisitDetail', { visitId }),
+      onSetPin: patientId => navigation.navigate('PatientPin', { patientId }),
+    }),
+    [navigation],
+  );
+
+  const currentVisit = date === today ? findCurrentVisit(visits) : undefined;
+  const canToggleList = MapView !== null && !isTwoPane;
+  const map = MapView && <RoundMap MapView={MapView} visits={visits} {...actions} />;
+
+  function changeDate(newDate: CivilDate): void {
+    setChosenDate(newDate === today ? null : newDate);
+    setChosenPeriod(null);
+  }
+
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <View style={styles.fill}>
+        <SegmentedControl
+          options={DAY_PERIODS.filter(value => periodCounts[value] > 0).map(value => ({
+            value,
+            label: t(`round.periods.${value}`, { count: periodCounts[value] }),
+          }))}
+          value={period}
+          onChange={setChosenPeriod}
+        />
+      </View>
+      {canToggleList && (
+        <IconButton
+          icon={isListChosen ? faMap : faListOl}
+          fill="surface"
+          label={t(isListChosen ? 'map.showMap' : 'map.showList')}
+          onPress={() => setIsListChosen(!isListChosen)}
+        />
+      )}
+    </View>
+  );
+
+  const body =
+    canToggleList && !isListChosen ? (
+      <View style={[styles.fill, styles.content]}>
+        {map}
+        {currentVisit && (
+          <Card isList style={styles.card}>
+            <MapVisitRow
+              item={currentVisit}
+              caption={t(currentVisit.displayedStatus === 'inProgress' ? 'round.now' : 'round.next', {
+                time: currentVisit.visit.time,
+              })}
+              {...actions}
+            />
+          </Card>
+        )}
+      </View>
+    ) : (
+      <ScrollView contentContainerStyle={styles.content}>
+        {!MapView && <Notice message={t('map.noMap')} />}
+        <Card isList style={styles.card}>
+          <MapVisitList visits={visits} {...actions} />
+        </Card>
+      </ScrollView>
+    );
+
+  const mainPane = (
+    <Screen
+      isScrollable={visits.length === 0}
+      header={<RoundHeader title={t('map.title')} date={date} onChange={changeDate} />}
+    >
+      {visits.length > 0 ? (
+        <>
+          {toolbar}
+          {body}
+        </>
+      ) : (
+        <RoundState {...roundResult} noNextRoundMessage={t('map.emptyMessage')} />
+      )}
+    </Screen>
+  );
+
+  const mapPane = (
+    <Screen isScrollable={false} header={<HeaderBand>{null}</HeaderBand>}>
+      <View style={[styles.fill, styles.mapPane]}>{map}</View>
+    </Screen>
+  );
+  return <TwoPaneLayout list={mainPane} detail={mapPane} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.sm },
+  card: { paddingHorizontal: spacing.sm, paddingVertical: 0 },
+  mapPane: { padding: spacing.sm },
+});
