@@ -1,8 +1,10 @@
 import { toCivilDate } from '../../src/domain/civilDates';
 import type { Practice, Schemas } from '../../src/domain/entities';
+import type { Position } from '../../src/domain/patientLocation';
 import { getOldestSyncedDate } from '../../src/domain/visitSchedule';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../../src/services/database/tables';
 import { type Account, Accounts } from './accounts';
+import { geocodeAddress } from './geocoder';
 import { HttpError, type MemoryRequest, type MemoryResponse, type RouteHandler } from './http';
 import { MediaStore } from './mediaStore';
 import { type Author, mergeChange, type Outcome, type SyncChange } from './merge';
@@ -19,6 +21,8 @@ const ACCESS_ERROR_CODES = {
 export class MemoryServer {
   readonly records = new RecordStore();
   readonly accounts = new Accounts();
+  /** The addresses that `POST /geocode` can locate. */
+  readonly positions = new Map<string, Position>();
   /** Lowers the page size that devices ask for. */
   maxPageSize = Infinity;
   /** Returns the refusal of a change, to stand in for the real server's checks. */
@@ -47,6 +51,10 @@ export class MemoryServer {
     this.addJsonRoute('POST /practices/join', request => this.joinPractice(request));
     this.addJsonRoute('GET /sync', request => this.pullChanges(request));
     this.addJsonRoute('GET /visits', request => this.listVisits(request));
+    this.addJsonRoute('POST /geocode', ({ accessToken, body }) => {
+      this.authorize(accessToken);
+      return geocodeAddress(this.records, this.positions, body as Schemas['GeocodeRequest']);
+    });
     this.addRoute('POST /sync/changes', request => this.pushChanges(request));
   }
 

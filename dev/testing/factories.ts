@@ -49,7 +49,9 @@ export function buildPractitioner(fields: Partial<Practitioner> = {}): Practitio
   };
 }
 
+/** By default the address has been looked up in vain, so that no device geocodes it. */
 export function buildPatient(fields: Partial<Patient> = {}): Patient {
+  const address = fields.address ?? '14 rue des Lilas, 44000 Nantes';
   return {
     ...buildSyncFields(),
     practiceId: TEST_PRACTICE_ID,
@@ -57,11 +59,11 @@ export function buildPatient(fields: Partial<Patient> = {}): Patient {
     firstName: 'Odette',
     birthDate: '1942-03-08',
     phone: '+33261910001',
-    address: '14 rue des Lilas, 44000 Nantes',
+    address,
     lat: null,
     lng: null,
-    locationSource: null,
-    locatedAddress: null,
+    locationSource: 'notLocated',
+    locatedAddress: address,
     accessInfo: '',
     alerts: '',
     contacts: [],

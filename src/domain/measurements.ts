@@ -111,7 +111,9 @@ function isFarFromPrevious(type: MeasurementType, value: number, previousValue: 
   if (type === 'insulinDose') {
     return value >= previousValue * DOSE_INCREASE.factor && increase >= DOSE_INCREASE.unitCount;
   }
-  return type === 'weight' && Math.abs(increase) > previousValue * MAX_PLAUSIBLE_WEIGHT_CHANGE_RATIO;
+  return (
+    type === 'weight' && Math.abs(increase) > previousValue * MAX_PLAUSIBLE_WEIGHT_CHANGE_RATIO
+  );
 }
 
 export function canRecordMeasurement(

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { PatientPinScreen } from '../screens/Map/PatientPinScreen';
+import { AddMeasurementScreen } from '../screens/Measurements/AddMeasurementScreen';
+import { MeasurementHistoryScreen } from '../screens/Measurements/MeasurementHistoryScreen';
 import { InviteMemberScreen } from '../screens/Members/InviteMemberScreen';
 import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
@@ -24,6 +27,9 @@ export function RootNavigator(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="AddMeasurement" component={AddMeasurementScreen} />
+      <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
+      <Stack.Screen name="PatientPin" component={PatientPinScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

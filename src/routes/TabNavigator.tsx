@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { MapScreen } from '../screens/Map/MapScreen';
 import { RoundScreen } from '../screens/Round/RoundScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { renderTabBar } from './TabBar';
@@ -11,6 +12,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Round" component={RoundScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,15 +1,18 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MeasurementType } from '../domain/measurements';
 
 export type TabParamList = {
   Round: undefined;
+  Map: undefined;
   Settings: undefined;
 };
 
 /** The screens of a signed-in member. Parameters hold ids and civil dates, never patient data. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddMeasurement: { visitId: string; type: MeasurementType };
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Devices: { practitionerId: string } | undefined;
@@ -20,8 +23,10 @@ export type RootStackParamList = {
   Members: undefined;
   DocumentCapture: { patientId: string; visitId: string };
   DocumentViewer: { patientId: string; documentId: string };
+  MeasurementHistory: { patientId: string; type?: MeasurementType };
   MedicalPhoto: { patientId: string; visitId?: string };
   NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
+  PatientPin: { patientId: string };
   PhotoComparison: { patientId: string; photoId: string };
   PhotoViewer: { patientId: string; photoId: string };
   SyncStatus: undefined;

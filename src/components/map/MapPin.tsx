@@ -71,7 +71,12 @@ export function VisitPin({ number, status, otherVisitCount = 0 }: VisitPinProps)
       )}
       {otherVisitCount > 0 && (
         <View style={[styles.badge, styles.countBadge, badgeColors]}>
-          <AppText variant="bodyStrong" color="surface" allowFontScaling={false} style={styles.count}>
+          <AppText
+            variant="bodyStrong"
+            color="surface"
+            allowFontScaling={false}
+            style={styles.count}
+          >
             +{otherVisitCount}
           </AppText>
         </View>

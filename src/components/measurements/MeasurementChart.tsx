@@ -6,10 +6,10 @@ import { toCivilDate } from '../../domain/civilDates';
 import type { Measurement } from '../../domain/entities';
 import { MEASUREMENT_RULES, type MeasurementType } from '../../domain/measurements';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useMembership } from '../../store/hooks';
 import { useTheme } from '../../styles/theme';
 import { fonts } from '../../styles/tokens';
 import { AppText } from '../common';
-import { usePracticeCalendar } from '../PracticeCalendarContext';
 import { listAxisTicks } from './chartScale';
 import { formatDecimal, formatValue } from './measurementFormats';
 
@@ -28,7 +28,7 @@ export function MeasurementChart({ type, measurements }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
-  const { timeZone } = usePracticeCalendar();
+  const { timeZone } = useMembership().practice;
   const [width, setWidth] = useState(0);
 
   const points = measurements
@@ -55,7 +55,8 @@ export function MeasurementChart({ type, measurements }: Props): ReactNode {
       value === null ? [] : [{ id, x: getX(time), y: getY(value) }],
     ),
   }));
-  const formatDay = (time: number): string => formatDate(toCivilDate(time, timeZone), 'dayAndMonth');
+  const formatDay = (time: number): string =>
+    formatDate(toCivilDate(time, timeZone), 'dayAndMonth');
 
   return (
     <View

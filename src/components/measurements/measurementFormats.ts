@@ -33,7 +33,9 @@ export function formatDecimal(value: number | string): string {
 export function formatValue(type: MeasurementType, value: number): string {
   // A dose has no trailing zero: "4.0 units" is misread as 40.
   const isPadded = type !== 'insulinDose';
-  return formatDecimal(isPadded ? value.toFixed(MEASUREMENT_RULES[type].fractionDigitCount) : value);
+  return formatDecimal(
+    isPadded ? value.toFixed(MEASUREMENT_RULES[type].fractionDigitCount) : value,
+  );
 }
 
 /** "1,25 g/L", "130/80 mmHg" */

@@ -2,6 +2,8 @@ export { auth } from './auth';
 export { common } from './common';
 export { devices } from './devices';
 export { errors } from './errors';
+export { map } from './map';
+export { measurements } from './measurements';
 export { media } from './media';
 export { members } from './members';
 export { practiceForm } from './practiceForm';

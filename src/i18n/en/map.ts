@@ -42,7 +42,8 @@ export const map = {
     useMyPosition: 'Use my position',
     searching: 'Looking for your position…',
     accuracy: 'Your position is accurate to about {{meters}} m.',
-    inaccurate: 'Your position is only accurate to {{meters}} m. Step outside, or allow precise location.',
+    inaccurate:
+      'Your position is only accurate to {{meters}} m. Step outside, or allow precise location.',
     confirm: 'Set the pin here',
     saved: 'Pin saved',
     patientRemoved: 'This patient is no longer on this device.',

@@ -44,7 +44,8 @@ export const map: typeof english = {
     useMyPosition: 'Utiliser ma position',
     searching: 'Recherche de votre position…',
     accuracy: 'Votre position est précise à {{meters}} m environ.',
-    inaccurate: 'Votre position n’est précise qu’à {{meters}} m. Sortez, ou autorisez la position exacte.',
+    inaccurate:
+      'Votre position n’est précise qu’à {{meters}} m. Sortez, ou autorisez la position exacte.',
     confirm: 'Placer le repère ici',
     saved: 'Repère enregistré',
     patientRemoved: 'Ce patient n’est plus sur cet appareil.',

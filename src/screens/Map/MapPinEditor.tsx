@@ -3,7 +3,15 @@ import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, BackHeader, Button, Card, IconText, Notice, Screen } from '../../components/common';
+import {
+  AppText,
+  BackHeader,
+  Button,
+  Card,
+  IconText,
+  Notice,
+  Screen,
+} from '../../components/common';
 import { LocationNotice } from '../../components/map/LocationNotice';
 import { HomePin, PIN_SIZE } from '../../components/map/MapPin';
 import { createUserMarker } from '../../components/map/userMarker';

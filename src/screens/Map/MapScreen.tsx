@@ -67,7 +67,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const toolbar = (
     <View style={styles.toolbar}>
       <View style={styles.fill}>
-        <SegmentedControl
+        <SegmentedControl<DayPeriod>
           options={DAY_PERIODS.filter(value => periodCounts[value] > 0).map(value => ({
             value,
             label: t(`round.periods.${value}`, { count: periodCounts[value] }),
@@ -95,9 +95,12 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
           <Card isList style={styles.card}>
             <MapVisitRow
               item={currentVisit}
-              caption={t(currentVisit.displayedStatus === 'inProgress' ? 'round.now' : 'round.next', {
-                time: currentVisit.visit.time,
-              })}
+              caption={t(
+                currentVisit.displayedStatus === 'inProgress' ? 'round.now' : 'round.next',
+                {
+                  time: currentVisit.visit.time,
+                },
+              )}
               {...actions}
             />
           </Card>

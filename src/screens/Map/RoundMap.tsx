@@ -55,7 +55,11 @@ export function RoundMap({ MapView, visits, onOpenVisit, onSetPin }: Props): Rea
   );
 
   // The camera follows the set of positions only. A status change or a new fix leaves it alone.
-  const positionsKey = stops.map(stop => stop.id).sort().join(' ') || String(fix !== null);
+  const positionsKey =
+    stops
+      .map(stop => stop.id)
+      .sort()
+      .join(' ') || String(fix !== null);
   const shownPositionsKey = useRef(positionsKey);
   useEffect(() => {
     if (shownPositionsKey.current !== positionsKey) {

@@ -14,7 +14,6 @@ import {
   useToast,
 } from '../../components/common';
 import { formatMeasurement } from '../../components/measurements/measurementFormats';
-import { usePracticeCalendar } from '../../components/PracticeCalendarContext';
 import { getPatientName } from '../../domain/entities';
 import {
   getLateMeasurementTime,
@@ -26,12 +25,13 @@ import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/types';
 import { addMeasurement } from '../../services/actions/measurementActions';
-import { useRunAction } from '../../store/hooks';
+import { useMembership, useRunAction } from '../../store/hooks';
 import {
   type AuthoredMeasurement,
   useGetMeasurementsQuery,
 } from '../../store/queries/measurementQueries';
 import { useGetVisitDetailQuery } from '../../store/queries/visitQueries';
+import { useToday } from '../../store/useToday';
 import { spacing } from '../../styles/tokens';
 import { Keypad } from './Keypad';
 import { useMeasurementForm } from './useMeasurementForm';
@@ -44,7 +44,8 @@ export function AddMeasurementScreen({
   const { type, visitId } = route.params;
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
-  const { timeZone, today } = usePracticeCalendar();
+  const { timeZone } = useMembership().practice;
+  const today = useToday();
   const runAction = useRunAction();
   const { showError, showToast } = useToast();
   const form = useMeasurementForm(type);
@@ -123,7 +124,9 @@ export function AddMeasurementScreen({
           />
         )}
         {lateTime && (
-          <Notice message={t('measurements.lateTime', { time: formatRelativeDateTime(lateTime) })} />
+          <Notice
+            message={t('measurements.lateTime', { time: formatRelativeDateTime(lateTime) })}
+          />
         )}
       </Card>
       <Keypad

@@ -62,6 +62,11 @@ const styles = StyleSheet.create({
   keypad: { flexGrow: 100, gap: spacing.sm, maxHeight: 360 },
   row: { flexDirection: 'row', flexGrow: 1, gap: spacing.sm, minHeight: sizes.touchTarget },
   cell: { flex: 1 },
-  key: { ...shadows.card, alignItems: 'center', borderRadius: radii.card, justifyContent: 'center' },
+  key: {
+    ...shadows.card,
+    alignItems: 'center',
+    borderRadius: radii.card,
+    justifyContent: 'center',
+  },
   label: { fontSize: 28, lineHeight: 40 },
 });

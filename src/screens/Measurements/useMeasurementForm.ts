@@ -51,7 +51,15 @@ export function useMeasurementForm(type: MeasurementType): MeasurementForm {
   }
 
   const errorMessage = error && describeError(type, error);
-  return { inputs, activeIndex, values, errorMessage, selectInput: setActiveIndex, pressKey, validate };
+  return {
+    inputs,
+    activeIndex,
+    values,
+    errorMessage,
+    selectInput: setActiveIndex,
+    pressKey,
+    validate,
+  };
 }
 
 function describeError(type: MeasurementType, error: MeasurementError): string {

@@ -11,11 +11,12 @@ import { useToday } from '../../store/useToday';
 import { sizes, spacing } from '../../styles/tokens';
 
 interface Props {
+  title?: string;
   date: CivilDate;
   onChange(date: CivilDate): void;
 }
 
-export function RoundHeader({ date, onChange }: Props): ReactNode {
+export function RoundHeader({ title, date, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -33,7 +34,7 @@ export function RoundHeader({ date, onChange }: Props): ReactNode {
 
   return (
     <TabHeader
-      title={t('round.title')}
+      title={title ?? t('round.title')}
       actions={
         <View style={styles.calendarButton}>
           <IconButton

@@ -27,7 +27,12 @@ export function RoundPlaceholder({ onOpenVisit, ...roundResult }: Props): ReactN
   );
 }
 
-function RoundState({ round, availability, retry }: RoundResult): ReactNode {
+export function RoundState({
+  round,
+  availability,
+  retry,
+  noNextRoundMessage,
+}: RoundResult & { noNextRoundMessage?: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDayInSentence } = useFormatters();
   const isFirstSyncComplete = useAppSelector(state => state.sync.isFirstSyncComplete);
@@ -58,7 +63,7 @@ function RoundState({ round, availability, retry }: RoundResult): ReactNode {
               day: formatDayInSentence(nextRound.date),
               time: nextRound.time,
             })
-          : t('round.empty.noNextRound')
+          : (noNextRoundMessage ?? t('round.empty.noNextRound'))
       }
     />
   );

@@ -2,6 +2,7 @@ import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXma
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader, EmptyState, ErrorState, LoadingState, Screen } from '../../components/common';
+import { VisitMeasurementsCard } from '../../components/measurements/VisitMeasurementsCard';
 import { useVisitProgress } from '../../components/Visit/useVisitProgress';
 import { useMembership } from '../../store/hooks';
 import { useGetVisitDetailQuery } from '../../store/queries/visitQueries';
@@ -56,6 +57,7 @@ export function VisitDetailView({ visitId }: { visitId: string }): ReactNode {
         detail={detail}
         isEditable={primaryAction === 'complete' || primaryAction === 'recordLateEntry'}
       />
+      <VisitMeasurementsCard visit={detail.visit} />
       <ShortcutSection detail={detail} />
       <LatestNotesSection detail={detail} />
     </Screen>

@@ -44,10 +44,6 @@ export class PatientGeocoder {
     });
   }
 
-  waitUntilIdle(): Promise<void> {
-    return this.task.waitUntilIdle();
-  }
-
   stop(): Promise<void> {
     return this.task.stop();
   }

@@ -10,6 +10,7 @@ import { WORKSPACE_MIGRATIONS } from '../database/migrations';
 import { findRecord } from '../database/repositories/records';
 import { eraseServerRecords, pruneDatabase } from '../database/retention';
 import { Emitter } from '../emitter';
+import { PatientGeocoder } from '../geocoding/patientGeocoder';
 import type { Platform } from '../platform/platform';
 import { LiveUpdates } from '../sync/liveUpdates';
 import { SyncEngine } from '../sync/syncEngine';
@@ -79,6 +80,7 @@ export class Workspace {
   readonly updates = new Emitter<void>();
   member: Member | null;
   today: CivilDate | null = null;
+  private readonly geocoder: PatientGeocoder;
   private readonly liveUpdates: LiveUpdates;
   private isForeground = false;
   private cancelDateTimer = (): void => {};
@@ -94,6 +96,7 @@ export class Workspace {
     const { openEventStream } = platform;
     this.member = access.member;
     this.liveUpdates = new LiveUpdates({ api, clock, engine, openEventStream });
+    this.geocoder = new PatientGeocoder({ api, clock, database, engine });
     // A sync can correct the clock offset, and with it the date.
     engine.states.subscribe(({ isSyncing }) => !isSyncing && this.updateToday());
     database.commits.subscribe(tables => {
@@ -182,7 +185,7 @@ export class Workspace {
 
   async close(): Promise<void> {
     this.setForeground(false);
-    await this.engine.stop();
+    await Promise.all([this.geocoder.stop(), this.engine.stop()]);
     await this.database.close();
   }
 

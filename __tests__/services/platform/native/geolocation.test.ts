@@ -15,7 +15,8 @@ const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 function startWatch() {
   const listener = jest.fn();
   const stopWatch = geolocation.watchPosition(listener);
-  const [reportPosition, reportError] = jest.mocked(GeolocationService.watchPosition).mock.lastCall!;
+  const [reportPosition, reportError] = jest.mocked(GeolocationService.watchPosition).mock
+    .lastCall!;
   return { listener, reportError, reportPosition, stopWatch };
 }
 
