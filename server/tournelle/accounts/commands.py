@@ -65,7 +65,7 @@ def revoke_devices(email: str) -> None:
         account = get_account(session, email)
         devices = session.exec(select(Device).where(Device.account_id == account.id)).all()
         for device in devices:
-            revoke_device(device)
+            revoke_device(session, device)
         session.commit()
     typer.echo(f"Revoked {len(devices)} devices of {email}")
 

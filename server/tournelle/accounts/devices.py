@@ -9,6 +9,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from tournelle.accounts.access import Caller, MembershipStatus
 from tournelle.accounts.models import Account, Device, JoinRequest
 from tournelle.accounts.schemas import DeviceSummary
+from tournelle.accounts.sessions import end_sessions
 from tournelle.clock import get_current_time
 from tournelle.errors import ErrorCode, NotFoundError
 from tournelle.practices.models import Practitioner
@@ -70,7 +71,7 @@ def get_managed_device(session: Session, *, caller: Caller, device_id: UUID) -> 
     return device
 
 
-def revoke_device(device: Device) -> None:
+def revoke_device(session: Session, device: Device) -> None:
     """The device is refused on its next request, upon which it erases its cache."""
     device.revoked_at = device.revoked_at or get_current_time()
-    device.session_id = None
+    end_sessions(session, col(Device.id) == device.id)

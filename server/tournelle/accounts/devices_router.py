@@ -35,5 +35,6 @@ def list_member_devices(
 @router.post("/devices/{device_id}/revoke", status_code=HTTPStatus.NO_CONTENT)
 def revoke_device(device_id: UUID, caller: CurrentAccount, session: DatabaseSession) -> None:
     """Revoke one of the caller's devices or, for a coordinator, one of any member."""
-    devices.revoke_device(devices.get_managed_device(session, caller=caller, device_id=device_id))
+    device = devices.get_managed_device(session, caller=caller, device_id=device_id)
+    devices.revoke_device(session, device)
     session.commit()

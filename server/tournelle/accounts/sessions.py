@@ -2,15 +2,17 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col
+from sqlmodel import Session, col, select
 
 from tournelle.accounts.access import check_device
 from tournelle.accounts.models import Account, Device
 from tournelle.accounts.schemas import DeviceDescription, TokenPair
 from tournelle.accounts.tokens import TokenType, build_token_error, decode_token, encode_token
 from tournelle.clock import get_current_time
+from tournelle.practices.models import Practitioner
+from tournelle.sync.notifications import notify_access_change
 
 
 def start_session(
@@ -24,6 +26,9 @@ def start_session(
         "refresh_generation": 0,
         "signed_in_at": get_current_time(),
         "revoked_at": None,
+        # The cache may have been erased since the last session.
+        "last_synced_rev": None,
+        "last_synced_at": None,
     }
     installation_id = description.device_id or uuid4()
     device_id = session.exec(
@@ -56,9 +61,22 @@ def end_session(session: Session, *, refresh_token: str) -> None:
 
 
 def end_sessions(session: Session, *conditions: ColumnElement[bool]) -> int:
-    """Invalidate the tokens of the devices that match `conditions`, and return their count."""
+    """Invalidate the tokens and close the streams of the matching devices. Return their count."""
     statement = update(Device).where(col(Device.session_id).is_not(None), *conditions)
-    return session.exec(statement.values(session_id=None)).rowcount
+    account_ids = (
+        session.exec(statement.values(session_id=None).returning(col(Device.account_id)))
+        .scalars()
+        .all()
+    )
+    practice_ids = session.exec(
+        select(Practitioner.practice_id)
+        .join(Account, col(Account.practitioner_id) == Practitioner.id)
+        .where(col(Account.id) == any_(literal(account_ids, ARRAY(Uuid))))
+        .distinct()
+    )
+    for practice_id in practice_ids.all():
+        notify_access_change(session, practice_id=practice_id)
+    return len(account_ids)
 
 
 def _issue_tokens(

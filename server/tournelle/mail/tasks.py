@@ -6,7 +6,6 @@ from typing import Any
 from aiosmtplib import SMTPException
 from celery import Task
 from fastapi_mail.errors import ConnectionErrors
-from kombu import Producer
 from kombu.exceptions import OperationalError
 
 from tournelle.errors import ErrorCode, ServiceUnavailableError
@@ -33,8 +32,13 @@ def enqueue_task(task: "Task[Any, None]", *arguments: object) -> None:
     try:
         with app.connection_for_write(transport_options={"max_retries": 0}) as connection:
             # `argsrepr` keeps addresses and join codes out of the worker's log.
-            task.s(*arguments).set(argsrepr="(hidden)").apply_async(
-                producer=Producer(connection), retry=False
+            app.send_task(
+                task.name,
+                arguments,
+                argsrepr="(hidden)",
+                connection=connection,
+                retry=False,
+                ignore_result=True,
             )
     except OperationalError as error:
         logger.error("Cannot enqueue %s: %s", task.name, error)

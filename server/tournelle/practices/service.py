@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlmodel import Session, col, select
 
 from tournelle.accounts.access import MembershipStatus, get_membership_status
-from tournelle.accounts.models import Account, Invitation, JoinRequest
+from tournelle.accounts.models import Account, Device, Invitation, JoinRequest
 from tournelle.errors import ConflictError, ErrorCode, NotFoundError
 from tournelle.practices.join_codes import generate_join_code, normalize_join_code
 from tournelle.practices.models import Practice, Practitioner
@@ -100,6 +101,9 @@ def _leave_previous_practice(session: Session, account: Account, *, next_practic
         raise ConflictError(ErrorCode.ALREADY_MEMBER, "The account is active in another practice")
     with open_writer(session, practice_id=previous.practice_id) as writer:
         remove_join_request(writer, previous, author=Author(practitioner_id=previous.id))
+    # Revisions are counted per practice.
+    devices = update(Device).where(col(Device.account_id) == account.id)
+    session.exec(devices.values(last_synced_rev=None, last_synced_at=None))
 
 
 def _find_practitioner(writer: Writer, account: Account) -> Practitioner | None:

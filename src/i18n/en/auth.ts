@@ -12,6 +12,7 @@ export const auth = {
   forgotPassword: 'Forgot password?',
   newUser: 'New to Tournelle?',
   signOutReasons: {
+    accountDeleted: 'Your account has been deleted.',
     expired: 'Your session has ended. Sign in again: your unsent changes are kept.',
     revoked: 'This device’s access was revoked, and its patient data has been erased.',
   },

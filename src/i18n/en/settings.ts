@@ -27,7 +27,6 @@ export const settings = {
       'Your devices erase their patient data. Sync the others first: what they have not sent is lost.',
     records: 'Your visits and notes stay in the patients’ records, under your name.',
     submit: 'Delete permanently',
-    done: 'Your account has been deleted.',
   },
   signOut: {
     action: 'Sign out',

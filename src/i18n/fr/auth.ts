@@ -14,6 +14,7 @@ export const auth: typeof english = {
   forgotPassword: 'Mot de passe oublié ?',
   newUser: 'Vous découvrez Tournelle ?',
   signOutReasons: {
+    accountDeleted: 'Votre compte a été supprimé.',
     expired:
       'Votre session a pris fin. Reconnectez-vous : vos modifications non envoyées sont conservées.',
     revoked: 'L’accès de cet appareil a été révoqué et ses données patients ont été effacées.',

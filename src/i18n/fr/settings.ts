@@ -30,7 +30,6 @@ export const settings: typeof english = {
       'Vos appareils effacent leurs données patients. Synchronisez d’abord les autres : ce qu’ils n’ont pas envoyé sera perdu.',
     records: 'Vos passages et vos transmissions restent dans les dossiers, à votre nom.',
     submit: 'Supprimer définitivement',
-    done: 'Votre compte a été supprimé.',
   },
   signOut: {
     action: 'Se déconnecter',

@@ -32,7 +32,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
     <WelcomeLayout title="Tournelle" subtitle={t('auth.tagline')}>
       <Card>
         {signOutReason && (
-          <Notice tone="warning" message={t(`auth.signOutReasons.${signOutReason}`)} />
+          <Notice
+            tone={signOutReason === 'accountDeleted' ? 'success' : 'warning'}
+            message={t(`auth.signOutReasons.${signOutReason}`)}
+          />
         )}
         <EmailField
           control={form.control}

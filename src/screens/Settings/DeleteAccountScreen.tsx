@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { PasswordField } from '../../components/account/CredentialFields';
 import { RequestFormScreen } from '../../components/account/RequestFormScreen';
 import { useRequestForm } from '../../components/account/useRequestForm';
-import { Card, IconText, Notice, useToast } from '../../components/common';
+import { Card, IconText, Notice } from '../../components/common';
 import { passwordSchema } from '../../domain/accountSchemas';
 import { AppError } from '../../domain/errors';
 import { deleteAccount } from '../../services/api/accountApi';
@@ -19,7 +19,6 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { api, session } = useServices();
   const { pendingCount } = useSyncState();
-  const { showToast } = useToast();
   const form = useRequestForm({
     schema,
     defaultValues: { password: '' },
@@ -30,8 +29,7 @@ export function DeleteAccountScreen(): ReactNode {
         throw new AppError('changes_pending', 'The change queue is not empty.');
       }
       await deleteAccount(api, values);
-      await session.signOut();
-      showToast({ message: t('settings.deleteAccount.done') });
+      await session.signOut('accountDeleted');
     },
     errorFields: { wrong_password: 'password' },
   });

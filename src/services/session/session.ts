@@ -120,11 +120,11 @@ export class Session {
   }
 
   /** Works offline. It erases the cached patient data, and keeps the queue for this account. */
-  signOut(): Promise<void> {
+  signOut(reason: SignOutReason | null = null): Promise<void> {
     const { api } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const tokens = await api.getTokens().catch(() => null);
-      await this.endSession(null);
+      await this.endSession(reason);
       if (tokens) {
         // Offline, the refresh token is only forgotten, and expires on the server.
         postSignOut(api, tokens).catch(() => {});

@@ -12,8 +12,8 @@ export type SessionStatus =
   | 'inactive'
   | 'signedIn';
 
-/** Why the app returned to Sign-in without being asked to. */
-export type SignOutReason = 'expired' | 'revoked';
+/** Why the app returned to Sign-in other than by a plain sign-out. */
+export type SignOutReason = 'expired' | 'revoked' | 'accountDeleted';
 
 export interface SessionState {
   status: SessionStatus;
