@@ -3,6 +3,8 @@ from uuid import uuid4
 
 import jwt
 import pytest
+from tests.accounts.requests import build_headers, sign_in
+from tests.responses import get_error
 import time_machine
 
 from tests.fixtures.accounts import PASSWORD
@@ -12,20 +14,12 @@ from tournelle.clock import get_current_time
 pytestmark = pytest.mark.usefixtures("reset_rate_limits")
 
 
-def sign_in(client, email, password=PASSWORD, **fields):
-    return client.post("/auth/sign-in", json={"email": email, "password": password, **fields})
-
-
 def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
 
 def get_identity(client, tokens):
-    return client.get("/auth/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
-
-
-def get_error(response):
-    return response.status_code, response.json()["errorCode"]
+    return client.get("/auth/me", headers=build_headers(tokens))
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
 from datetime import timedelta
 
 import pytest
+from tests.accounts.requests import build_headers, join_practice, get_membership
+from tests.responses import get_error
 
 from tests import factories
 from tournelle.practices.invitations import invite_member
@@ -8,18 +10,6 @@ from tournelle.sync.authorship import Author
 from tournelle.sync.writer import open_writer
 
 pytestmark = pytest.mark.usefixtures("reset_rate_limits")
-
-
-def join_practice(client, join_code):
-    return client.post("/practices/join", json={"joinCode": join_code})
-
-
-def get_membership(client):
-    return client.get("/auth/me").json()["membership"]
-
-
-def get_error(response):
-    return response.status_code, response.json()["errorCode"]
 
 
 @pytest.fixture

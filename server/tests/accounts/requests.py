@@ -1,0 +1,17 @@
+from tests.fixtures.accounts import PASSWORD
+
+
+def sign_in(client, email, password=PASSWORD, **fields):
+    return client.post("/auth/sign-in", json={"email": email, "password": password, **fields})
+
+
+def join_practice(client, join_code):
+    return client.post("/practices/join", json={"joinCode": join_code})
+
+
+def get_membership(client):
+    return client.get("/auth/me").json()["membership"]
+
+
+def build_headers(tokens):
+    return {"Authorization": f"Bearer {tokens['accessToken']}"}
