@@ -122,6 +122,30 @@ describe('reassigning', () => {
   });
 });
 
+describe('a non-planner who handed over her own visit', () => {
+  async function undoHandoverAt(instant: string) {
+    const { id: visitId } = practice.addVisit();
+    const device = await createOfflineDevice(practice);
+    const placements = await device.run(reassignVisit, {
+      visitId,
+      practitionerId: practice.colleague.id,
+    });
+    practice.clock.setTime(instant);
+    await device.run(placeVisits, placements);
+    return device.find('visit', visitId);
+  }
+
+  test('can undo it for 10 minutes', async () => {
+    expect((await undoHandoverAt('2027-01-12T07:10:00Z'))?.practitionerId).toBe(practice.nurse.id);
+  });
+
+  test('cannot undo it later', async () => {
+    await expect(undoHandoverAt('2027-01-12T07:10:01Z')).rejects.toMatchObject({
+      code: 'planning_right_required',
+    });
+  });
+});
+
 describe('dragging', () => {
   test('is one change, which keeps the time', async () => {
     const [first, , last] = addVisitsAt('07:00', '08:00', '09:00');

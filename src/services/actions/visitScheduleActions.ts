@@ -1,12 +1,18 @@
-import type { CivilDate, CivilTime } from '../../domain/civilDates';
+import { getChangeType } from '../../domain/changes';
+import { type CivilDate, type CivilTime, MINUTE_MS } from '../../domain/civilDates';
 import { groupBy } from '../../domain/collections';
 import type { Visit } from '../../domain/entities';
 import { civilDateSchema, parseInput, visitTimeSchema } from '../../domain/inputSchemas';
 import { compareVisitOrder, getInsertionOrders, getReorderedOrders } from '../../domain/visitOrder';
+import { listChanges } from '../database/repositories/changes';
+import { getRecord } from '../database/repositories/records';
 import { listRoundVisits } from '../database/repositories/visits';
 import type { ActionContext } from './action';
 import { updateRecord } from './edits';
-import { assertActivePractitioner, getPermittedVisit } from './visitGuards';
+import { assertActivePractitioner, assertVisitPermission, getPermittedVisit } from './visitGuards';
+
+/** How long a practitioner without the planning right can take back a visit that she handed over. */
+const HANDOVER_UNDO_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Where a visit stands in the schedule. */
 export type Placement = Pick<Visit, 'id' | 'practitionerId' | 'date' | 'time' | 'order'>;
@@ -66,7 +72,9 @@ export async function placeVisits(
 ): Promise<void> {
   for (const placement of placements) {
     const { id, practitionerId, date, time, order } = placement;
-    const visit = await getPermittedVisit(context, 'move', id);
+    const visit = await getRecord(context.transaction, 'visit', id);
+    const isUndo = await isHandoverUndo(context, placement);
+    assertVisitPermission(context, 'move', isUndo ? { ...visit, practitionerId } : visit);
     if (isReassigned(visit, placement)) {
       await assertActivePractitioner(context, practitionerId);
     }
@@ -110,6 +118,21 @@ export async function reorderVisit(context: ActionContext, input: ReorderInput):
   for (const [visitId, order] of getReorderedOrders(round, visit.id, previousVisitId)) {
     await updateRecord(context, 'visit', visitId, { order });
   }
+}
+
+async function isHandoverUndo(
+  { transaction, member, now }: ActionContext,
+  { id, practitionerId }: Placement,
+): Promise<boolean> {
+  if (member.practitioner.canPlan || practitionerId !== member.practitioner.id) {
+    return false;
+  }
+  const changes = await listChanges(transaction, { states: ['pending', 'sent'], entityIds: [id] });
+  return changes.some(
+    change =>
+      getChangeType(change) === 'reassign' &&
+      Date.parse(now) - Date.parse(change.queuedAt) <= HANDOVER_UNDO_WINDOW_MS,
+  );
 }
 
 function toPlacement({ id, practitionerId, date, time, order }: Placement): Placement {

@@ -9,8 +9,8 @@ import { listChanges } from './repositories/changes';
 import { listRecords } from './repositories/records';
 import { getRecordTable } from './tables';
 
-// The only writers of the entity tables. Each keeps this invariant: the visible record is the last
-// server record with the pending changes applied on top. Each takes a fixed number of statements.
+// Actions and the sync write records here. Each function keeps the visible record equal to the last
+// server record with the pending changes applied on top, in a fixed number of statements.
 
 export interface ServerRecord {
   id: string;
