@@ -13,6 +13,7 @@ import { EditPracticeScreen } from '../screens/Settings/EditPracticeScreen';
 import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
 import { useKeepScreenOn } from '../screens/Settings/useKeepScreenOn';
 import { VisitDetailScreen } from '../screens/Visit/VisitDetailScreen';
+import { VisitAuditTrailScreen } from '../screens/VisitAuditTrail/VisitAuditTrailScreen';
 import { useMembership } from '../store/hooks';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="AddMeasurement" component={AddMeasurementScreen} />
       <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
       <Stack.Screen name="PatientPin" component={PatientPinScreen} />
+      <Stack.Screen name="VisitAuditTrail" component={VisitAuditTrailScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -30,6 +30,7 @@ export type RootStackParamList = {
   PhotoComparison: { patientId: string; photoId: string };
   PhotoViewer: { patientId: string; photoId: string };
   SyncStatus: undefined;
+  VisitAuditTrail: { visitId: string };
   VisitDetail: { visitId: string };
 };
 

@@ -1,3 +1,4 @@
+export { auditTrail } from './auditTrail';
 export { auth } from './auth';
 export { common } from './common';
 export { devices } from './devices';

@@ -1,8 +1,10 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -31,6 +33,7 @@ type SheetName = 'menu' | 'changeTime' | 'changePractitioner' | 'cancel';
 
 export function VisitHeader({ detail }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { showError } = useToast();
   const runAction = useRunAction();
@@ -58,6 +61,11 @@ export function VisitHeader({ detail }: SectionProps): ReactNode {
       icon: faRightLeft,
       onPress: () => setOpenSheet('changePractitioner'),
       ...getAvailability('move'),
+    },
+    {
+      label: t('auditTrail.title'),
+      icon: faClockRotateLeft,
+      onPress: () => navigation.navigate('VisitAuditTrail', { visitId: visit.id }),
     },
   ];
   if (isTransitionAllowed(displayedStatus, 'planned')) {

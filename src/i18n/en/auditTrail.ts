@@ -1,0 +1,22 @@
+export const auditTrail = {
+  title: 'Visit history',
+  automatic: 'Tournelle',
+  receivedLater: 'Received {{time}}',
+  created: 'Planned for {{slot}}, with {{name}}',
+  deleted: 'Removed from the schedule',
+  moved: 'Moved from {{oldSlot}} to {{newSlot}}',
+  reassigned: 'Reassigned from {{oldName}} to {{newName}}',
+  durationChanged: 'Duration changed to {{duration}}',
+  careChanged: 'Care changed to: {{care}}',
+  exported: 'Confirmed by the practice software',
+  amended: 'To be sent again to the practice software',
+  reopened: 'Reopened',
+  lateEntry: 'Recorded as done, as a late entry',
+  status: {
+    planned: 'Set back to planned',
+    inProgress: 'Started',
+    done: 'Completed',
+    missed: 'Marked as missed',
+    cancelled: 'Cancelled',
+  },
+};

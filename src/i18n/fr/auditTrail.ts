@@ -1,0 +1,24 @@
+import type { auditTrail as english } from '../en/auditTrail';
+
+export const auditTrail: typeof english = {
+  title: 'Historique du passage',
+  automatic: 'Tournelle',
+  receivedLater: 'Reçu {{time}}',
+  created: 'Prévu le {{slot}}, avec {{name}}',
+  deleted: 'Retiré du planning',
+  moved: 'Déplacé : {{newSlot}} au lieu de {{oldSlot}}',
+  reassigned: 'Confié à {{newName}} au lieu de {{oldName}}',
+  durationChanged: 'Durée modifiée : {{duration}}',
+  careChanged: 'Soins modifiés : {{care}}',
+  exported: 'Confirmé par le logiciel du cabinet',
+  amended: 'À renvoyer au logiciel du cabinet',
+  reopened: 'Rouvert',
+  lateEntry: 'Validé en saisie différée',
+  status: {
+    planned: 'Remis à faire',
+    inProgress: 'Commencé',
+    done: 'Terminé',
+    missed: 'Marqué comme manqué',
+    cancelled: 'Annulé',
+  },
+};
