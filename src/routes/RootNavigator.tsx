@@ -1,9 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { DocumentCaptureScreen } from '../screens/DocumentCapture/DocumentCaptureScreen';
 import { PatientPinScreen } from '../screens/Map/PatientPinScreen';
 import { AddMeasurementScreen } from '../screens/Measurements/AddMeasurementScreen';
 import { MeasurementHistoryScreen } from '../screens/Measurements/MeasurementHistoryScreen';
+import { DocumentViewerScreen } from '../screens/MediaViewer/DocumentViewerScreen';
+import { PhotoComparisonScreen } from '../screens/MediaViewer/PhotoComparisonScreen';
+import { PhotoViewerScreen } from '../screens/MediaViewer/PhotoViewerScreen';
+import { MedicalPhotoScreen } from '../screens/MedicalPhoto/MedicalPhotoScreen';
 import { InviteMemberScreen } from '../screens/Members/InviteMemberScreen';
 import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
@@ -44,6 +49,14 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
         </>
       )}
+      {/* The swipe-back gesture would compete with panning an image or dragging a crop. */}
+      <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Screen name="DocumentCapture" component={DocumentCaptureScreen} />
+        <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen name="MedicalPhoto" component={MedicalPhotoScreen} />
+        <Stack.Screen name="PhotoComparison" component={PhotoComparisonScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

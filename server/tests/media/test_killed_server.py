@@ -1,4 +1,4 @@
-"""A real API process gets SIGKILL during an upload; the retry goes to the test's own application."""
+"""A real API process gets SIGKILL during an upload; the test application gets the retry."""
 
 import signal
 import socket

@@ -4,8 +4,9 @@ import type { Document, MedicalPhoto } from '../../domain/entities';
 import { getCaptureTime, type MediaRecord } from '../../domain/media';
 import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useMembership } from '../../store/hooks';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
-import { usePracticeCalendar } from '../PracticeCalendarContext';
+
 
 interface MediaLabels {
   getCaptureDate(record: MediaRecord): string;
@@ -21,9 +22,9 @@ interface MediaLabels {
 
 export function useMediaLabels(): MediaLabels {
   const { t } = useTranslation();
-  const { timeZone } = usePracticeCalendar();
+  const { timeZone } = useMembership().practice;
   const { formatRelativeDate, formatRelativeDateTime } = useFormatters();
-  const { data: practitioners } = useGetPractitionersQuery(undefined);
+  const { data: practitioners } = useGetPractitionersQuery();
 
   const getCaptureDate = (record: MediaRecord): string =>
     toCivilDate(getCaptureTime(record), timeZone);

@@ -7,15 +7,27 @@ import { radii, shadows, spacing } from '../../styles/tokens';
 interface Props {
   icon: IconDefinition;
   label: string;
+  /** Replaces a short `label` for screen readers. */
+  accessibilityLabel?: string;
   /** How many such records the patient has. */
   caption: string;
   onPress(): void;
 }
 
-export function ShortcutTile({ icon, label, caption, onPress }: Props): ReactNode {
+export function ShortcutTile({
+  icon,
+  label,
+  accessibilityLabel = label,
+  caption,
+  onPress,
+}: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable onPress={() => onPress()} style={[styles.tile, { backgroundColor: colors.surface }]}>
+    <Touchable
+      aria-label={`${accessibilityLabel}, ${caption}`}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: colors.surface }]}
+    >
       <Icon icon={icon} size={24} />
       <AppText variant="bodyStrong" isCentered>
         {label}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader, EmptyState, ErrorState, LoadingState, Screen } from '../../components/common';
 import { VisitMeasurementsCard } from '../../components/measurements/VisitMeasurementsCard';
+import { DocumentList } from '../../components/media/DocumentList';
+import { PhotoGallery } from '../../components/media/PhotoGallery';
 import { useVisitProgress } from '../../components/Visit/useVisitProgress';
 import { useMembership } from '../../store/hooks';
 import { useGetVisitDetailQuery } from '../../store/queries/visitQueries';
@@ -60,6 +62,8 @@ export function VisitDetailView({ visitId }: { visitId: string }): ReactNode {
       <VisitMeasurementsCard visit={detail.visit} />
       <ShortcutSection detail={detail} />
       <LatestNotesSection detail={detail} />
+      <DocumentList patientId={detail.visit.patientId} isHiddenWhenEmpty />
+      <PhotoGallery patientId={detail.visit.patientId} isHiddenWhenEmpty />
     </Screen>
   );
 }
