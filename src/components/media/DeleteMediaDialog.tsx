@@ -33,7 +33,7 @@ export function DeleteMediaDialog({ entityId, onClose, onDeleted }: Props): Reac
       isDestructive
       title={t('media.viewer.deleteTitle')}
       message={t('media.viewer.deleteMessage')}
-      confirmLabel={t('common.delete')}
+      confirmLabel={t('media.viewer.confirmDeletion')}
       isLoading={isDeleting}
       onConfirm={confirmDeletion}
       onCancel={onClose}

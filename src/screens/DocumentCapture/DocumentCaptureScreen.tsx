@@ -66,7 +66,13 @@ export function DocumentCaptureScreen({
       return <CropStep key={step.source.uri} draft={draft} step={step} />;
     }
     if (page) {
-      return <ReviewStep {...{ header, draft, page }} onAccept={() => setIsChoosingType(true)} />;
+      return (
+        <ReviewStep
+          {...{ header, draft, page }}
+          isCovered={isChoosingType}
+          onAccept={() => setIsChoosingType(true)}
+        />
+      );
     }
     return (
       <Screen header={header}>

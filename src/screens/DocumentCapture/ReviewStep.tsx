@@ -21,11 +21,13 @@ interface Props {
   header: ReactNode;
   draft: DocumentDraft;
   page: DraftPage;
+  /** A sheet is open over the step, and shows the errors itself. */
+  isCovered: boolean;
   onAccept(): void;
 }
 
 /** The legibility check: the selected page at full size, with the tools that correct it. */
-export function ReviewStep({ header, draft, page, onAccept }: Props): ReactNode {
+export function ReviewStep({ header, draft, page, isCovered, onAccept }: Props): ReactNode {
   const { t } = useTranslation();
   const { pages, selectedIndex: index, isRunning } = draft;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -64,7 +66,7 @@ export function ReviewStep({ header, draft, page, onAccept }: Props): ReactNode 
       header={header}
       footer={
         <>
-          <ErrorNotice error={draft.error} />
+          {!isCovered && <ErrorNotice error={draft.error} />}
           {pages.length > 1 && <PageStrip draft={draft} />}
           <Toolbar tools={tools} />
           <ButtonRow>
@@ -99,7 +101,7 @@ export function ReviewStep({ header, draft, page, onAccept }: Props): ReactNode 
           isDestructive
           title={t('media.scan.removeTitle', { number: index + 1 })}
           message={t('media.scan.removeMessage')}
-          confirmLabel={t('media.scan.remove')}
+          confirmLabel={t('media.scan.confirmRemoval')}
           onCancel={() => setIsConfirmingRemoval(false)}
           onConfirm={() => {
             setIsConfirmingRemoval(false);
