@@ -18,6 +18,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
   testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };

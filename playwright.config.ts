@@ -22,7 +22,7 @@ export default defineConfig<ScreenshotOptions>({
   timeout: 120_000,
   use: {
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   workers: process.env.CI ? 2 : 1,

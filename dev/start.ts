@@ -37,7 +37,7 @@ async function startDevelopmentStack(): Promise<void> {
   await createDatabaseIfMissing(options.databaseUrl);
   await mkdir(getDataDirectory(options.name), { recursive: true });
   await runCommand('tournelle', ['migrate'], environment);
-  await runCommand('python', ['-m', 'dev.seed', 'development'], environment);
+  await runCommand('python', ['-m', 'dev.seed'], environment);
 
   const apiHost = process.env.API_HOST ? '0.0.0.0' : '127.0.0.1';
   const processes = [

@@ -1,12 +1,13 @@
 """Creates the practices and the accounts of the logins in `dev/accounts.json`."""
 
 from dataclasses import dataclass
+from functools import cache
 from pathlib import Path
 
+from pwdlib.hashers.argon2 import Argon2Hasher
 from sqlmodel import Session
 
 from tournelle.accounts.models import Account
-from tournelle.accounts.service import create_account
 from tournelle.languages import Language
 from tournelle.practices.invitations import invite_member
 from tournelle.practices.models import Practice, Practitioner
@@ -49,17 +50,25 @@ class Team:
     practitioners: list[Practitioner]
 
 
+@cache
+def get_password_hash(password: str) -> str:
+    """Hash with the lowest cost, since these passwords are public and tests sign in often."""
+    return Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1).hash(password)
+
+
 def create_accounts(session: Session, logins: list[Login], *, language: Language) -> list[Account]:
-    return [
-        create_account(
-            session,
+    accounts = [
+        Account(
             email=login.email,
-            password=login.password,
+            password_hash=get_password_hash(login.password),
             display_name=display_name,
             language=language,
         )
         for login, display_name in zip(logins, DISPLAY_NAMES, strict=False)
     ]
+    session.add_all(accounts)
+    session.flush()
+    return accounts
 
 
 def create_team(

@@ -7,6 +7,9 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID, uuid5
 from zoneinfo import ZoneInfo
 
+from sqlmodel import Session
+
+from dev.seed.members import Team
 from dev.seed.sample import SAMPLE, SampleVisit
 from tournelle.clock import get_civil_date
 from tournelle.notes.models import Note
@@ -14,9 +17,10 @@ from tournelle.patients.models import CarePlanItem, LocationSource, Patient
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.sync.authorship import Author
 from tournelle.sync.base import PracticeRow
-from tournelle.sync.writer import Writer
+from tournelle.sync.writer import Writer, open_writer
 from tournelle.visits.models import Visit, VisitStatus
 
+NURSE_COUNT = 3
 DAY_OFFSETS = range(-3, 8)
 # The indexes of the nurses who do the first and the second round, from today. The list repeats.
 ROSTER = [(0, 1), (0, 2), (2, 1), (2, 1), (0, 2), (0, 2), (1, 2)]
@@ -110,7 +114,7 @@ def build_notes(practice: Practice, nurses: list[Practitioner], today: date) -> 
     ]
 
 
-def seed_rounds(writer: Writer, *, practice: Practice, nurses: list[Practitioner]) -> None:
+def write_missing_rows(writer: Writer, *, practice: Practice, nurses: list[Practitioner]) -> None:
     now = writer.received_at
     today = get_civil_date(now, practice.time_zone)
     visits = [
@@ -129,3 +133,8 @@ def seed_rounds(writer: Writer, *, practice: Practice, nurses: list[Practitioner
     for row in rows:
         if writer.get_row(type(row), row.id) is None:
             writer.create_row(row, author=Author())
+
+
+def seed_rounds(session: Session, team: Team) -> None:
+    with open_writer(session, practice_id=team.practice.id) as writer:
+        write_missing_rows(writer, practice=team.practice, nurses=team.practitioners[:NURSE_COUNT])

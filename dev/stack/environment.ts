@@ -12,6 +12,7 @@ export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 export const DEFAULT_PORTS = {
   api: 8000,
   mailInbox: 8025,
+  practiceFactory: 8030,
   preview: 5173,
   smtp: 1025,
 };
@@ -54,7 +55,10 @@ export function createEnvironment({ name, databaseUrl, ports }: StackOptions): N
       join(ROOT_DIRECTORY, 'node_modules/.bin'),
       process.env.PATH,
     ].join(delimiter),
+    PRACTICE_FACTORY_URL: `http://127.0.0.1:${ports.practiceFactory}`,
     PREVIEW_URL: `http://127.0.0.1:${ports.preview}`,
+    // The stack starts several interpreters, which are slow without cached bytecode.
+    PYTHONDONTWRITEBYTECODE: '',
     REDIS_KEY_PREFIX: `${name}:`,
     REDIS_URL,
     SECRET_KEY: 'development-only-secret-key-0123456789abcdef',

@@ -17,6 +17,13 @@ export function getApiProcess({ ports }: StackOptions, extraArguments = ''): Pro
   };
 }
 
+export function getPracticeFactoryProcess({ ports }: StackOptions): ProcessDefinition {
+  return {
+    name: 'practices',
+    command: `uvicorn dev.seed.practice_factory:app --port ${ports.practiceFactory} --log-level warning`,
+  };
+}
+
 /** Returns the job worker and the fakes of outside systems. */
 export function getSupportProcesses({ name, ports }: StackOptions): ProcessDefinition[] {
   const schedulePath = join(getDataDirectory(name), 'celery-schedule');

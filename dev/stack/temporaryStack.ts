@@ -43,7 +43,7 @@ export async function createTemporaryStack(): Promise<TemporaryStack> {
 
   await mkdir(getDataDirectory(name), { recursive: true });
   await createDatabaseIfMissing(databaseUrl);
-  await runCommand('tournelle', ['migrate'], environment);
+  await runCommand('alembic', ['--config', 'server/alembic.ini', 'upgrade', 'head'], environment);
 
   return {
     ...options,

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { getDataDirectory } from '../../dev/stack/environment';
 import {
   getApiProcess,
+  getPracticeFactoryProcess,
   getSupportProcesses,
   runCommand,
   VITE_OPTIONS,
@@ -22,8 +23,13 @@ export default async function startStack(): Promise<() => Promise<void>> {
   try {
     await runCommand('vite', buildArguments, environment);
     await stack.start(
-      [getApiProcess(stack), ...getSupportProcesses(stack), previewProcess],
-      [`${environment.PREVIEW_URL}/api/health`],
+      [
+        getApiProcess(stack),
+        ...getSupportProcesses(stack),
+        getPracticeFactoryProcess(stack),
+        previewProcess,
+      ],
+      [`${environment.PREVIEW_URL}/api/health`, `${environment.PRACTICE_FACTORY_URL}/openapi.json`],
     );
   } catch (error) {
     await stack.destroy();

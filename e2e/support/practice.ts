@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { queryDatabase } from '../../dev/stack/database';
-import { runCommand } from '../../dev/stack/processes';
 import type { components } from '../../src/services/api/schema';
 
 type Schemas = components['schemas'];
@@ -41,8 +40,14 @@ function getMorningTimeZone(): string {
 }
 
 export async function createPractice(content: 'empty' | 'seeded'): Promise<TestPractice> {
-  const seedArguments = ['-m', 'dev.seed', 'test', getMorningTimeZone(), `--${content}`];
-  return JSON.parse(await runCommand('python', seedArguments));
+  const query = new URLSearchParams({
+    time_zone: getMorningTimeZone(),
+    has_rounds: String(content === 'seeded'),
+  });
+  const response = await fetch(`${process.env.PRACTICE_FACTORY_URL}/practices?${query}`, {
+    method: 'POST',
+  });
+  return (await response.json()) as TestPractice;
 }
 
 /** Reads the server's database. */

@@ -9,7 +9,7 @@ export const { useGetAuditTrailQuery } = serverApi.injectEndpoints({
       ...defineRequest(async ({ api, session }, visitId) => {
         // The trail must include the changes that this device has just made.
         await session.getWorkspace().engine.sync();
-        return api.request({ url: `/visits/${visitId}/history` });
+        return api.request<AuditEntry[]>({ url: `/visits/${visitId}/history` });
       }),
       keepUnusedDataFor: 0,
     }),
