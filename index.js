@@ -6,7 +6,9 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
+import { registerHeadlessTask } from './src/services/platform/native/backgroundTasks';
 import { createNativePlatform } from './src/services/platform/native/createNativePlatform';
+import { syncInBackground } from './src/services/services';
 
 const platform = createNativePlatform();
 
@@ -15,3 +17,4 @@ function NativeApp() {
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);
+registerHeadlessTask(() => syncInBackground(platform));
