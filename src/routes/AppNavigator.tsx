@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { type ReactNode, useMemo } from 'react';
 import { LoadingState, Screen, ToastProvider } from '../components/common';
 import { FailureScreen } from '../components/FailureScreen';
+import { RefusalToaster } from '../components/RefusalToaster';
 import { useServices, useSession } from '../store/hooks';
 import { useTheme } from '../styles/theme';
 import { AuthNavigator } from './AuthNavigator';
@@ -41,6 +42,7 @@ export function AppNavigator(): ReactNode {
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
         {status === 'signedIn' ? <RootNavigator /> : <AuthNavigator />}
       </NavigationContainer>
+      {status === 'signedIn' && <RefusalToaster />}
     </ToastProvider>
   );
 }

@@ -12,11 +12,13 @@ import { MedicalPhotoScreen } from '../screens/MedicalPhoto/MedicalPhotoScreen';
 import { InviteMemberScreen } from '../screens/Members/InviteMemberScreen';
 import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
+import { NewAppointmentScreen } from '../screens/NewAppointment/NewAppointmentScreen';
 import { ChangePasswordScreen } from '../screens/Settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { EditPracticeScreen } from '../screens/Settings/EditPracticeScreen';
 import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
 import { useKeepScreenOn } from '../screens/Settings/useKeepScreenOn';
+import { SyncStatusScreen } from '../screens/SyncStatus/SyncStatusScreen';
 import { VisitDetailScreen } from '../screens/Visit/VisitDetailScreen';
 import { VisitAuditTrailScreen } from '../screens/VisitAuditTrail/VisitAuditTrailScreen';
 import { useMembership } from '../store/hooks';
@@ -33,6 +35,8 @@ export function RootNavigator(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="AddMeasurement" component={AddMeasurementScreen} />
       <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
       <Stack.Screen name="PatientPin" component={PatientPinScreen} />

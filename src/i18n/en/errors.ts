@@ -59,4 +59,10 @@ export const errors = {
   service_unavailable: 'The service is unavailable. Please try again in a moment.',
   unknown_join_code: 'Unknown join code. Check it with your coordinator.',
   wrong_password: 'Wrong password.',
+
+  // Refused changes
+  cancellation_note_required: 'A visit is cancelled only with its reason.',
+  missing_reference: 'It refers to a patient or visit that the server never received.',
+  operation_not_allowed: 'This change is not allowed.',
+  record_deleted: 'This item was deleted in the meantime.',
 };

@@ -64,4 +64,10 @@ export const errors: typeof english = {
   service_unavailable: 'Le service est indisponible. Réessayez dans un instant.',
   unknown_join_code: 'Code inconnu. Vérifiez-le auprès de votre cabinet.',
   wrong_password: 'Mot de passe incorrect.',
+
+  // Refused changes
+  cancellation_note_required: 'L’annulation d’un passage demande un motif.',
+  missing_reference: 'Elle concerne un patient ou un passage que le serveur n’a jamais reçu.',
+  operation_not_allowed: 'Cette modification n’est pas autorisée.',
+  record_deleted: 'Cet élément a été supprimé entre-temps.',
 };

@@ -1,3 +1,4 @@
+export { appLock } from './appLock';
 export { auditTrail } from './auditTrail';
 export { auth } from './auth';
 export { common } from './common';
@@ -7,8 +8,11 @@ export { map } from './map';
 export { measurements } from './measurements';
 export { media } from './media';
 export { members } from './members';
+export { newAppointment } from './newAppointment';
+export { patientForm } from './patientForm';
 export { practiceForm } from './practiceForm';
 export { round } from './round';
 export { settings } from './settings';
 export { syncPill } from './syncPill';
+export { syncStatus } from './syncStatus';
 export { visit } from './visit';

@@ -1,0 +1,86 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { type ReactNode, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, FormTextField, IconButton, MultiChoiceChips } from '../../components/common';
+import type { CarePlanItem } from '../../domain/entities';
+import { MAX_NAME_LENGTH } from '../../domain/inputSchemas';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { AppointmentForm } from './useAppointmentForm';
+
+interface Props {
+  form: AppointmentForm;
+  carePlan: readonly CarePlanItem[];
+}
+
+/** The care plan's items and the typed ones as chips, with a text field for another. */
+export function CareFields({ form, carePlan }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { control } = form;
+  const planItemIds = useController({ control, name: 'carePlanItemIds' }).field;
+  const { field: freeTextItems, fieldState } = useController({
+    control,
+    name: 'freeTextCareItems',
+  });
+  const typedItem = useWatch({ control, name: 'typedCareItem' }).trim();
+  const [isTyping, setIsTyping] = useState(false);
+  const hasChips = carePlan.length + freeTextItems.value.length > 0;
+  const hasTextField = isTyping || typedItem !== '' || carePlan.length === 0;
+
+  function addTypedItem(): void {
+    if (typedItem && !freeTextItems.value.includes(typedItem)) {
+      freeTextItems.onChange([...freeTextItems.value, typedItem]);
+    }
+    form.setValue('typedCareItem', '', { shouldDirty: true });
+  }
+
+  return (
+    <>
+      {hasChips && (
+        <MultiChoiceChips
+          label={t('newAppointment.care')}
+          error={fieldState.error && getErrorMessage(fieldState.error.message)}
+          options={carePlan.map(({ id, label }) => ({ value: id, label }))}
+          values={planItemIds.value}
+          onChange={planItemIds.onChange}
+        >
+          {freeTextItems.value.map(item => (
+            <Chip
+              key={item}
+              role="checkbox"
+              label={item}
+              isSelected
+              onPress={() =>
+                freeTextItems.onChange(freeTextItems.value.filter(other => other !== item))
+              }
+            />
+          ))}
+          {!hasTextField && (
+            <Chip icon={faPlus} label={t('common.other')} onPress={() => setIsTyping(true)} />
+          )}
+        </MultiChoiceChips>
+      )}
+      {hasTextField && (
+        <FormTextField
+          control={control}
+          name="typedCareItem"
+          label={t(hasChips ? 'newAppointment.otherCare' : 'newAppointment.care')}
+          placeholder={t('newAppointment.carePlaceholder')}
+          autoFocus={isTyping}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+          onSubmitEditing={addTypedItem}
+          trailing={
+            typedItem !== '' && (
+              <IconButton
+                icon={faPlus}
+                label={t('newAppointment.addCare')}
+                onPress={addTypedItem}
+              />
+            )
+          }
+        />
+      )}
+    </>
+  );
+}
