@@ -72,6 +72,7 @@ function Day({ date, width, isSelected, onPress }: DayProps): ReactNode {
   return (
     <Touchable
       aria-label={formatDate(date, 'long')}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.day, { width }]}
     >

@@ -1,19 +1,20 @@
 import { useMemo } from 'react';
 import { Linking, Platform } from 'react-native';
-import type { Patient } from '../domain/entities';
+import { getLocationStatus, type PatientLocation } from '../domain/patientLocation';
 import { useToast } from './common';
 
-type Destination = Pick<Patient, 'address' | 'lat' | 'lng' | 'locationSource'>;
-
 /** A pin that someone placed by hand is more exact than the address. A geocoded one is not. */
-export function getDirectionsUrl({ address, lat, lng, locationSource }: Destination): string {
-  const destination = encodeURIComponent(locationSource === 'manual' ? `${lat},${lng}` : address);
+function getDirectionsUrl(location: PatientLocation): string {
+  const { address, lat, lng } = location;
+  const destination = encodeURIComponent(
+    getLocationStatus(location) === 'manual' ? `${lat},${lng}` : address,
+  );
   return Platform.OS === 'ios' ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;
 }
 
 interface ExternalLinks {
   callNumber(e164Number: string): void;
-  openDirections(destination: Destination): void;
+  openDirections(destination: PatientLocation): void;
 }
 
 /** Opens the device's phone and maps apps, and says so when there is none. */

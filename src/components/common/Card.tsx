@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
 import { SectionHeader } from './SectionHeader';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   title?: string;
   /** A text or icon button beside the title. */
   action?: ReactNode;

@@ -70,6 +70,7 @@ export const visit = {
     time: 'Time',
     overlap: 'Overlaps {{name}}, {{startTime}} to {{endTime}}.',
     noColleague: 'Your practice has no other active practitioner.',
+    notJoined: 'Invited, has not joined yet',
     assign: 'Assign visit',
   },
   lateEntry: {

@@ -72,6 +72,7 @@ export const visit: typeof english = {
     time: 'Heure',
     overlap: 'Chevauche {{name}}, de {{startTime}} à {{endTime}}.',
     noColleague: 'Votre cabinet n’a pas d’autre soignant actif.',
+    notJoined: 'Invitation pas encore acceptée',
     assign: 'Confier le passage',
   },
   lateEntry: {

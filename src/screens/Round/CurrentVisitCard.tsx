@@ -4,7 +4,7 @@ import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faPenToSquare } from '@fortawesome/free-solid-svg-icons/faPenToSquare';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -33,6 +33,8 @@ interface Props {
   onOpen(visitId: string): void;
   onAddNote(item: RoundItem): void;
   onLongPress?(): void;
+  /** Called with the card's view when a step has resized it or brought it up. */
+  onStep(view: View): void;
 }
 
 /** The next visit with Start, or a started one with its care items and Complete. */
@@ -42,6 +44,7 @@ export function CurrentVisitCard({
   onOpen,
   onAddNote,
   onLongPress,
+  onStep,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -49,8 +52,20 @@ export function CurrentVisitCard({
   const careItems = useCareChecklist(item);
   const { visit, patient } = item;
   const isStarted = visit.status === 'inProgress';
+  const cardRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (progress.isLocked && cardRef.current) {
+      onStep(cardRef.current);
+    }
+  }, [isStarted, onStep, progress.isLocked]);
+
   return (
-    <Card testID="current-visit" style={[styles.card, { borderColor: colors.accent }]}>
+    <Card
+      ref={cardRef}
+      testID="current-visit"
+      style={[styles.card, { borderColor: colors.accent }]}
+    >
       <Touchable onPress={() => onOpen(item.id)} onLongPress={onLongPress} style={styles.summary}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" color="primary">

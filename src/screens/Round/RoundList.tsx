@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice, SegmentedControl } from '../../components/common';
 import { AddNoteSheet } from '../../components/Note/AddNoteSheet';
-import { ReorderableList } from '../../components/ReorderableList';
+import { ReorderableList, type ReorderableListHandle } from '../../components/ReorderableList';
 import { formatPatientName } from '../../components/Visit/names';
 import { useVisitProgress } from '../../components/Visit/useVisitProgress';
 import { VisitRow } from '../../components/Visit/VisitRow';
@@ -44,6 +44,8 @@ export function RoundList({
   const [isReorderRequested, setIsReorderRequested] = useState(false);
   const [finishedExpansion, setFinishedExpansion] = useState<boolean | null>(null);
   const [noteItem, setNoteItem] = useState<RoundItem | null>(null);
+  const listRef = useRef<ReorderableListHandle>(null);
+  const revealCard = useCallback((card: View) => listRef.current?.revealView(card), []);
 
   const canReorder = plannedItems.length > 1;
   const isReordering = canReorder && isReorderRequested;
@@ -61,6 +63,7 @@ export function RoundList({
         progress={progress}
         onOpen={onOpenVisit}
         onAddNote={setNoteItem}
+        onStep={revealCard}
         onLongPress={startDrag}
       />
     ) : (
@@ -121,6 +124,7 @@ export function RoundList({
     // A step shifts the layout, so the second tap of a double tap could land on any control.
     <View style={[styles.fill, progress.isLocked && styles.locked]}>
       <ReorderableList
+        ref={listRef}
         items={plannedItems}
         renderItem={(item, startDrag) => (
           <View style={styles.cell}>

@@ -56,6 +56,7 @@ export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactN
                 ? t('common.selfName', { name: candidate.displayName })
                 : candidate.displayName
             }
+            subtitle={candidate.authSubject ? undefined : t('visit.schedule.notJoined')}
             leading={<Avatar name={candidate.displayName} />}
             trailing={
               candidate.id === assignee?.id ? <Icon icon={faCircleCheck} size={22} /> : null
