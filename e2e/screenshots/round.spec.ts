@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+import { addCivilDays } from '../../src/domain/civilDates';
+import { goOffline } from '../support/device';
+import { createPatient, createRecords, createVisits } from '../support/practice';
+import { test } from '../support/screenshots';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function chooseDate(page: Page, labels: { chooseDate: string; done: string }, date: string) {
+  await pressButton(page, labels.chooseDate);
+  await page.getByTestId('date-time-picker').fill(date);
+  await pressButton(page, labels.done);
+}
+
+test('My Round', async ({ seededPractice, openScreen, capture, strings }) => {
+  const { common, round, visit } = strings;
+  const dateLabels = { chooseDate: round.chooseDate, done: common.done };
+  const page = await openScreen(seededPractice.coordinator);
+  await capture(page, 'round');
+
+  await pressButton(page, round.reorder.start);
+  await capture(page, 'round-reorder');
+  await pressButton(page, round.reorder.finish);
+
+  await goOffline(page);
+  await pressButton(page, visit.actions.start);
+  await page.getByRole('button', { name: common.undo, exact: true }).waitFor();
+  await capture(page, 'round-started-offline');
+  await page.getByRole('button', { name: common.undo, exact: true }).waitFor({ state: 'hidden' });
+
+  await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, 1));
+  await capture(page, 'round-other-day');
+  await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, 60));
+  await capture(page, 'round-empty');
+  await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, -100));
+  await page.getByText(round.unavailable.title).waitFor();
+  await capture(page, 'round-not-on-device');
+});
+
+test('Visit Detail', async ({ practice, openScreen, capture, strings, screenSize }) => {
+  const { common, round, visit } = strings;
+  const patientId = await createPatient(practice, {
+    firstName: 'Marie-Bernadette',
+    lastName: 'de La Villemarqué',
+    phone: '+33261910001',
+    accessInfo: 'Code 2580B, 2e étage',
+    alerts: 'Allergique à l’iode',
+  });
+  const otherPatientId = await createPatient(practice, { firstName: 'Marcel', lastName: 'Roux' });
+  const careItems = ['Glycémie capillaire', 'Injection d’insuline'];
+  const carePlanItemIds = await createRecords(
+    practice.coordinator,
+    'carePlanItem',
+    careItems.map(label => ({
+      patientId,
+      label,
+      actCode: 'AMI 1',
+      instructions: 'Avant le repas, selon le protocole.',
+      startDate: practice.today,
+    })),
+  );
+  await createVisits(practice, [
+    { patientId, time: '08:15', careItems, carePlanItemIds, origin: 'unplanned' },
+    { patientId: otherPatientId, time: '09:15', durationMin: 30 },
+    { patientId: otherPatientId, date: addCivilDays(practice.today, -1) },
+  ]);
+  const createdAt = new Date().toISOString();
+  await createRecords(practice.practitioners[0], 'note', [
+    { patientId, createdAt, text: 'A bien mangé. Sa fille passe vendredi.' },
+    {
+      patientId,
+      createdAt,
+      text: 'Pas d’insuline sous 0,90 g/L : appeler le Dr Morel.',
+      forNextVisit: true,
+    },
+  ]);
+  const page = await openScreen(practice.coordinator);
+
+  async function openMenuAction(label: string) {
+    await pressButton(page, common.moreActions);
+    await pressButton(page, label);
+  }
+
+  await pressButton(page, /Marie-Bernadette/);
+  await capture(page, 'visit-planned');
+  await pressButton(page, common.moreActions);
+  await capture(page, 'visit-menu');
+  await pressButton(page, visit.actions.changeTime);
+  for (const [time, name] of [
+    ['03:30', 'visit-time-error'],
+    ['09:20', 'visit-time-overlap'],
+  ] as const) {
+    await pressButton(page, new RegExp(`^${visit.schedule.time}, `));
+    await page.getByTestId('date-time-picker').fill(time);
+    await pressButton(page, common.done);
+    await capture(page, name);
+  }
+  await pressButton(page, common.close);
+
+  await openMenuAction(visit.actions.changePractitioner);
+  await page.getByRole('radio', { name: 'Léa Martin' }).click();
+  await capture(page, 'visit-change-practitioner');
+  await pressButton(page, common.close);
+
+  await openMenuAction(visit.actions.cancel);
+  await page.getByRole('radio', { name: visit.cancellation.reasons.absent }).click();
+  await capture(page, 'visit-cancel');
+  await pressButton(page, common.close);
+
+  await pressButton(page, new RegExp(`^${visit.actions.addNote}`));
+  await page.getByRole('textbox', { name: visit.notes.label }).fill('Glycémie à 1,12 g/L.');
+  await capture(page, 'visit-add-note');
+  await pressButton(page, common.close);
+  await capture(page, 'visit-discard-note');
+  await pressButton(page, common.discard.cancel);
+  await pressButton(page, visit.notes.save);
+
+  await pressButton(page, visit.actions.startVisit);
+  await page.getByRole('checkbox', { name: careItems[1] }).last().click();
+  await capture(page, 'visit-in-progress');
+  await pressButton(page, visit.actions.completeVisit);
+  await capture(page, 'visit-done');
+
+  if (screenSize !== 'tablet') {
+    await pressButton(page, common.back);
+  }
+  await chooseDate(
+    page,
+    { chooseDate: round.chooseDate, done: common.done },
+    addCivilDays(practice.today, -1),
+  );
+  await pressButton(page, /Marcel Roux/);
+  await capture(page, 'visit-missed');
+  await pressButton(page, visit.actions.recordLateEntry);
+  await capture(page, 'visit-late-entry');
+});
