@@ -82,6 +82,7 @@ export function buildCarePlanItem(fields: Partial<CarePlanItem> = {}): CarePlanI
     label: 'Insulin injection',
     actCode: 'AMI 1',
     instructions: 'Dose per protocol on the fridge.',
+    instructionsChangedAt: null,
     frequency: 'Daily',
     startDate: '2027-01-01',
     endDate: null,

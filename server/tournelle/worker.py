@@ -12,12 +12,17 @@ TASK_MODULES: list[str] = [
     "tournelle.connector.tasks",
     "tournelle.mail.tasks",
     "tournelle.media.tasks",
+    "tournelle.series.tasks",
     "tournelle.visits.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     # At the start of every minute, since each practice has its own 23:59.
     "run-missed-job": {"task": "tournelle.visits.tasks.run_missed_job", "schedule": crontab()},
+    "run-generation-job": {
+        "task": "tournelle.series.tasks.run_generation_job",
+        "schedule": crontab(minute=7),
+    },
     "purge-codes": {"task": "tournelle.accounts.tasks.purge_codes", "schedule": 3600},
     "schedule-exports": {"task": "tournelle.connector.tasks.schedule_exports", "schedule": 60},
     "sweep-media-jobs": {"task": "tournelle.media.tasks.sweep_media_jobs", "schedule": 60},

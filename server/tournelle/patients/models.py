@@ -10,6 +10,8 @@ from tournelle.database import build_enum_type
 from tournelle.schemas import JsonObject
 from tournelle.sync.base import EntityName, ExportState, PracticeRow, build_table_args
 
+PAUSE_COLUMNS = ("pause_start_date", "pause_end_date")
+
 
 class LocationSource(StrEnum):
     GEOCODED = "geocoded"
@@ -21,7 +23,9 @@ class Patient(PracticeRow, table=True):
     __tablename__ = "patients"
     __table_args__ = build_table_args()
     entity_name = EntityName.PATIENT
-    merge_groups = dict.fromkeys(("lat", "lng", "location_source", "located_address"), "location")
+    merge_groups = dict.fromkeys(
+        ("lat", "lng", "location_source", "located_address"), "location"
+    ) | dict.fromkeys(PAUSE_COLUMNS, "pause")
 
     last_name: str
     first_name: str
@@ -52,11 +56,15 @@ class CarePlanItem(PracticeRow, table=True):
         Index(None, "practice_id", "patient_id"), patient_id="patients"
     )
     entity_name = EntityName.CARE_PLAN_ITEM
+    merge_groups = dict.fromkeys(("instructions", "instructions_changed_at"), "instructions")
+    conflict_free_columns = frozenset({"instructions_changed_at"})
 
     patient_id: UUID
     label: str
     act_code: str = ""
     instructions: str = ""
+    # None while the instructions are those that the item was created with.
+    instructions_changed_at: datetime | None = None
     frequency: str = ""
     start_date: date
     end_date: date | None = None

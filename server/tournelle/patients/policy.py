@@ -1,6 +1,13 @@
 from tournelle.errors import ErrorCode, InvalidInputError
-from tournelle.patients.models import CarePlanItem, Measurement, MeasurementType, Patient
+from tournelle.patients.models import (
+    PAUSE_COLUMNS,
+    CarePlanItem,
+    Measurement,
+    MeasurementType,
+    Patient,
+)
 from tournelle.patients.schemas import CarePlanItemFields, MeasurementFields, PatientFields
+from tournelle.series.planner import Planner
 from tournelle.sync.authored_policy import AuthoredPolicy
 from tournelle.sync.base import ExportState
 from tournelle.sync.edit import Edit, PushContext
@@ -25,6 +32,19 @@ class PatientPolicy(Policy[Patient]):
             raise InvalidInputError(ErrorCode.INVALID_INPUT, "birthDate is in the future")
         if (edit.values.get("lat", row.lat) is None) != (edit.values.get("lng", row.lng) is None):
             raise InvalidInputError(ErrorCode.INVALID_INPUT, "lat and lng must be set together")
+
+    def update_row(self, context: PushContext, edit: Edit, row: Patient) -> None:
+        previous_suspension = get_suspension(row)
+        try:
+            super().update_row(context, edit, row)
+        finally:
+            # An edit that lost one merge group may have applied another.
+            if get_suspension(row) != previous_suspension:
+                Planner.from_edit(context, edit).plan_patient(row.id, is_new_suspension=True)
+
+
+def get_suspension(patient: Patient) -> list[object]:
+    return [getattr(patient, name) for name in (*PAUSE_COLUMNS, "archived_at")]
 
 
 class CarePlanItemPolicy(Policy[CarePlanItem]):

@@ -69,6 +69,7 @@ class CarePlanItemRecord(SyncedRecord):
     label: str
     act_code: str
     instructions: str
+    instructions_changed_at: Instant | None
     frequency: str
     start_date: date
     end_date: date | None
@@ -79,6 +80,7 @@ class CarePlanItemFields(ChangedFields):
     label: Name = OMITTED
     act_code: ShortText = OMITTED
     instructions: LongText = OMITTED
+    instructions_changed_at: Instant | None = OMITTED
     frequency: ShortText = OMITTED
     start_date: CivilDate = OMITTED
     end_date: CivilDate | None = OMITTED

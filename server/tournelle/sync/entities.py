@@ -14,6 +14,7 @@ from tournelle.patients.policy import CarePlanItemPolicy, MeasurementPolicy, Pat
 from tournelle.patients.schemas import CarePlanItemRecord, MeasurementRecord, PatientRecord
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.practices.records import PracticeRecord, PractitionerRecord
+from tournelle.series.policy import VisitSeriesPolicy
 from tournelle.sync.base import SyncedRecord, SyncedRow
 from tournelle.sync.conflict_policy import ConflictPolicy
 from tournelle.sync.models import Conflict
@@ -39,7 +40,7 @@ ENTITIES = [
     Entity(Patient, PatientRecord, "patients", PatientPolicy()),
     Entity(CarePlanItem, CarePlanItemRecord, "carePlanItems", CarePlanItemPolicy()),
     Entity(Visit, VisitRecord, "visits", VisitPolicy()),
-    Entity(VisitSeries, VisitSeriesRecord, "visitSeries"),
+    Entity(VisitSeries, VisitSeriesRecord, "visitSeries", VisitSeriesPolicy()),
     Entity(Note, NoteRecord, "notes", NotePolicy()),
     Entity(Document, DocumentRecord, "documents", DocumentPolicy()),
     Entity(MedicalPhoto, MedicalPhotoRecord, "medicalPhotos", MedicalPhotoPolicy()),

@@ -10,7 +10,7 @@ from tournelle.sync.authorship import get_last_write
 from tournelle.sync.base import EntityName, Values
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.visits.history import was_assigned
-from tournelle.visits.models import Visit, VisitStatus
+from tournelle.visits.models import Visit, VisitSeries, VisitStatus
 from tournelle.visits.rules import (
     ASSIGNEE_ACTIONS,
     EARLIEST_TIME,
@@ -90,8 +90,8 @@ def has_reason_note(context: PushContext, visit: Visit) -> bool:
     )
 
 
-def check_new_values(context: PushContext, visit: Visit, values: Values) -> None:
-    """Check the values that a change gives to a new visit, or that differ from the visit's."""
+def check_new_values(context: PushContext, row: Visit | VisitSeries, values: Values) -> None:
+    """Check the values that a change gives to a new `row`, or that differ from its own."""
     if "time" in values and not EARLIEST_TIME <= values["time"] <= LATEST_TIME:
         message = f"time {values['time']} is not between {EARLIEST_TIME} and {LATEST_TIME}"
         raise InvalidInputError(ErrorCode.TIME_OUT_OF_RANGE, message)
@@ -102,6 +102,6 @@ def check_new_values(context: PushContext, visit: Visit, values: Values) -> None
             raise InvalidInputError(ErrorCode.PRACTITIONER_INACTIVE, message)
     for item_id in values.get("care_plan_item_ids", ()):
         item = context.writer.get_row(CarePlanItem, item_id)
-        if item and item.patient_id != visit.patient_id:
-            message = f"Care plan item {item_id} is not an item of patient {visit.patient_id}"
+        if item and item.patient_id != row.patient_id:
+            message = f"Care plan item {item_id} is not an item of patient {row.patient_id}"
             raise InvalidInputError(ErrorCode.INVALID_INPUT, message)

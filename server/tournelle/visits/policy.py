@@ -3,6 +3,7 @@ from dataclasses import replace
 
 from tournelle.errors import ErrorCode, InvalidInputError
 from tournelle.patients.models import CarePlanItem
+from tournelle.series.planner import Planner, is_withdrawn
 from tournelle.sync.authorship import Author
 from tournelle.sync.base import Values
 from tournelle.sync.conflicts import AuthoredValues
@@ -53,6 +54,9 @@ class VisitPolicy(Policy[Visit]):
         visit = super().create_row(context, replace(edit, values=values))
         if status == VisitStatus.DONE:
             complete_visit(context, edit, visit)
+        if visit.series_id:
+            # The device expected this occurrence, but a colleague's edit may have removed it.
+            Planner.from_edit(context, edit).plan_patient(visit.patient_id)
         return visit
 
     def update_row(self, context: PushContext, edit: Edit, row: Visit) -> None:
@@ -63,7 +67,10 @@ class VisitPolicy(Policy[Visit]):
             reopen_visit(context, edit, row)
         else:
             self.check_update(context, edit, row)
-            merge_edit(context, edit, row)
+            if is_withdrawn(row):
+                merge_into_withdrawn_visit(context, edit, row)
+            else:
+                merge_edit(context, edit, row)
 
     def check_update(self, context: PushContext, edit: Edit, row: Visit) -> None:
         if "status" in edit.values:
@@ -121,7 +128,7 @@ def merge_edit(context: PushContext, edit: Edit, visit: Visit) -> None:
     """Merge a start, a cancellation, a move or a change of the care."""
     values = build_whole_groups(context, edit, visit)
     merge = Merge(context.writer, edit, visit)
-    if visit.deleted_at:
+    if visit.deleted_at and not is_withdrawn(visit):
         merge.discard_values(values, winner=get_last_author(visit, "deleted_at"))
     elif visit.status == VisitStatus.DONE:
         merge_into_done_visit(merge, visit, values)
@@ -134,6 +141,18 @@ def merge_edit(context: PushContext, edit: Edit, visit: Visit) -> None:
         author = Author(is_generated=True)
         context.writer.update_row(visit, {"status": VisitStatus.PLANNED}, author=author)
     merge.finish()
+
+
+def merge_into_withdrawn_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
+    """Restore a visit that its author started, cancelled, or moved to a date when it is due."""
+    try:
+        merge_edit(context, edit, visit)
+    finally:
+        # An edit that lost one merge group may have applied another.
+        if visit.status in (VisitStatus.IN_PROGRESS, VisitStatus.CANCELLED):
+            context.writer.update_row(visit, {"deleted_at": None}, author=edit.author)
+        elif not edit.values.keys().isdisjoint(SCHEDULE_COLUMNS):
+            Planner.from_edit(context, edit).plan_patient(visit.patient_id)
 
 
 def merge_into_done_visit(merge: Merge, visit: Visit, values: Values) -> None:

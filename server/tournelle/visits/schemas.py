@@ -10,10 +10,16 @@ from tournelle.visits.models import VisitOrigin, VisitStatus
 
 MAX_CARE_ITEM_COUNT = 50
 MAX_SAFE_INTEGER = 2**53 - 1
+MAX_TIME_COUNT = 6
+MAX_EARLIER_RULE_COUNT = 120
 
 DurationMin = Annotated[int, Field(ge=5, le=240)]
 CareItems = Annotated[list[LongText], Field(max_length=MAX_CARE_ITEM_COUNT)]
 CarePlanItemIds = Annotated[list[UUID], Field(max_length=MAX_CARE_ITEM_COUNT)]
+Order = Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
+SeriesTimes = Annotated[list[CivilTime | None], Field(min_length=1, max_length=MAX_TIME_COUNT)]
+IntervalDays = Annotated[int, Field(ge=1, le=365)]
+Weekdays = Annotated[list[Annotated[int, Field(ge=1, le=7)]], Field(min_length=1, max_length=7)]
 
 
 class PerformedCareItem(ApiModel):
@@ -57,7 +63,7 @@ class VisitFields(ChangedFields):
     date: CivilDate = OMITTED
     time: CivilTime = OMITTED
     duration_min: DurationMin = OMITTED
-    order: Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)] = OMITTED
+    order: Order = OMITTED
     care_items: CareItems = OMITTED
     care_plan_item_ids: CarePlanItemIds = OMITTED
     status: VisitStatus = OMITTED
@@ -74,17 +80,26 @@ class VisitFields(ChangedFields):
     )
 
 
-class VisitSeriesRecord(SyncedRecord):
-    patient_id: UUID
+class SeriesRule(ApiModel):
+    """What a series plans from `startDate` until the start of its next rule."""
+
+    start_date: CivilDate
     practitioner_id: UUID
-    care_items: list[str]
-    care_plan_item_ids: list[UUID]
-    times: list[str]
-    duration_min: int
-    interval_days: int | None
-    weekdays: list[int] | None = Field(description="ISO weekdays: 1 is Monday.")
-    start_date: dt.date
+    care_items: CareItems
+    care_plan_item_ids: CarePlanItemIds
+    times: SeriesTimes = Field(
+        description="The index of a time is part of its visits' ids. A removed time leaves null."
+    )
+    duration_min: DurationMin
+    interval_days: IntervalDays | None
+    weekdays: Weekdays | None = Field(description="ISO weekdays: 1 is Monday.")
+
+
+class VisitSeriesRecord(SeriesRule, SyncedRecord):
+    patient_id: UUID
     end_date: dt.date | None
+    earlier_rules: list[SeriesRule] = Field(description="Oldest first.")
+    kept_orders: dict[str, int] = Field(description="The `order` of the visits, by time of day.")
 
 
 class VisitSeriesFields(ChangedFields):
@@ -92,11 +107,11 @@ class VisitSeriesFields(ChangedFields):
     practitioner_id: UUID = OMITTED
     care_items: CareItems = OMITTED
     care_plan_item_ids: CarePlanItemIds = OMITTED
-    times: Annotated[list[CivilTime], Field(min_length=1, max_length=6)] = OMITTED
+    times: SeriesTimes = OMITTED
     duration_min: DurationMin = OMITTED
-    interval_days: Annotated[int, Field(ge=1, le=365)] | None = OMITTED
-    weekdays: (
-        Annotated[list[Annotated[int, Field(ge=1, le=7)]], Field(min_length=1, max_length=7)] | None
-    ) = OMITTED
+    interval_days: IntervalDays | None = OMITTED
+    weekdays: Weekdays | None = OMITTED
     start_date: CivilDate = OMITTED
     end_date: CivilDate | None = OMITTED
+    earlier_rules: Annotated[list[SeriesRule], Field(max_length=MAX_EARLIER_RULE_COUNT)] = OMITTED
+    kept_orders: Annotated[dict[CivilTime, Order], Field(max_length=MAX_TIME_COUNT)] = OMITTED

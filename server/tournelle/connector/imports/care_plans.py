@@ -103,6 +103,8 @@ class CarePlanImporter(Importer[CareRow, CarePlanItem]):
             file_values=values | {"is_ended": row.is_ended},
             current_values=_get_current_values(item) | {"is_ended": row.is_ended},
         )
+        if new_values.get("instructions", item.instructions) != item.instructions:
+            new_values["instructions_changed_at"] = writer.received_at
         outcome = self.update_record(writer, item, new_values)
         self._register_item(item)
         return outcome
