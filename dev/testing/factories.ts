@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toMinutesOfDay } from '../../src/domain/civilDates';
 import type {
   CarePlanItem,
+  Conflict,
   Note,
   Patient,
   Practice,
@@ -127,6 +128,30 @@ export function buildNote(fields: Partial<Note> = {}): Note {
     createdAt: '2027-01-11T18:20:00.000Z',
     acknowledgedByVisitId: null,
     exportState: 'pending',
+    ...fields,
+  };
+}
+
+/** An edit of a visit made at 06:52 in Paris, which lost to one made at 07:05. */
+export function buildConflict(fields: Partial<Conflict> = {}): Conflict {
+  return {
+    id: randomUUID(),
+    rev: '1',
+    updatedAt: TEST_NOW,
+    updatedBy: null,
+    type: 'edit',
+    entity: 'visit',
+    entityId: randomUUID(),
+    recipientId: randomUUID(),
+    losingValues: {},
+    losingAuthorId: null,
+    losingUpdatedAt: '2027-01-12T05:52:00.000Z',
+    winningValues: {},
+    winningAuthorId: null,
+    winningUpdatedAt: '2027-01-12T06:05:00.000Z',
+    separateVisitId: null,
+    createdAt: TEST_NOW,
+    dismissedAt: null,
     ...fields,
   };
 }
