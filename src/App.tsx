@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { AppLockProvider } from './components/appLock/AppLockProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { FailureScreen } from './components/FailureScreen';
 import { PlatformContext } from './components/PlatformContext';
@@ -25,7 +26,9 @@ export function App({ platform }: { platform: Platform }): ReactNode {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar barStyle="light-content" />
-            <AppContent />
+            <AppLockProvider>
+              <AppContent />
+            </AppLockProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>

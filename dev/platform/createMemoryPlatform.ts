@@ -1,6 +1,7 @@
 import type { Platform } from '../../src/services/platform/platform';
 import { DrawnMapView } from './DrawnMapView';
 import { createMemoryCapture } from './memoryCapture';
+import { createMemoryAppLock } from './memoryAppLock';
 import { createMemoryGeolocation } from './memoryGeolocation';
 import { createMemorySecureStorage } from './memorySecureStorage';
 import { createMemorySqlite } from './memorySqlite';
@@ -10,7 +11,7 @@ import { TextDateTimePicker } from './TextDateTimePicker';
 export function createMemoryPlatform(overrides: Partial<Platform> = {}): Platform {
   return {
     apiUrl: 'https://api.tournelle.test',
-    appLock: { isAvailable: async () => false, authenticate: async () => false },
+    appLock: createMemoryAppLock(),
     backgroundTasks: { schedule: async () => {} },
     connectivity: { subscribe: () => () => {} },
     dateTimePicker: { presentation: 'inline', Picker: TextDateTimePicker },

@@ -2,6 +2,7 @@ import { openEventStream } from '../../src/services/platform/native/eventStream'
 import type { Platform } from '../../src/services/platform/platform';
 import { createMemoryPlatform } from '../platform/createMemoryPlatform';
 import { DrawnMapView } from '../platform/DrawnMapView';
+import { createMemoryAppLock } from '../platform/memoryAppLock';
 import { createMemoryGeolocation } from '../platform/memoryGeolocation';
 import { browserCapture } from './browserCapture';
 import { browserSecureStorage } from './browserSecureStorage';
@@ -13,6 +14,11 @@ export function createPreviewPlatform(): Platform {
   return createMemoryPlatform({
     ...browserCapture,
     apiUrl: `${location.origin}/api`,
+    appLock: createMemoryAppLock({
+      hasScreenLock: () => isSimulating('screenLock'),
+      // eslint-disable-next-line no-alert -- the browser's dialog stands in for the system prompt
+      isOwnerRecognised: ({ title }) => confirm(title),
+    }),
     connectivity: { subscribe: listener => subscribeToSimulation('airplaneMode', listener) },
     deviceInfo: { name: 'Browser preview', languageTags: navigator.languages },
     geolocation: createMemoryGeolocation({ isGranted: () => !isSimulating('locationDenied') }),

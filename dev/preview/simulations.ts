@@ -5,6 +5,7 @@ export const SIMULATION_LABELS = {
   locationDenied: 'Location denied',
   noMap: 'No map',
   noScanner: 'No scanner',
+  screenLock: 'Screen lock',
   storageFull: 'Storage full',
 };
 

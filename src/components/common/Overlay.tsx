@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../../styles/theme';
+import { LockCover } from './LockCover';
 
 interface Props {
   label: string;
@@ -21,18 +22,20 @@ export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.scrim }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onRequestClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardAvoidingView>
+      <LockCover>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, { backgroundColor: colors.scrim }]}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onRequestClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </LockCover>
     </Modal>
   );
 }

@@ -1,10 +1,11 @@
 import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SwitchRow, useToast } from '../../components/common';
+import { Card, Divider, SwitchRow, useToast } from '../../components/common';
 import { updatePreferences } from '../../services/actions/preferenceActions';
 import { useRunAction } from '../../store/hooks';
 import { useGetPreferencesQuery } from '../../store/queries/practiceQueries';
+import { AppLockRow } from './AppLockRow';
 
 export function DeviceSection(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +21,8 @@ export function DeviceSection(): ReactNode {
         isOn={preferences?.keepScreenOn ?? false}
         onChange={keepScreenOn => runAction(updatePreferences, { keepScreenOn }).catch(showError)}
       />
+      <Divider />
+      <AppLockRow />
     </Card>
   );
 }

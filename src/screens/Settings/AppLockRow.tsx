@@ -1,0 +1,53 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppLock } from '../../components/appLock/AppLockProvider';
+import { BottomSheet, Icon, ListRow } from '../../components/common';
+
+const TIMEOUTS_MIN = [1, 5, 30, 60, null];
+
+export function AppLockRow(): ReactNode {
+  const { t } = useTranslation();
+  const { isAvailable, timeoutMin, setTimeoutMin } = useAppLock();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('appLock.setting');
+
+  function describeTimeout(minutes: number | null): string {
+    return minutes === null ? t('appLock.off') : t('appLock.afterMinutes', { count: minutes });
+  }
+
+  if (!isAvailable) {
+    return <ListRow icon={faLock} title={title} subtitle={t('appLock.unavailable')} />;
+  }
+  return (
+    <>
+      <ListRow
+        icon={faLock}
+        title={title}
+        subtitle={describeTimeout(timeoutMin)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BottomSheet title={title} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={title}>
+            {TIMEOUTS_MIN.map(minutes => (
+              <ListRow
+                key={String(minutes)}
+                role="radio"
+                aria-checked={minutes === timeoutMin}
+                title={describeTimeout(minutes)}
+                trailing={minutes === timeoutMin ? <Icon icon={faCheck} /> : null}
+                onPress={() => {
+                  setIsOpen(false);
+                  setTimeoutMin(minutes);
+                }}
+              />
+            ))}
+          </View>
+        </BottomSheet>
+      )}
+    </>
+  );
+}
