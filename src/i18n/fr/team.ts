@@ -1,0 +1,28 @@
+import type { team as english } from '../en/team';
+
+export const team: typeof english = {
+  title: 'Planning',
+  previousWeek: 'Semaine précédente',
+  nextWeek: 'Semaine suivante',
+  todayColumn: 'Auj.',
+  off: 'Repos',
+  inactive: 'Compte inactif',
+  progress: 'Faits : {{doneCount}} sur {{count}}',
+  visitCount_one: '{{count}} passage',
+  visitCount_other: '{{count}} passages',
+  noVisits: 'Aucun passage',
+  timeRange: 'de {{startTime}} à {{endTime}}',
+  showMore: '+ {{count}}',
+  showLess: 'Réduire',
+  emptyDay: 'Aucun passage prévu ce jour.',
+  dragHint: 'Maintenez un passage et glissez-le vers un autre jour ou un collègue.',
+  dropHint: 'Déposez-le sur la journée d’un collègue.',
+  unavailable: 'Cette semaine n’est pas sur cet appareil',
+  move: {
+    title: 'Déplacer le passage',
+    button: 'Déplacer {{name}}',
+    practitioner: 'Soignant',
+    pastDate: 'Choisissez aujourd’hui ou un jour à venir.',
+    done: '{{patient}} : avec {{name}}, {{day}}.',
+  },
+};

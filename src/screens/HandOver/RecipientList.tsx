@@ -1,0 +1,81 @@
+import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Avatar, Divider, Icon, ListRow, Notice, Tag } from '../../components/common';
+import type { Practitioner } from '../../domain/entities';
+import { canReceiveVisits } from '../../domain/teamSchedule';
+import { findOverlappingVisits } from '../../domain/visitSchedule';
+import { useMembership } from '../../store/hooks';
+import type { ScheduleRow, ScheduleVisit } from '../../store/queries/teamQueries';
+
+interface Props {
+  rows: readonly ScheduleRow[];
+  /** The visits to hand over. */
+  visits: readonly ScheduleVisit[];
+  isDisabled: boolean;
+  onPress(recipient: Practitioner): void;
+}
+
+/** The colleagues who can take `visits`, each with her own workload on those days. */
+export function RecipientList({ rows, visits, isDisabled, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const userId = useMembership().practitioner.id;
+  const dates = [...new Set(visits.map(visit => visit.date))];
+  const candidates = rows.filter(row =>
+    dates.every(date => canReceiveVisits(row.practitioner, date)),
+  );
+  if (visits.length === 0) {
+    return <Notice message={t('handOver.nothingSelected')} />;
+  }
+  if (candidates.length === 0) {
+    return <Notice message={t('visit.schedule.noColleague')} />;
+  }
+
+  function renderCandidate({ practitioner, days }: ScheduleRow): ReactNode {
+    const { displayName: name } = practitioner;
+    const ownVisits = days
+      .filter(day => dates.includes(day.date))
+      .flatMap(day => day.visits.filter(visit => visit.status !== 'cancelled'));
+    const overlapCount = visits.filter(visit =>
+      findOverlappingVisits(ownVisits, visit).some(other => other.date === visit.date),
+    ).length;
+    const workload =
+      ownVisits.length > 0
+        ? t('handOver.workload', { count: ownVisits.length })
+        : t('handOver.free');
+    return (
+      <ListRow
+        title={practitioner.id === userId ? t('common.selfName', { name }) : name}
+        subtitle={practitioner.authSubject ? workload : t('handOver.notJoined')}
+        leading={<Avatar name={name} size={40} />}
+        trailing={
+          <>
+            {overlapCount > 0 && (
+              <View>
+                <Tag tone="warning" label={t('handOver.overlaps', { count: overlapCount })} />
+              </View>
+            )}
+            <Icon icon={faArrowRight} color="primary" />
+          </>
+        }
+        isDisabled={isDisabled}
+        onPress={() => onPress(practitioner)}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <AppText role="heading" variant="heading">
+        {t('handOver.recipient', { count: visits.length })}
+      </AppText>
+      {candidates.map((row, index) => (
+        <Fragment key={row.id}>
+          {index > 0 && <Divider />}
+          {renderCandidate(row)}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { memo, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common';
+import type { CivilDate } from '../../domain/civilDates';
+import type { ScheduleCell } from '../../domain/teamSchedule';
+import type { ScheduleRow } from '../../store/queries/teamQueries';
+import { useToday } from '../../store/useToday';
+import { sizes, spacing } from '../../styles/tokens';
+import { HandOverButton } from '../HandOver/HandOverButton';
+import { CellVisits } from './CellVisits';
+import { DayCell } from './DayCell';
+import type { DragControls } from './useVisitDrag';
+
+interface Props {
+  row: ScheduleRow;
+  name: string;
+  /** The visible width of the grid, which the heading does not exceed. */
+  headingWidth: number;
+  /** Lists the visits inside the cells. */
+  isWide: boolean;
+  selectedDate: CivilDate | undefined;
+  dropTargetDate: CivilDate | undefined;
+  draggedVisitId: string | undefined;
+  controls: DragControls;
+  onSelect(cell: ScheduleCell): void;
+  onOpenVisit(visitId: string): void;
+}
+
+export const PractitionerRow = memo(function PractitionerRowContent(props: Props): ReactNode {
+  const { row, name, isWide, selectedDate, controls } = props;
+  const { t } = useTranslation();
+  const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const todayVisits = row.days.find(day => day.date === today)?.visits ?? [];
+  const count = todayVisits.filter(visit => visit.status !== 'cancelled').length;
+  const doneCount = todayVisits.filter(visit => visit.status === 'done').length;
+  const selectedDay = row.days.find(day => day.date === selectedDate);
+
+  return (
+    <View>
+      <View style={[styles.heading, isWide && styles.wideHeading, { width: props.headingWidth }]}>
+        <AppText variant={isWide ? 'heading' : 'bodyStrong'} style={styles.name}>
+          {name}
+        </AppText>
+        {!row.practitioner.active && (
+          <AppText variant="captionStrong" color="danger">
+            {t('team.inactive')}
+          </AppText>
+        )}
+        {count > 0 && (
+          <AppText variant="caption" color="textMuted">
+            {t('team.progress', { doneCount, count })}
+          </AppText>
+        )}
+        {isWide && selectedDay && (
+          <HandOverButton practitioner={row.practitioner} day={selectedDay} />
+        )}
+      </View>
+      <View
+        ref={view => controls.surface.setRow(row.id, view)}
+        collapsable={false}
+        style={styles.days}
+      >
+        {row.days.map(day => (
+          <View key={day.date} style={styles.day}>
+            <DayCell
+              day={day}
+              practitionerName={name}
+              isSelected={day === selectedDay}
+              isDropTarget={day.date === props.dropTargetDate}
+              isWide={isWide}
+              onSelect={props.onSelect}
+            />
+            {isWide && (
+              <CellVisits
+                visits={day.visits}
+                isExpanded={isExpanded}
+                controls={controls}
+                draggedVisitId={props.draggedVisitId}
+                onChangeExpanded={setIsExpanded}
+                onOpenVisit={props.onOpenVisit}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  wideHeading: { minHeight: sizes.touchTarget + spacing.md },
+  name: { flex: 1 },
+  days: { flexDirection: 'row' },
+  day: { flex: 1, minWidth: 0 },
+});

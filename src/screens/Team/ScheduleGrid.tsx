@@ -1,0 +1,98 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Card } from '../../components/common';
+import type { ScheduleCell } from '../../domain/teamSchedule';
+import { capitalize } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Schedule } from '../../store/queries/teamQueries';
+import { useToday } from '../../store/useToday';
+import { sizes, spacing } from '../../styles/tokens';
+import { PractitionerRow } from './PractitionerRow';
+import { useRowNames } from './useRowNames';
+import type { ActiveDrag, DragControls } from './useVisitDrag';
+
+const MAX_FONT_SCALE = 2;
+
+interface Props {
+  schedule: Schedule;
+  isWide: boolean;
+  selectedCell: ScheduleCell;
+  controls: DragControls;
+  activeDrag: ActiveDrag | null;
+  onSelect(cell: ScheduleCell): void;
+  onOpenVisit(visitId: string): void;
+}
+
+function getDateInRow(cell: ScheduleCell | null | undefined, rowId: string): string | undefined {
+  return cell?.practitionerId === rowId ? cell.date : undefined;
+}
+
+/** Practitioners against days. It scrolls sideways where a cell would be too small to press. */
+export function ScheduleGrid(props: Props): ReactNode {
+  const { schedule, isWide, selectedCell, controls, activeDrag } = props;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const getRowName = useRowNames(schedule);
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const visibleWidth = width - insets.left - insets.right - 2 * (spacing.lg + spacing.sm);
+  const minCellWidth = sizes.touchTarget * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const gridWidth = Math.max(visibleWidth, minCellWidth * schedule.dates.length);
+
+  return (
+    <Card style={styles.card}>
+      <ScrollView
+        ref={controls.surface.horizontalScroll}
+        testID="schedule-grid"
+        horizontal
+        scrollEnabled={gridWidth > visibleWidth}
+        onScroll={controls.surface.handleHorizontalScroll}
+        scrollEventThrottle={16}
+      >
+        <View style={[styles.grid, { width: gridWidth }]}>
+          <View aria-hidden style={styles.dates}>
+            {schedule.dates.map(date => (
+              <AppText
+                key={date}
+                variant="captionStrong"
+                color={date === today ? 'primary' : 'textMuted'}
+                isCentered
+                style={[styles.date, !isWide && styles.narrowDate]}
+              >
+                {date === today
+                  ? t('team.todayColumn')
+                  : `${capitalize(formatDate(date, 'weekday')).replace('.', '')} ${formatDate(date, 'dayOfMonth')}`}
+              </AppText>
+            ))}
+          </View>
+          {schedule.rows.map(row => (
+            <PractitionerRow
+              key={row.id}
+              row={row}
+              name={getRowName(row.practitioner)}
+              headingWidth={visibleWidth}
+              isWide={isWide}
+              selectedDate={getDateInRow(selectedCell, row.id)}
+              dropTargetDate={getDateInRow(activeDrag?.target, row.id)}
+              draggedVisitId={activeDrag?.visit.id}
+              controls={controls}
+              onSelect={props.onSelect}
+              onOpenVisit={props.onOpenVisit}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.sm, paddingVertical: 0 },
+  grid: { paddingBottom: spacing.md, paddingTop: spacing.md },
+  dates: { flexDirection: 'row' },
+  date: { flex: 1 },
+  narrowDate: { fontSize: 12 },
+});

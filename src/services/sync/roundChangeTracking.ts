@@ -1,0 +1,57 @@
+import { addCivilDays } from '../../domain/civilDates';
+import { indexById } from '../../domain/collections';
+import {
+  getRoundChangeType,
+  isChangeOnOrAfter,
+  type RoundChange,
+  toRoundSlot,
+} from '../../domain/roundChanges';
+import { WEEK_DAY_COUNT } from '../../domain/teamSchedule';
+import type { Transaction } from '../database/database';
+import { listRecords } from '../database/repositories/records';
+import { storedRoundChanges } from '../database/repositories/roundChanges';
+import type { SyncContext } from './syncContext';
+import { storedSyncProgress } from './syncProgress';
+
+/**
+ * Runs `storeRecords`, and records what it changed in the user's rounds among `visitIds`. The
+ * visible records are compared, so her own pending edits make no difference.
+ */
+export async function trackRoundChanges(
+  transaction: Transaction,
+  { practitionerId, serverClock }: SyncContext,
+  visitIds: readonly string[],
+  storeRecords: () => Promise<void>,
+): Promise<void> {
+  if (visitIds.length === 0 || !(await storedSyncProgress.read(transaction)).isFirstSyncComplete) {
+    return storeRecords();
+  }
+  const previousVisits = indexById(await listRecords(transaction, 'visit', visitIds));
+  await storeRecords();
+  const currentVisits = indexById(await listRecords(transaction, 'visit', visitIds));
+
+  // The practice's date is within one day of the UTC date. Readers apply the exact one.
+  const utcDate = serverClock.getInstant().slice(0, 10);
+  const lastDateForNewVisits = addCivilDays(utcDate, WEEK_DAY_COUNT);
+  const changes = indexById((await storedRoundChanges.read(transaction)).changes);
+  for (const id of visitIds) {
+    const previousVisit = previousVisits.get(id);
+    const visit = currentVisits.get(id) ?? previousVisit;
+    // A visit that is created far ahead, as by a series, is ordinary planning.
+    if (visit && (previousVisit || visit.date <= lastDateForNewVisits)) {
+      const undismissedChange = changes.get(id);
+      changes.set(id, {
+        id,
+        patientId: visit.patientId,
+        previous: undismissedChange ? undismissedChange.previous : toRoundSlot(previousVisit),
+        current: toRoundSlot(currentVisits.get(id)),
+      });
+    }
+  }
+  const isRelevant = (change: RoundChange): boolean =>
+    getRoundChangeType(change, practitionerId) !== null &&
+    isChangeOnOrAfter(change, addCivilDays(utcDate, -1));
+  await storedRoundChanges.update(transaction, {
+    changes: [...changes.values()].filter(isRelevant),
+  });
+}

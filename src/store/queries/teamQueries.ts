@@ -1,0 +1,89 @@
+import type { CivilDate } from '../../domain/civilDates';
+import { groupBy, indexById } from '../../domain/collections';
+import type { Patient, Practitioner, Visit } from '../../domain/entities';
+import { canReceiveVisits, listDates, type ScheduleCell } from '../../domain/teamSchedule';
+import { compareVisitOrder } from '../../domain/visitOrder';
+import { parseRecords } from '../../services/database/json';
+import { listRecords } from '../../services/database/repositories/records';
+import {
+  loadRoundItems,
+  ROUND_ITEM_TABLES,
+  type RoundItem,
+} from '../../services/database/repositories/roundItems';
+import { listRoundVisits } from '../../services/database/repositories/visits';
+import { storedSyncProgress } from '../../services/sync/syncProgress';
+import { databaseApi, defineQuery, type QueryContext } from '../databaseApi';
+import { readPractitioners } from './practiceQueries';
+
+export interface ScheduleVisit extends Visit {
+  patient: Patient | null;
+}
+
+export interface ScheduleDay extends ScheduleCell {
+  /** In the order of the round, with the cancelled ones. */
+  visits: ScheduleVisit[];
+}
+
+export interface ScheduleRow {
+  id: string;
+  practitioner: Practitioner;
+  days: ScheduleDay[];
+}
+
+export interface Schedule {
+  startDate: CivilDate;
+  dates: CivilDate[];
+  /** The user, then the colleagues who have or can receive visits on `dates`. */
+  rows: ScheduleRow[];
+  isFirstSyncComplete: boolean;
+}
+
+export async function readSchedule(
+  context: QueryContext,
+  { startDate, dayCount }: { startDate: CivilDate; dayCount: number },
+): Promise<Schedule> {
+  const { reader, member } = context;
+  const dates = listDates(startDate, dayCount);
+  const visits = parseRecords(
+    await reader.query.selectFrom('visits').select('record').where('date', 'in', dates).execute(),
+  );
+  const patientIds = new Set(visits.map(visit => visit.patientId));
+  const patients = indexById(await listRecords(reader, 'patient', patientIds));
+  const visitsByPractitioner = groupBy(
+    visits.map(visit => ({ ...visit, patient: patients.get(visit.patientId) ?? null })),
+    visit => visit.practitionerId,
+  );
+  const rows = (await readPractitioners(context))
+    .filter(
+      practitioner =>
+        practitioner.id === member.practitioner.id ||
+        visitsByPractitioner.has(practitioner.id) ||
+        canReceiveVisits(practitioner, startDate),
+    )
+    .map(practitioner => {
+      const { id } = practitioner;
+      const visitsByDate = groupBy(visitsByPractitioner.get(id) ?? [], visit => visit.date);
+      const days = dates.map(date => ({
+        practitionerId: id,
+        date,
+        visits: visitsByDate.get(date)?.sort(compareVisitOrder) ?? [],
+      }));
+      return { id, practitioner, days };
+    });
+  const { isFirstSyncComplete } = await storedSyncProgress.read(reader);
+  return { startDate, dates, rows, isFirstSyncComplete };
+}
+
+export async function readCellItems(
+  { reader }: QueryContext,
+  { practitionerId, date, today }: ScheduleCell & { today: CivilDate },
+): Promise<RoundItem[]> {
+  return loadRoundItems(reader, await listRoundVisits(reader, practitionerId, date), today);
+}
+
+export const { useGetScheduleQuery, useGetCellItemsQuery } = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    getSchedule: build.query(defineQuery(['visits', 'patients', 'practitioners'], readSchedule)),
+    getCellItems: build.query(defineQuery(ROUND_ITEM_TABLES, readCellItems)),
+  }),
+});
