@@ -13,6 +13,7 @@ import { InviteMemberScreen } from '../screens/Members/InviteMemberScreen';
 import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NewAppointmentScreen } from '../screens/NewAppointment/NewAppointmentScreen';
+import { NotesFeedScreen } from '../screens/NotesFeed/NotesFeedScreen';
 import { ChangePasswordScreen } from '../screens/Settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { EditPracticeScreen } from '../screens/Settings/EditPracticeScreen';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
       <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="NotesFeed" component={NotesFeedScreen} />
       <Stack.Screen name="AddMeasurement" component={AddMeasurementScreen} />
       <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
       <Stack.Screen name="PatientPin" component={PatientPinScreen} />

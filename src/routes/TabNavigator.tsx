@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { RoundScreen } from '../screens/Round/RoundScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TeamScreen } from '../screens/Team/TeamScreen';
 import { renderTabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -12,6 +13,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Round" component={RoundScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

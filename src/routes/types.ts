@@ -5,6 +5,7 @@ import type { MeasurementType } from '../domain/measurements';
 
 export type TabParamList = {
   Round: undefined;
+  Team: undefined;
   Map: undefined;
   Settings: undefined;
 };
@@ -26,6 +27,7 @@ export type RootStackParamList = {
   MeasurementHistory: { patientId: string; type?: MeasurementType };
   MedicalPhoto: { patientId: string; visitId?: string };
   NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
+  NotesFeed: { patientId: string } | undefined;
   PatientPin: { patientId: string };
   PhotoComparison: { patientId: string; photoId: string };
   PhotoViewer: { patientId: string; photoId: string };

@@ -88,7 +88,7 @@ export function NotesFeedScreen({ navigation, route }: RootScreenProps<'NotesFee
       <View style={styles.column}>
         {newItems.length > 0 && (
           <View style={styles.filter}>
-            <SegmentedControl
+            <SegmentedControl<typeof filter>
               options={[
                 { value: 'all', label: t('notesFeed.all') },
                 { value: 'new', label: t('notesFeed.new', { count: newItems.length }) },

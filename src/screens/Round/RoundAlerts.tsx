@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector, useSyncBanner } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { useGetConflictsQuery } from '../../store/queries/syncQueries';
+import { RoundChangesCard } from '../HandOver/RoundChangesCard';
 
 interface Props {
   unfinishedItems: readonly RoundItem[];
@@ -38,6 +39,7 @@ export function RoundAlerts({ unfinishedItems, onOpenVisit }: Props): ReactNode 
           action={reviewAction}
         />
       ))}
+      <RoundChangesCard />
       {unfinishedItems.map(({ id, visit, patient }) => (
         <Notice
           key={id}

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, HeaderOverlap } from '../../components/common';
+import { AppText, Card, HeaderOverlap, Touchable } from '../../components/common';
 import { isOpenStatus } from '../../domain/visitStatus';
 import type { Round } from '../../store/queries/roundQueries';
 import { type ColorName, useTheme } from '../../styles/theme';
@@ -12,6 +13,7 @@ const OVERSCROLL_HEIGHT = 1000;
 export function RoundSummary({ round }: { round: Round }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const statuses = round.items.map(item => item.displayedStatus);
   const doneCount = statuses.filter(status => status === 'done').length;
   const missedCount = statuses.filter(status => status === 'missed').length;
@@ -33,11 +35,13 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
           />
         )}
         {divider}
-        <Figure
-          count={round.unreadNoteCount}
-          label={t('round.summary.newNotes')}
-          color="instruction"
-        />
+        <Touchable onPress={() => navigation.navigate('NotesFeed')} style={styles.link}>
+          <Figure
+            count={round.unreadNoteCount}
+            label={t('round.summary.newNotes')}
+            color="instruction"
+          />
+        </Touchable>
       </Card>
     </HeaderOverlap>
   );
@@ -73,5 +77,6 @@ const styles = StyleSheet.create({
     top: -OVERSCROLL_HEIGHT,
   },
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  link: { flex: 1, flexDirection: 'row' },
   figure: { alignItems: 'center', flex: 1 },
 });

@@ -55,7 +55,10 @@ export const CellVisits = memo(function CellVisitsContent(props: Props): ReactNo
         aria-label={`${visit.time} ${name}, ${t(`common.status.${status}`)}`}
         onPress={() => onOpenVisit(visit.id)}
         onLongPress={ignoreLongPress}
-        style={[styles.visit, { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] }]}
+        style={[
+          styles.visit,
+          { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] },
+        ]}
       >
         <View style={styles.timeRow}>
           <AppText variant="captionStrong" color={tone}>

@@ -44,7 +44,9 @@ export const DayCell = memo(function DayCellContent({
       ? [t('team.noVisits')]
       : [
           t('team.visitCount', { count }),
-          count > 1 ? t('team.timeRange', { startTime: times[0], endTime: times.at(-1) }) : times[0],
+          count > 1
+            ? t('team.timeRange', { startTime: times[0], endTime: times.at(-1) })
+            : times[0],
         ];
   const isFilled = isSelected && !isDropTarget;
   const detailColor = isFilled ? 'onPrimary' : 'textMuted';

@@ -108,7 +108,11 @@ export const DayVisitList = memo(function DayVisitListContent(props: Props): Rea
         />
       )}
       {movedVisit && (
-        <MoveVisitSheet visit={movedVisit} schedule={schedule} onClose={() => setMovedVisit(null)} />
+        <MoveVisitSheet
+          visit={movedVisit}
+          schedule={schedule}
+          onClose={() => setMovedVisit(null)}
+        />
       )}
     </>
   );

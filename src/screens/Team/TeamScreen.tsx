@@ -98,6 +98,10 @@ const styles = StyleSheet.create({
   },
   range: { flexShrink: 1, minWidth: 112, textAlign: 'center' },
   spacer: { flex: 1 },
-  todayButton: { justifyContent: 'center', minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  todayButton: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+  },
   todayLabel: { textDecorationLine: 'underline' },
 });

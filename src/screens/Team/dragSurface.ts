@@ -1,6 +1,12 @@
 import { createRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
-import { containsPoint, type Frame, getColumnIndex, getScrollSpeed, type Point } from './dragGeometry';
+import {
+  containsPoint,
+  type Frame,
+  getColumnIndex,
+  getScrollSpeed,
+  type Point,
+} from './dragGeometry';
 
 const VERTICAL_EDGE_LENGTH = 64;
 const HORIZONTAL_EDGE_LENGTH = 40;
@@ -48,7 +54,9 @@ export class DragSurface {
   ): Promise<{ practitionerId: string; columnIndex: number } | null> {
     const [viewport, rows] = await Promise.all([
       this.measureViewport(),
-      Promise.all([...this.rows].map(async ([id, view]) => ({ id, frame: await measureFrame(view) }))),
+      Promise.all(
+        [...this.rows].map(async ([id, view]) => ({ id, frame: await measureFrame(view) })),
+      ),
     ]);
     const row = rows.find(({ frame }) => containsPoint(frame, point));
     // A row that has scrolled under the header or the tab bar is not a target.

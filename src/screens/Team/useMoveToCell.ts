@@ -21,7 +21,10 @@ async function moveAndFindOverlaps(
   { move, slot }: { move: MoveInput; slot: OverlapRequest },
 ): Promise<{ previousPlacements: Placement[]; overlaps: Overlap[] }> {
   const previousPlacements = await moveVisits(context, move);
-  const overlaps = await readOverlaps({ reader: context.transaction, member: context.member }, slot);
+  const overlaps = await readOverlaps(
+    { reader: context.transaction, member: context.member },
+    slot,
+  );
   return { previousPlacements, overlaps };
 }
 

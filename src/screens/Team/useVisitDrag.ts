@@ -33,6 +33,12 @@ export interface ActiveDrag {
   viewport: Frame | null;
 }
 
+interface GestureState {
+  visit: ScheduleVisit;
+  /** The scroll offset to return to, if the drag has scrolled to the grid. */
+  listOffset?: number;
+}
+
 interface VisitDrag {
   controls: DragControls;
   activeDrag: ActiveDrag | null;
@@ -50,7 +56,7 @@ export function useVisitDrag(schedule: Schedule, isListBelowGrid: boolean): Visi
   const [target, setTarget] = useState<ScheduleCell | null>(null);
   const [viewport, setViewport] = useState<Frame | null>(null);
   // A gesture can end before its start has been rendered.
-  const gestureState = useRef<{ visit: ScheduleVisit; listOffset?: number } | null>(null);
+  const gestureState = useRef<GestureState | null>(null);
 
   async function findTarget(source: ScheduleCell, point: Pointer): Promise<ScheduleCell | null> {
     const cell = await surface.findCell(point, schedule.dates.length);
@@ -75,7 +81,7 @@ export function useVisitDrag(schedule: Schedule, isListBelowGrid: boolean): Visi
       showError(errorCode);
       return;
     }
-    const state: NonNullable<typeof gestureState.current> = { visit: pressedVisit };
+    const state: GestureState = { visit: pressedVisit };
     const listOffset = surface.scrollOffset.y;
     gestureState.current = state;
     setTarget(null);

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card } from '../../components/common';
+import { AppText, Button, Card } from '../../components/common';
 import { HighlightedNote } from '../../components/Note/HighlightedNote';
 import { NoteItem } from '../../components/Note/NoteItem';
 import type { Note } from '../../domain/entities';
@@ -35,12 +36,25 @@ export function HighlightedNotesSection({ detail }: SectionProps): ReactNode {
 
 export function LatestNotesSection({ detail }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { patientId } = detail.visit;
   useMarkNotesRead(detail.latestNotes);
   if (detail.latestNotes.length === 0 && detail.noteCount > 0) {
     return null;
   }
   return (
-    <Card title={t('visit.notes.title')}>
+    <Card
+      title={t('visit.notes.title')}
+      action={
+        detail.noteCount > 0 && (
+          <Button
+            variant="text"
+            label={t('common.seeAll')}
+            onPress={() => navigation.navigate('NotesFeed', { patientId })}
+          />
+        )
+      }
+    >
       {detail.latestNotes.map(note => (
         <NoteItem key={note.id} note={note} />
       ))}

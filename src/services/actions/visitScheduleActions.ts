@@ -12,7 +12,7 @@ import { updateRecord } from './edits';
 import { assertActivePractitioner, assertVisitPermission, getPermittedVisit } from './visitGuards';
 
 /** How long a practitioner without the planning right can take back a visit that she handed over. */
-const HANDOVER_UNDO_WINDOW_MS = 10 * MINUTE_MS;
+export const HANDOVER_UNDO_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Where a visit stands in the schedule. */
 export type Placement = Pick<Visit, 'id' | 'practitionerId' | 'date' | 'time' | 'order'>;

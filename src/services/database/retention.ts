@@ -3,6 +3,7 @@ import { getOldestSyncedDate } from '../../domain/visitSchedule';
 import type { Transaction } from './database';
 import { rebuildChangedRecords } from './recordStorage';
 import { listChanges } from './repositories/changes';
+import { storedRoundChanges } from './repositories/roundChanges';
 import { ENTITY_TABLES } from './tables';
 
 /** An answered change is kept this long, so that it can be sent again after a server restore. */
@@ -41,5 +42,6 @@ export async function eraseServerRecords(transaction: Transaction): Promise<void
     await transaction.query.deleteFrom(table).execute();
     transaction.changedTables.add(table);
   }
+  await storedRoundChanges.update(transaction, { changes: [] });
   await rebuildChangedRecords(transaction, await listChanges(transaction, { states: ['pending'] }));
 }

@@ -3,6 +3,7 @@ import type { Transaction } from '../database/database';
 import { deleteServerRecords, storeServerRecords } from '../database/recordStorage';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../database/tables';
 import { finishRestore } from './restore';
+import { trackRoundChanges } from './roundChangeTracking';
 import type { SyncContext } from './syncContext';
 import { storedSyncProgress, type SyncProgress } from './syncProgress';
 
@@ -42,17 +43,16 @@ export async function pullChanges(
   }
 }
 
-function storePage({ database, serverClock }: SyncContext, page: PullPage): Promise<SyncProgress> {
+function storePage(context: SyncContext, page: PullPage): Promise<SyncProgress> {
+  const { database, practitionerId, serverClock } = context;
+  const visitIdsChangedByOthers = [
+    ...page.visits.filter(visit => visit.updatedBy !== practitionerId).map(visit => visit.id),
+    ...page.deletions.filter(({ entity }) => entity === 'visit').map(({ entityId }) => entityId),
+  ];
   return database.write(async transaction => {
-    for (const entity of ENTITY_NAMES) {
-      const deletions = page.deletions.filter(deletion => deletion.entity === entity);
-      await storeServerRecords(transaction, entity, page[ENTITY_TABLES[entity]]);
-      await deleteServerRecords(
-        transaction,
-        entity,
-        deletions.map(({ entityId }) => entityId),
-      );
-    }
+    await trackRoundChanges(transaction, context, visitIdsChangedByOthers, () =>
+      storeRecords(transaction, page),
+    );
     const completion = page.hasMore ? null : await finishPull(transaction, page);
     return storedSyncProgress.update(transaction, {
       cursor: page.rev,
@@ -62,6 +62,18 @@ function storePage({ database, serverClock }: SyncContext, page: PullPage): Prom
       ...completion,
     });
   });
+}
+
+async function storeRecords(transaction: Transaction, page: PullPage): Promise<void> {
+  for (const entity of ENTITY_NAMES) {
+    const deletions = page.deletions.filter(deletion => deletion.entity === entity);
+    await storeServerRecords(transaction, entity, page[ENTITY_TABLES[entity]]);
+    await deleteServerRecords(
+      transaction,
+      entity,
+      deletions.map(({ entityId }) => entityId),
+    );
+  }
 }
 
 async function finishPull(

@@ -9,6 +9,7 @@ import {
   storeServerRecords,
 } from '../database/recordStorage';
 import { listChanges, updateChanges } from '../database/repositories/changes';
+import { trackRoundChanges } from './roundChangeTracking';
 import type { SyncContext } from './syncContext';
 import { storedSyncProgress } from './syncProgress';
 
@@ -51,8 +52,16 @@ async function pushQueueOnce(context: SyncContext): Promise<Outcome[]> {
     const response = await postChanges(api, { deviceId, checkpoint, changes }, signal);
     const now = serverClock.getInstant();
     const batchOutcomes = getOutcomes(changes, response.results, now);
+    // A result also holds what others did to its visit. A rollback is nobody else's doing.
+    const visitIds = [...groupBy(batchOutcomes, ({ change }) => change.entityId)]
+      .filter(([, group]) =>
+        group.every(({ change, state }) => change.entity === 'visit' && state !== 'rejected'),
+      )
+      .map(([visitId]) => visitId);
     await database.write(async transaction => {
-      await storeOutcomes(transaction, batchOutcomes, now);
+      await trackRoundChanges(transaction, context, visitIds, () =>
+        storeOutcomes(transaction, batchOutcomes, now),
+      );
       await storedSyncProgress.update(transaction, { checkpoint: response.checkpoint });
     });
     outcomes.push(...batchOutcomes);

@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/collections';
 import type { Transaction } from '../database/database';
 import { deleteServerRecords, rebuildChangedRecords } from '../database/recordStorage';
 import { listChanges, updateChanges } from '../database/repositories/changes';
+import { clearReceipts } from '../database/repositories/handOvers';
 import { findRecord } from '../database/repositories/records';
 import { ENTITY_NAMES, getRecordTable } from '../database/tables';
 import { storedSyncProgress } from './syncProgress';
@@ -32,6 +33,7 @@ export async function beginRestore(transaction: Transaction): Promise<void> {
     await query.updateTable(getRecordTable(entity)).set({ rev: null }).execute();
   }
   await rebuildChangedRecords(transaction, requeued);
+  await clearReceipts(transaction);
   await storedSyncProgress.update(transaction, {
     cursor: '0',
     checkpoint: null,

@@ -38,7 +38,8 @@ export async function trackRoundChanges(
     const previousVisit = previousVisits.get(id);
     const visit = currentVisits.get(id) ?? previousVisit;
     // A visit that is created far ahead, as by a series, is ordinary planning.
-    if (visit && (previousVisit || visit.date <= lastDateForNewVisits)) {
+    const isDistantNewVisit = !previousVisit && visit && visit.date > lastDateForNewVisits;
+    if (visit && !isDistantNewVisit && previousVisit?.status !== 'done') {
       const undismissedChange = changes.get(id);
       changes.set(id, {
         id,
