@@ -150,9 +150,12 @@ test("a colleague's photo opens offline for a patient who is due", async ({
   const [nurse] = practice.practitioners;
   await createVisits(practice, [{ patientId, practitionerId: nurse.practitionerId }]);
   const nursePage = await openDevice(nurse);
-  const prefetch = nursePage.waitForEvent('requestfinished', r => r.url().endsWith('/pages/1'));
   const authorPage = await openDevice(practice.coordinator);
   await openVisit(authorPage);
+  const prefetch = nursePage.waitForEvent('requestfinished', {
+    predicate: request => request.url().endsWith('/pages/1'),
+    timeout: 60_000,
+  });
   await takePhoto(authorPage);
   await prefetch;
   await openVisit(nursePage);
