@@ -84,6 +84,7 @@ test('Medical Photo and viewers', async ({ practice, openScreen, capture, string
   await thumbnail.click();
   await capture(page, 'photo-viewer');
   await pressButton(page, media.viewer.compare);
+  await pressButton(page, media.viewer.toggleZoom);
   await capture(page, 'photo-comparison');
 });
 

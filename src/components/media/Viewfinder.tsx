@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppError } from '../../domain/errors';
 import type { CameraHandle } from '../../services/platform/camera';
 import { darkColors } from '../../styles/theme';
@@ -37,6 +38,7 @@ export function Viewfinder({
   const { t } = useTranslation();
   const { Preview } = usePlatform().camera;
   const cameraRef = useRef<CameraHandle>(null);
+  const bottomInset = useSafeAreaInsets().bottom;
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -50,7 +52,8 @@ export function Viewfinder({
   }
 
   return (
-    <Stage>
+    // Extends under the home indicator, where the screen's light background would show.
+    <Stage style={{ marginBottom: -bottomInset, paddingBottom: bottomInset }}>
       <View style={styles.preview}>
         <Preview
           ref={cameraRef}

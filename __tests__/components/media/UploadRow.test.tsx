@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+import { captureDocument, capturePhoto, getFileSystem } from '../../../dev/testing/media';
+import { press, renderApp } from '../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../dev/testing/testDevice';
+import { TestPractice } from '../../../dev/testing/testPractice';
+
+test('Sync Status shows the progress of a document', async () => {
+  const device = await createSignedInDevice(new TestPractice());
+  device.network.intercept('POST /media', forward =>
+    device.network.listRequests('POST /media').length === 1 ? forward() : 'stall',
+  );
+  await captureDocument(device, ['page 1', 'page 2']);
+  await renderApp(device);
+
+  await press(/Pending 1 change/);
+
+  expect(await screen.findByText(/Uploading, 50%/)).toBeOnTheScreen();
+});
+
+test('a photo whose file is missing can be deleted from the queue', async () => {
+  const device = await createOfflineDevice(new TestPractice());
+  await capturePhoto(device);
+  const [fileName] = await getFileSystem(device).listFileNames();
+  await getFileSystem(device).deleteFile(fileName!);
+  await device.reconnect();
+  await renderApp(device);
+  await press(/Pending 1 change/);
+
+  await press('Delete');
+  await press('Delete permanently');
+
+  expect(device.banner).toBe('synced');
+});
