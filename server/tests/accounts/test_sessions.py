@@ -3,11 +3,10 @@ from uuid import uuid4
 
 import jwt
 import pytest
-from tests.accounts.requests import build_headers, sign_in
-from tests.responses import get_error
 import time_machine
 
-from tests.fixtures.accounts import PASSWORD
+from tests.accounts.requests import build_headers, sign_in
+from tests.responses import get_error
 from tournelle.accounts.service import create_account
 from tournelle.clock import get_current_time
 

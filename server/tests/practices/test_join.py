@@ -1,10 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from tests.accounts.requests import build_headers, join_practice, get_membership
-from tests.responses import get_error
 
 from tests import factories
+from tests.accounts.requests import get_membership, join_practice
+from tests.responses import get_error
 from tournelle.practices.invitations import invite_member
 from tournelle.sync.authorship import Author
 from tournelle.sync.writer import open_writer
