@@ -66,8 +66,8 @@ export function PracticeForm({
           value={phoneRegion}
           onChange={value => selectTerritory(TERRITORIES.find(item => item.phoneRegion === value))}
         />
+        {children}
       </Card>
-      {children}
     </RequestFormScreen>
   );
 }

@@ -21,7 +21,7 @@ export const auth = {
   codeStep: 'Check your inbox',
   code: '6-digit code',
   resendCode: 'Send a new code',
-  resendCodeSoon: 'You can ask for a new code in 30 s',
+  resendHint: 'Nothing after 30 seconds? Check your spam folder.',
   codeResent: 'A new code is on its way.',
   signUp: {
     title: 'Create an account',

@@ -24,7 +24,7 @@ export const auth: typeof english = {
   codeStep: 'Consultez vos e-mails',
   code: 'Code à 6 chiffres',
   resendCode: 'Recevoir un nouveau code',
-  resendCodeSoon: 'Nouveau code possible dans 30 s',
+  resendHint: 'Rien après 30 secondes ? Vérifiez vos courriers indésirables.',
   codeResent: 'Un nouveau code est en route.',
   signUp: {
     title: 'Créer un compte',

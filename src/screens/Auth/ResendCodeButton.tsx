@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useToast } from '../../components/common';
+import { AppText, Button, useToast } from '../../components/common';
 import { selectLanguage } from '../../i18n/i18n';
 import { type CodePurpose, requestCode } from '../../services/api/accountApi';
 import { useServices } from '../../store/hooks';
@@ -39,11 +39,16 @@ export function ResendCodeButton({ purpose, email }: Props): ReactNode {
   }
 
   return (
-    <Button
-      label={t(isWaiting ? 'auth.resendCodeSoon' : 'auth.resendCode')}
-      variant="text"
-      isDisabled={isWaiting}
-      onPress={resendCode}
-    />
+    <>
+      <AppText variant="caption" color="textMuted" isCentered>
+        {t('auth.resendHint')}
+      </AppText>
+      <Button
+        label={t('auth.resendCode')}
+        variant="text"
+        isDisabled={isWaiting}
+        onPress={resendCode}
+      />
+    </>
   );
 }

@@ -2,13 +2,13 @@ import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   BackHeader,
   Card,
   Divider,
   EmptyState,
   ErrorState,
   LoadingState,
-  Notice,
   Screen,
 } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
@@ -61,7 +61,9 @@ function DeviceList({ practitionerId }: { practitionerId: string | undefined }):
           </Fragment>
         ))}
       </Card>
-      <Notice title={t('devices.lostTitle')} message={t('devices.lostMessage')} />
+      <Card title={t('devices.lostTitle')}>
+        <AppText color="textMuted">{t('devices.lostMessage')}</AppText>
+      </Card>
     </>
   );
 }

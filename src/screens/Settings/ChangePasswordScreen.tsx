@@ -50,8 +50,8 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
           enterKeyHint="go"
           onSubmitEditing={form.submitForm}
         />
+        <Notice message={t('settings.changePassword.message')} />
       </Card>
-      <Notice message={t('settings.changePassword.message')} />
     </RequestFormScreen>
   );
 }
