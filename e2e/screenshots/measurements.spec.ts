@@ -1,0 +1,50 @@
+import { createPatient, createRecords, createVisits } from '../support/practice';
+import { test } from '../support/screenshots';
+
+const HALF_DAY_MS = 43_200_000;
+const GLUCOSE_VALUES = [1.42, 1.18, 1.65, 1.09, 1.88, 1.21, 1.54, 0.94, 2.1, 1.32, 1.47, 1.12];
+
+test('measurements', async ({ practice, openScreen, capture, strings }) => {
+  const { common, measurements } = strings;
+  const patientId = await createPatient(practice);
+  await createVisits(practice, [{ patientId }]);
+  await createRecords(
+    practice.practitioners[0],
+    'measurement',
+    GLUCOSE_VALUES.flatMap((value, index) => {
+      const measuredAt = new Date(Date.now() - (index + 1) * HALF_DAY_MS).toISOString();
+      const pressure = { value: Math.round(105 + value * 20), secondaryValue: 70 + (index % 4) * 4 };
+      return [
+        { patientId, measuredAt, type: 'bloodGlucose', unit: 'g/L', value },
+        { patientId, measuredAt, type: 'bloodPressure', unit: 'mmHg', ...pressure },
+      ];
+    }),
+  );
+  const page = await openScreen(practice.coordinator);
+  async function pressButtons(...names: string[]) {
+    for (const name of names) {
+      await page.getByRole('button', { name, exact: true }).click();
+    }
+  }
+
+  await page.getByRole('button', { name: /Odette Marchand/ }).first().click();
+  await pressButtons(measurements.types.bloodGlucose, '1', measurements.separatorKey, '2', '5');
+  await capture(page, 'measurement-keypad');
+
+  await pressButtons(common.save, measurements.types.insulinDose, '1', '2', '0', common.save);
+  await capture(page, 'measurement-implausible');
+
+  await pressButtons(measurements.confirm.correct, measurements.backspaceKey, common.save);
+  await pressButtons(measurements.types.bloodPressure, '1', '3', measurements.next, '8', common.save);
+  await capture(page, 'measurement-error');
+
+  await pressButtons(common.back, common.discard.confirm);
+  await page.getByText(`12 ${measurements.units.insulinDose}`, { exact: true }).scrollIntoViewIfNeeded();
+  await capture(page, 'measurement-visit');
+
+  await pressButtons(measurements.history);
+  await capture(page, 'measurement-history');
+
+  await page.getByRole('radio', { name: measurements.types.bloodPressure }).click();
+  await capture(page, 'measurement-history-blood-pressure');
+});
