@@ -26,10 +26,9 @@ test('the denied-location banner shows with the pins', async ({ seededPractice, 
   await expect(page.getByRole('img', { name: 'Your position' })).toBeHidden();
 });
 
-test('an abbreviated address becomes a pin that opens the visit', async ({
-  practice,
-  openDevice,
-}, { outputDir }) => {
+test('an abbreviated address becomes a pin that opens the visit', async ({ practice, openDevice }, {
+  outputDir,
+}) => {
   await mkdir(outputDir, { recursive: true });
   await writeFile(`${outputDir}/addresses.csv`, BAN_FILE);
   await runCommand('tournelle', ['load-addresses', `${outputDir}/addresses.csv`]);

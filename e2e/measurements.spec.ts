@@ -13,7 +13,10 @@ test('a colleague sees a glucose that was entered offline', async ({ practice, o
   const colleaguePage = await openDevice(colleague);
   await goOffline(page);
 
-  await page.getByRole('button', { name: /Odette Marchand/ }).first().click();
+  await page
+    .getByRole('button', { name: /Odette Marchand/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Blood glucose', exact: true }).click();
   for (const key of ['1', 'Decimal separator', '2', '5', 'Save']) {
     await page.getByRole('button', { name: key, exact: true }).click();
@@ -21,7 +24,10 @@ test('a colleague sees a glucose that was entered offline', async ({ practice, o
   await expect(page.getByText('1.25 g/L', { exact: true })).toBeVisible();
   await goOnline(page);
 
-  await colleaguePage.getByRole('button', { name: /Odette Marchand/ }).first().click();
+  await colleaguePage
+    .getByRole('button', { name: /Odette Marchand/ })
+    .first()
+    .click();
   await colleaguePage.getByRole('button', { name: 'Blood glucose', exact: true }).click();
   await expect(colleaguePage.getByText('Previous: 1.25 g/L')).toBeVisible({ timeout: 30_000 });
   await expect(colleaguePage.getByText(/^Today \d\d:\d\d · Camille Durand$/)).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Geolocation, LocationFix } from '../../src/services/platform/geolocation';
 
 /** In Nantes, among the sample practice's patients. */
-export const SAMPLE_FIX: LocationFix = { lat: 47.2262, lng: -1.5545, accuracyMeters: 8 };
+export const SAMPLE_FIX: LocationFix = { lat: 47.2262, lng: -1.5665, accuracyMeters: 8 };
 
 interface Options {
   isGranted?(): boolean;

@@ -13,7 +13,10 @@ test('measurements', async ({ practice, openScreen, capture, strings }) => {
     'measurement',
     GLUCOSE_VALUES.flatMap((value, index) => {
       const measuredAt = new Date(Date.now() - (index + 1) * HALF_DAY_MS).toISOString();
-      const pressure = { value: Math.round(105 + value * 20), secondaryValue: 70 + (index % 4) * 4 };
+      const pressure = {
+        value: Math.round(105 + value * 20),
+        secondaryValue: 70 + (index % 4) * 4,
+      };
       return [
         { patientId, measuredAt, type: 'bloodGlucose', unit: 'g/L', value },
         { patientId, measuredAt, type: 'bloodPressure', unit: 'mmHg', ...pressure },
@@ -27,7 +30,10 @@ test('measurements', async ({ practice, openScreen, capture, strings }) => {
     }
   }
 
-  await page.getByRole('button', { name: /Odette Marchand/ }).first().click();
+  await page
+    .getByRole('button', { name: /Odette Marchand/ })
+    .first()
+    .click();
   await pressButtons(measurements.types.bloodGlucose, '1', measurements.separatorKey, '2', '5');
   await capture(page, 'measurement-keypad');
 
@@ -35,11 +41,20 @@ test('measurements', async ({ practice, openScreen, capture, strings }) => {
   await capture(page, 'measurement-implausible');
 
   await pressButtons(measurements.confirm.correct, measurements.backspaceKey, common.save);
-  await pressButtons(measurements.types.bloodPressure, '1', '3', measurements.next, '8', common.save);
+  await pressButtons(
+    measurements.types.bloodPressure,
+    '1',
+    '3',
+    measurements.next,
+    '8',
+    common.save,
+  );
   await capture(page, 'measurement-error');
 
   await pressButtons(common.back, common.discard.confirm);
-  await page.getByText(`12 ${measurements.units.insulinDose}`, { exact: true }).scrollIntoViewIfNeeded();
+  await page
+    .getByText(`12 ${measurements.units.insulinDose}`, { exact: true })
+    .scrollIntoViewIfNeeded();
   await capture(page, 'measurement-visit');
 
   await pressButtons(measurements.history);

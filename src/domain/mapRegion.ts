@@ -7,8 +7,10 @@ export interface MapRegion extends Position {
 }
 
 /** About 450 m. */
-export const STREET_SPAN = 0.004;
-const MARGIN_FACTOR = 1.35;
+const STREET_SPAN = 0.004;
+const MARGIN_FACTOR = 1.4;
+/** Pins rise above their position, so the top margin is the larger one. */
+const NORTH_SHIFT_RATIO = 0.06;
 const METROPOLITAN_FRANCE: MapRegion = { lat: 46.6, lng: 2.4, latSpan: 11, lngSpan: 14 };
 
 /** Returns a region that shows every position, with a margin and no closer than street level. */
@@ -18,7 +20,8 @@ export function fitRegion(positions: readonly Position[]): MapRegion {
   }
   const [lat, latSpan] = fitAxis(positions.map(position => position.lat));
   const [lng, lngSpan] = fitAxis(positions.map(position => position.lng));
-  return { lat, lng, latSpan, lngSpan };
+  const northShift = latSpan > STREET_SPAN ? latSpan * NORTH_SHIFT_RATIO : 0;
+  return { lat: lat + northShift, lng, latSpan, lngSpan };
 }
 
 function fitAxis(degrees: readonly number[]): [center: number, span: number] {

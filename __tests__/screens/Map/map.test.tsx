@@ -103,7 +103,9 @@ test('without a map, the visits are a numbered list', async () => {
   await openMap(NO_MAP);
 
   expect(screen.queryByTestId('map')).toBeNull();
-  expect(screen.getByRole('button', { name: /^Visit 1, .*Address not located$/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Visit 1, .*Address not located$/ }),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -62,6 +62,11 @@ def _list_short_name_keys(name: str) -> set[str]:
     return set()
 
 
+def _list_edges(key: str) -> tuple[str, str]:
+    """A typo leaves the start or the end of a name intact, which narrows the search for it."""
+    return f"^{key[:2]}", f"{key[-2:]}$"
+
+
 class TownIndex:
     def __init__(self, localities: Iterable[IndexedLocality]) -> None:
         self._localities = list(localities)
@@ -77,7 +82,10 @@ class TownIndex:
                 self._by_name[key].add(locality)
             for key in _list_short_name_keys(locality.town_name):
                 self._by_short_name[key].add(locality)
-        self._name_keys = list(self._by_name)
+        self._name_keys_by_bucket: dict[tuple[str, int], list[str]] = defaultdict(list)
+        for key in self._by_name:
+            for edge in _list_edges(key):
+                self._name_keys_by_bucket[edge, len(key)].append(key)
 
     def find_by_postcode(self, postcode: str) -> Localities:
         return frozenset(self._by_postcode.get(postcode, ()))
@@ -120,9 +128,13 @@ class TownIndex:
 
     def find_by_misspelled_name(self, words: Words) -> Localities:
         key = _build_name_key(words)
-        results = process.extract(
-            key, self._name_keys, scorer=OSA.distance, score_cutoff=2, limit=None
-        )
+        candidates = [
+            name_key
+            for edge in _list_edges(key)
+            for length in range(len(key) - 2, len(key) + 3)
+            for name_key in self._name_keys_by_bucket.get((edge, length), ())
+        ]
+        results = process.extract(key, candidates, scorer=OSA.distance, score_cutoff=2, limit=None)
         return frozenset(
             locality
             for name_key, typo_count, _ in results

@@ -32,7 +32,6 @@ export const measurements = {
   noPrevious: 'No previous value',
   lateTime: 'Recorded for the time of the visit: {{time}}.',
   doseAlreadyRecorded: 'Already recorded at this visit: {{value}}.',
-  saved: '{{type}}: {{value}} saved',
   errors: {
     outOfRange: 'Enter a value from {{min}} to {{max}}{{unit}}.',
     secondaryNotLower: 'The diastolic pressure must be lower than the systolic.',

@@ -34,7 +34,6 @@ export const measurements: typeof english = {
   noPrevious: 'Aucune valeur précédente',
   lateTime: 'Enregistrée à l’heure du passage : {{time}}.',
   doseAlreadyRecorded: 'Déjà noté à ce passage : {{value}}.',
-  saved: 'Enregistré : {{type}} {{value}}',
   errors: {
     outOfRange: 'Saisissez une valeur de {{min}} à {{max}}{{unit}}.',
     secondaryNotLower: 'La diastolique doit être inférieure à la systolique.',

@@ -47,7 +47,7 @@ export function AddMeasurementScreen({
   const { timeZone } = useMembership().practice;
   const today = useToday();
   const runAction = useRunAction();
-  const { showError, showToast } = useToast();
+  const { showError } = useToast();
   const form = useMeasurementForm(type);
   const { allowLeaving, discardDialog } = useDiscardGuard(form.inputs.some(Boolean));
   const [isConfirming, setIsConfirming] = useState(false);
@@ -70,9 +70,8 @@ export function AddMeasurementScreen({
     setIsConfirming(false);
     setIsSaving(true);
     try {
-      const measurement = await runAction(addMeasurement, { visitId, type, ...validValues });
-      const value = formatMeasurement(measurement);
-      showToast({ message: t('measurements.saved', { type: typeLabel, value }) });
+      await runAction(addMeasurement, { visitId, type, ...validValues });
+      // The visit lists the value. A toast would cover the keypad of the next measurement.
       allowLeaving();
       navigation.goBack();
     } catch (error) {

@@ -15,21 +15,19 @@ import { MeasurementChart } from '../../components/measurements/MeasurementChart
 import { MeasurementRow } from '../../components/measurements/MeasurementRow';
 import { MeasurementTypeChips } from '../../components/measurements/MeasurementTypeChips';
 import { useMeasurementSeries } from '../../components/measurements/useMeasurementSeries';
-import { getPatientName } from '../../domain/entities';
+import { usePatientTitle } from '../../components/media/usePatientTitle';
 import type { RootScreenProps } from '../../routes/types';
-import { useGetPatientQuery } from '../../store/queries/patientQueries';
 import { sizes, spacing } from '../../styles/tokens';
 
 export function MeasurementHistoryScreen({
   route: { params },
 }: RootScreenProps<'MeasurementHistory'>): ReactNode {
   const { t } = useTranslation();
-  const { data: patient } = useGetPatientQuery(params.patientId);
   const { types, type, measurements, selectType, isLoaded, error, retry } = useMeasurementSeries(
     params.patientId,
     params.type,
   );
-  const title = [t('measurements.title'), patient && getPatientName(patient)].filter(Boolean);
+  const title = usePatientTitle(t('measurements.title'), params.patientId);
 
   function renderContent(): ReactNode {
     if (!isLoaded) {
@@ -67,7 +65,7 @@ export function MeasurementHistoryScreen({
   }
 
   return (
-    <Screen header={<BackHeader title={title.join(' · ')} />} isScrollable={false}>
+    <Screen header={<BackHeader title={title} />} isScrollable={false}>
       {renderContent()}
     </Screen>
   );
