@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from sqlmodel import Session
 
+from dev.seed.measurements import build_measurements
 from dev.seed.members import Team
 from dev.seed.sample import SAMPLE, SampleVisit
 from tournelle.clock import get_civil_date
@@ -124,10 +125,12 @@ def write_missing_rows(writer: Writer, *, practice: Practice, nurses: list[Pract
         for sample in samples
     ]
     writer.load_rows(Visit, [visit.id for visit in visits])
+    new_visits = [visit for visit in visits if writer.get_row(Visit, visit.id) is None]
     rows: list[PracticeRow] = [
         *build_patients(practice),
         *build_care_plan_items(practice, today),
-        *visits,
+        *new_visits,
+        *(measurement for visit in new_visits for measurement in build_measurements(visit)),
         *build_notes(practice, nurses, today),
     ]
     for row in rows:

@@ -6,7 +6,8 @@ import type { TestDevice } from './testDevice';
 /** Launches the whole app on `device`, and resolves once its first screen has loaded. */
 export async function renderApp(device: TestDevice): Promise<void> {
   render(<App platform={device.platform} />);
-  await waitFor(() => expect(screen.queryByLabelText('Loading…')).toBeNull());
+  // A failing `toBeNull` would print the element's whole fiber tree at each attempt.
+  await waitFor(() => expect(screen.queryByLabelText('Loading…')).not.toBeOnTheScreen());
   await act(flushPromises);
 }
 

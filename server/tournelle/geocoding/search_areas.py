@@ -52,7 +52,9 @@ class SearchAreaFinder:
         for segment in reversed(self._address.trailing_segments):
             yield segment
             if segment[0] in COMPLEMENT_WORDS:
-                yield from (segment[index:] for index in range(2, len(segment))[-MAX_TOWN_WORD_COUNT:])
+                yield from (
+                    segment[index:] for index in range(2, len(segment))[-MAX_TOWN_WORD_COUNT:]
+                )
             elif not self._address.postcode:
                 return
         yield from self._address.leading_segments
