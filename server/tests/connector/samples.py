@@ -13,7 +13,7 @@ from tournelle.connector.readers.rows import ReadContext
 
 PATIENTS_CSV = (
     "Réf. patient;Nom;Prénom;Date de naissance;Téléphone;Adresse;Code postal;Ville\n"
-    "P1;Lefèvre;Hélène;03/04/1941;06 39 98 12 34;4 rue du Cœur;01000;Bourg-en-Bresse\n"
+    "P1;Lefèvre;Hélène;03/04/1941;06 70 00 12 34;4 rue du Cœur;01000;Bourg-en-Bresse\n"
 )
 
 

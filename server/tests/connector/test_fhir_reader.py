@@ -82,7 +82,7 @@ def test_the_usual_name_is_preferred_to_the_birth_name():
 
 
 def test_a_national_number_abroad_is_not_taken_for_a_french_one():
-    telecom = [{"system": "phone", "value": "0639981234"}]
+    telecom = [{"system": "phone", "value": "0670001234"}]
 
     rows = read_content(build_patient(telecom=telecom, address=[{"country": "NLD"}]))
 

@@ -54,12 +54,12 @@ def test_a_change_in_the_software_updates_the_patient(session, run_import):
 
 def test_an_edit_made_in_the_app_survives_a_change_in_the_software(session, run_import):
     run_import(PATIENTS_CSV)
-    factories.update_row(session, list_rows(session, Patient)[0], phone="+33639980000")
+    factories.update_row(session, list_rows(session, Patient)[0], phone="+33670000000")
 
     report = run_import(PATIENTS_CSV.replace("12 34", "56 78").replace("4 rue", "6 rue"))
 
     [patient] = list_rows(session, Patient)
-    assert (patient.phone, patient.address[:5]) == ("+33639980000", "6 rue")
+    assert (patient.phone, patient.address[:5]) == ("+33670000000", "6 rue")
     assert [(warning.code, warning.field) for warning in report.warnings] == [
         ("app_edit_kept", "phone")
     ]
@@ -71,7 +71,7 @@ def test_a_missing_column_or_an_empty_cell_blanks_nothing(session, run_import):
     run_import("Réf;Nom;Téléphone\nP1;Lefèvre;")
 
     [patient] = list_rows(session, Patient)
-    assert (patient.first_name, patient.phone) == ("Hélène", "+33639981234")
+    assert (patient.first_name, patient.phone) == ("Hélène", "+33670001234")
 
 
 def test_a_namesake_is_reported_and_never_matched(session, practice, run_import):

@@ -33,7 +33,7 @@ def read_patient_cell(header, cell, **options):
         pytest.param(f"Patients, au 12/01/2027\n;;\n\n{PATIENTS_CSV};;;\n", id="title"),
         pytest.param(PATIENTS_CSV.replace("Prénom", " PRENOM "), id="upper case header"),
         pytest.param(PATIENTS_CSV.replace("Date de naissance", "birth_date"), id="english header"),
-        pytest.param(PATIENTS_CSV.replace("06 39 98 12 34", "639981234"), id="phone without zero"),
+        pytest.param(PATIENTS_CSV.replace("06 70 00 12 34", "670001234"), id="phone without zero"),
         pytest.param(PATIENTS_CSV.replace("01000", "1000"), id="postcode without zero"),
         pytest.param(PATIENTS_CSV.replace(";01000", ';="01000"'), id="text formula"),
     ],
@@ -47,7 +47,7 @@ def test_every_way_of_saving_a_csv_gives_the_same_patient(content):
         "Hélène",
     )
     assert patient.birth_date == dt.date(1941, 4, 3)
-    assert patient.phone == "+33639981234"
+    assert patient.phone == "+33670001234"
     assert patient.address == "4 rue du Cœur, 01000 Bourg-en-Bresse"
 
 
@@ -146,7 +146,7 @@ def test_a_file_that_cannot_be_read_is_refused_with_the_cause(content, code):
 def test_a_workbook_gives_each_sheet_with_typed_cells():
     rows = read_content(
         build_workbook(
-            Patients=[["Liste"], [], ["Dossier", "Nom", "Portable"], [42, "Roux", 639981234]],
+            Patients=[["Liste"], [], ["Dossier", "Nom", "Portable"], [42, "Roux", 670001234]],
             Planning=[
                 ["Dossier", "Date", "Heure", "Durée"],
                 [42, dt.date(2027, 1, 12), dt.time(8, 30), 20],
@@ -156,7 +156,7 @@ def test_a_workbook_gives_each_sheet_with_typed_cells():
     )
 
     [patient], [visit] = rows.patients, rows.visits
-    assert (patient.source, patient.phone) == (Source("Patients", 4), "+33639981234")
+    assert (patient.source, patient.phone) == (Source("Patients", 4), "+33670001234")
     assert (visit.patient_key, visit.date) == ("42", dt.date(2027, 1, 12))
     assert (visit.time, visit.duration_min) == ("08:30", 20)
     assert rows.ignored_sheets == ["Notes"]
