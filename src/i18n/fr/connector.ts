@@ -1,0 +1,146 @@
+import type { connector as english } from '../en/connector';
+
+export const connector: typeof english = {
+  title: 'Logiciel du cabinet',
+  settingsHint: 'Importer patients et passages, suivre les exports',
+  modes: {
+    none: {
+      title: 'Non relié',
+      message: 'Importez un fichier, ou créez une clé pour que votre logiciel se synchronise seul.',
+    },
+    hosted: {
+      title: 'Logiciel en ligne',
+      message: 'Les soins réalisés sont envoyés au service en ligne de votre logiciel.',
+    },
+    onPremise: {
+      title: 'Logiciel installé au cabinet',
+      message: 'L’ordinateur du cabinet récupère les soins réalisés, grâce à la clé.',
+    },
+  },
+  lastImport: 'Dernier import',
+  lastExport: 'Dernier export',
+  never: 'Aucun pour l’instant',
+  rejectedCount_one: '{{count}} rejet',
+  rejectedCount_other: '{{count}} rejets',
+  unlisted_one: 'Et {{count}} autre',
+  unlisted_other: 'Et {{count}} autres',
+  queue: {
+    title: 'Exports',
+    waiting: 'En attente',
+    failed: 'En échec',
+    hold: 'Chaque élément attend {{count}} min avant de partir, pour vous laisser le temps de le corriger.',
+  },
+  entities: {
+    visit: 'Passage',
+    note: 'Transmission',
+    document: 'Document',
+    medicalPhoto: 'Photo',
+    measurement: 'Constante',
+  },
+  failures: {
+    title: 'Exports en échec',
+    unavailable: 'Le logiciel ne répond pas.',
+    unauthorized: 'Le logiciel refuse l’accès. Contactez votre hébergeur Tournelle.',
+    refused: 'Le logiciel l’a refusé. Contactez son éditeur.',
+    nextAttempt: 'Prochain essai : {{time}}',
+  },
+  key: {
+    title: 'Clé du cabinet',
+    purpose:
+      'Avec cette clé, votre logiciel ou l’agent Tournelle de votre ordinateur envoie le planning et récupère les soins réalisés.',
+    create: 'Créer une clé',
+    createdAt: 'Création : {{time}}',
+    usedAt: 'Dernière utilisation : {{time}}',
+    unused: 'Pas encore utilisée',
+    newTitle: 'Votre nouvelle clé',
+    shownOnce:
+      'Cette clé ne s’affiche qu’une fois. Elle donne accès aux données des patients : ne la confiez qu’à la personne qui installe votre logiciel.',
+    serverAddress: 'Adresse du serveur',
+    share: 'Partager la clé',
+    replace: {
+      label: 'Remplacer',
+      title: 'Remplacer la clé ?',
+      message:
+        'La clé actuelle cesse aussitôt de fonctionner. Saisissez la nouvelle dans votre logiciel.',
+      confirm: 'Remplacer la clé',
+    },
+    revoke: {
+      label: 'Révoquer',
+      title: 'Révoquer la clé ?',
+      message:
+        'Votre logiciel ne pourra plus l’utiliser. Rien n’est perdu : les exports attendent une nouvelle clé.',
+      confirm: 'Révoquer la clé',
+    },
+  },
+  import: {
+    title: 'Importer un fichier',
+    introTitle: 'Reprenez vos patients et vos passages',
+    intro:
+      'Exportez-les depuis votre logiciel, puis choisissez le fichier. Un aperçu s’affiche avant tout enregistrement, et les modifications faites dans l’application sont conservées.',
+    formats: 'Excel (.xlsx), CSV ou FHIR R4 (.json), jusqu’à {{megabytes}} Mo.',
+    columnsTitle: 'Colonnes du tableur',
+    columns: {
+      patients: 'Référence patient, Nom, Prénom, Date de naissance, Téléphone, Adresse',
+      carePlanItems: 'Référence patient, Soin, Cotation, Consignes, Début, Fin',
+      visits: 'Référence passage, Référence patient, Date, Heure, Praticien, Soins',
+    },
+    types: {
+      patients: 'Patients',
+      carePlanItems: 'Plans de soins',
+      visits: 'Passages',
+      practitioners: 'Praticiens',
+    },
+    pick: 'Choisir un fichier',
+    pickAnother: 'Choisir un autre fichier',
+    change: 'Changer',
+    reading: 'Lecture du fichier…',
+    refused: 'Fichier non importé',
+    notSent: 'Le fichier n’a pas pu être vérifié',
+    interrupted: 'Import interrompu : réessayer ne crée aucun doublon',
+    preview: {
+      message: 'Aperçu : rien n’est encore enregistré.',
+      noChange: 'Ce fichier n’a rien à ajouter ni à modifier.',
+      created: 'À ajouter',
+      updated: 'À modifier',
+    },
+    result: { message: 'Import terminé.', created: 'Ajoutés', updated: 'Modifiés' },
+    rejected: 'Rejetés',
+    outcomes: {
+      created_one: '{{count}} nouveau',
+      created_other: '{{count}} nouveaux',
+      updated_one: '{{count}} modifié',
+      updated_other: '{{count}} modifiés',
+      unchanged_one: '{{count}} inchangé',
+      unchanged_other: '{{count}} inchangés',
+    },
+    rejections: 'Non repris',
+    warnings: 'À vérifier',
+    ignored: 'Non lu',
+    confirm_one: 'Importer {{count}} élément',
+    confirm_other: 'Importer {{count}} éléments',
+  },
+  billing: {
+    title: 'Actes à facturer',
+    settingsHint: 'Partager un tableur des actes réalisés',
+    intro: 'Un fichier Excel avec une ligne par acte réalisé : date, patient et cotation.',
+    practitioner: 'Praticien',
+    wholeTeam: 'Toute l’équipe',
+    period: 'Période',
+    periods: { thisWeek: 'Cette semaine', thisMonth: 'Ce mois-ci', lastMonth: 'Mois dernier' },
+    startDate: 'Du',
+    endDate: 'Au',
+    errors: {
+      reversed: 'La date de fin ne peut pas précéder la date de début.',
+      tooLong: 'Choisissez une période d’un an au plus.',
+    },
+    share: 'Partager le tableur',
+    fileName: 'actes',
+    empty: 'Aucun acte réalisé sur cette période.',
+    offline: 'Vous êtes hors ligne. Le tableur nécessite une connexion.',
+    pending_one: '{{count}} modification de ce téléphone n’est pas encore envoyée et peut manquer.',
+    pending_other:
+      '{{count}} modifications de ce téléphone ne sont pas encore envoyées et peuvent manquer.',
+    confidential:
+      'Ce fichier contient des données de patients. Ne le partagez que par un moyen sécurisé.',
+  },
+};
