@@ -1,5 +1,6 @@
 import concurrently from 'concurrently';
 import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import waitOn from 'wait-on';
 import logins from './accounts.json';
 import { createDatabaseIfMissing } from './stack/database';
@@ -40,9 +41,11 @@ async function startDevelopmentStack(): Promise<void> {
   await runCommand('python', ['-m', 'dev.seed'], environment);
 
   const apiHost = process.env.API_HOST ? '0.0.0.0' : '127.0.0.1';
+  const exportDirectory = join(getDataDirectory(options.name), 'exports');
   const processes = [
     getApiProcess(options, `--host ${apiHost} --reload --reload-dir server/tournelle`),
     ...getSupportProcesses(options),
+    { name: 'software', command: `tsx dev/practiceSoftware/main.ts "${exportDirectory}"` },
     { name: 'metro', command: 'react-native start --no-interactive' },
     { name: 'preview', command: `vite ${VITE_OPTIONS} --port ${options.ports.preview}` },
   ];

@@ -5,6 +5,7 @@ import { DrawnMapView } from '../platform/DrawnMapView';
 import { createMemoryAppLock } from '../platform/memoryAppLock';
 import { createMemoryGeolocation } from '../platform/memoryGeolocation';
 import { browserCapture } from './browserCapture';
+import { browserFilePicker, browserSharing } from './browserFiles';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSqlite } from './browserSqlite';
 import { isSimulating, subscribeToSimulation } from './simulations';
@@ -27,8 +28,10 @@ export function createPreviewPlatform(): Platform {
         return isSimulating('noMap') ? null : DrawnMapView;
       },
     },
+    filePicker: browserFilePicker,
     openEventStream,
     secureStorage: browserSecureStorage,
+    sharing: browserSharing,
     sqlite: browserSqlite,
   });
 }

@@ -1,13 +1,19 @@
 """Seeds the database at DATABASE_URL for `npm run dev`. It can run again on any day."""
 
+import json
+from pathlib import Path
+
 from sqlmodel import Session, select
 
 from dev.seed.members import LOGINS, Team, create_accounts, create_team
 from dev.seed.rounds import NURSE_COUNT, seed_rounds
 from tournelle.accounts.service import find_account
+from tournelle.connector.access import set_key
 from tournelle.database import create_session
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.practices.service import create_practice
+
+PRACTICE_KEY_PATH = Path(__file__).parents[1] / "practiceSoftware/key.json"
 
 
 def create_practices(session: Session) -> None:
@@ -35,8 +41,11 @@ def seed_database() -> None:
     with create_session() as session:
         if find_account(session, email=LOGINS.accounts[0].email) is None:
             create_practices(session)
-        seed_rounds(session, read_team(session))
+        team = read_team(session)
+        seed_rounds(session, team)
         session.commit()
+        key = json.loads(PRACTICE_KEY_PATH.read_text())["key"]
+        set_key(session, practice_id=team.practice.id, key=key)
 
 
 seed_database()

@@ -26,6 +26,9 @@ export type RootStackParamList = {
   DocumentViewer: { patientId: string; documentId: string };
   MeasurementHistory: { patientId: string; type?: MeasurementType };
   MedicalPhoto: { patientId: string; visitId?: string };
+  Billing: undefined;
+  Connector: undefined;
+  ConnectorImport: undefined;
   NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
   NotesFeed: { patientId: string } | undefined;
   PatientPin: { patientId: string };

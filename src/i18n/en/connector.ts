@@ -90,6 +90,7 @@ export const connector = {
     pickAnother: 'Choose another file',
     change: 'Change',
     reading: 'Reading the file…',
+    tooLarge: 'This file is larger than {{megabytes}} MB. Split it into several files.',
     refused: 'File not imported',
     notSent: 'The file could not be checked',
     interrupted: 'Import interrupted: trying again creates no duplicates',

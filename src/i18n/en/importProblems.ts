@@ -31,7 +31,8 @@ export const importProblems = {
   },
   causes: {
     unreadable_file: 'The file is damaged, or has an unclosed quotation mark. Export it again.',
-    unsupported_format: 'This format cannot be read. Save the file as .xlsx or CSV, without a password.',
+    unsupported_format:
+      'This format cannot be read. Save the file as .xlsx or CSV, without a password.',
     too_many_records: 'The file has more than {{value}} rows. Split it into several files.',
     header_not_found: 'No row of column titles was recognised. Name the columns as below.',
     missing_column: 'The column “{{field}}” is missing.',
@@ -48,16 +49,22 @@ export const importProblems = {
     unknown_patient: 'No patient has the reference “{{value}}”. Import the patients first.',
     inactive_patient: 'The patient “{{value}}” is deceased, archived or paused on this date.',
     different_patient: 'The reference was first used for another patient. Check “{{value}}”.',
-    unknown_practitioner: '“{{value}}” is not in the team. Give the full name or the e-mail address.',
-    ambiguous_practitioner: 'Several practitioners are called “{{value}}”. Give the e-mail address.',
+    unknown_practitioner:
+      '“{{value}}” is not in the team. Give the full name or the e-mail address.',
+    ambiguous_practitioner:
+      'Several practitioners are called “{{value}}”. Give the e-mail address.',
     unconfirmed_visit: 'This appointment is not confirmed in your software.',
     phone_ignored: '“{{value}}” is not a valid phone number, and is left out.',
     partial_date_ignored: '{{field}}: “{{value}}” is incomplete, and is left out.',
     app_edit_kept: '{{field}}: the change made in the app is kept.',
     started_visit_kept: 'This visit is already started or done, so it is not moved.',
-    possible_duplicate_patient: 'Another patient called {{value}} has the same first name and birth date. This adds a second record.',
-    possible_duplicate_visit: 'This patient already has a visit at {{value}} that day. Cancel it if this one replaces it.',
-    practitioner_name_only: 'These visits go to the team member called {{value}}, whose e-mail address is not in the file.',
-    inactive_practitioner: '{{value}} has no access to the app. Give access, or reassign these visits.',
+    possible_duplicate_patient:
+      'Another patient called {{value}} has the same first name and birth date. This adds a second record.',
+    possible_duplicate_visit:
+      'This patient already has a visit at {{value}} that day. Cancel it if this one replaces it.',
+    practitioner_name_only:
+      'These visits go to the team member called {{value}}, whose e-mail address is not in the file.',
+    inactive_practitioner:
+      '{{value}} has no access to the app. Give access, or reassign these visits.',
   },
 };

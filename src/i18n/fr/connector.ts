@@ -94,6 +94,7 @@ export const connector: typeof english = {
     pickAnother: 'Choisir un autre fichier',
     change: 'Changer',
     reading: 'Lecture du fichier…',
+    tooLarge: 'Ce fichier dépasse {{megabytes}} Mo. Découpez-le en plusieurs fichiers.',
     refused: 'Fichier non importé',
     notSent: 'Le fichier n’a pas pu être vérifié',
     interrupted: 'Import interrompu : réessayer ne crée aucun doublon',

@@ -32,13 +32,18 @@ export const importProblems: typeof english = {
     other: 'Informations',
   },
   causes: {
-    unreadable_file: 'Le fichier est abîmé, ou un guillemet n’est pas refermé. Exportez-le à nouveau.',
-    unsupported_format: 'Ce format n’est pas lisible. Enregistrez le fichier en .xlsx ou en CSV, sans mot de passe.',
+    unreadable_file:
+      'Le fichier est abîmé, ou un guillemet n’est pas refermé. Exportez-le à nouveau.',
+    unsupported_format:
+      'Ce format n’est pas lisible. Enregistrez le fichier en .xlsx ou en CSV, sans mot de passe.',
     too_many_records: 'Le fichier dépasse {{value}} lignes. Découpez-le en plusieurs fichiers.',
-    header_not_found: 'Aucune ligne de titres n’a été reconnue. Nommez les colonnes comme ci-dessous.',
+    header_not_found:
+      'Aucune ligne de titres n’a été reconnue. Nommez les colonnes comme ci-dessous.',
     missing_column: 'Il manque la colonne « {{field}} ».',
-    duplicate_column: 'Deux colonnes s’appellent « {{value}} ». Renommez ou supprimez l’une d’elles.',
-    month_first_dates: '« {{value}} » place le mois avant le jour. Écrivez toutes les dates comme 31/01/2027.',
+    duplicate_column:
+      'Deux colonnes s’appellent « {{value}} ». Renommez ou supprimez l’une d’elles.',
+    month_first_dates:
+      '« {{value}} » place le mois avant le jour. Écrivez toutes les dates comme 31/01/2027.',
     invalid_resource: 'L’élément « {{value}} » n’est pas conforme à FHIR R4.',
     extra_cells: 'Cette ligne a plus de cellules que de titres de colonnes.',
     missing_value: '« {{field}} » n’est pas renseigné.',
@@ -50,16 +55,22 @@ export const importProblems: typeof english = {
     unknown_patient: 'Aucun patient n’a la référence « {{value}} ». Importez d’abord les patients.',
     inactive_patient: 'Le patient « {{value}} » est décédé, archivé ou en pause à cette date.',
     different_patient: 'Cette référence concerne déjà un autre patient. Vérifiez « {{value}} ».',
-    unknown_practitioner: '« {{value}} » ne fait pas partie de l’équipe. Indiquez le nom complet ou l’adresse e-mail.',
-    ambiguous_practitioner: 'Plusieurs praticiens s’appellent « {{value}} ». Indiquez l’adresse e-mail.',
+    unknown_practitioner:
+      '« {{value}} » ne fait pas partie de l’équipe. Indiquez le nom complet ou l’adresse e-mail.',
+    ambiguous_practitioner:
+      'Plusieurs praticiens s’appellent « {{value}} ». Indiquez l’adresse e-mail.',
     unconfirmed_visit: 'Ce rendez-vous n’est pas confirmé dans votre logiciel.',
     phone_ignored: '« {{value}} » n’est pas un numéro valide : il n’est pas repris.',
     partial_date_ignored: '{{field}} : « {{value}} » est incomplète et n’est pas reprise.',
     app_edit_kept: '{{field}} : la modification faite dans l’application est conservée.',
     started_visit_kept: 'Ce passage est déjà commencé ou terminé : il n’est pas déplacé.',
-    possible_duplicate_patient: 'Un autre patient nommé {{value}} a les mêmes prénom et date de naissance. Une seconde fiche est créée.',
-    possible_duplicate_visit: 'Ce patient a déjà un passage à {{value}} ce jour-là. Annulez-le si celui-ci le remplace.',
-    practitioner_name_only: 'Ces passages sont attribués au membre nommé {{value}}, dont l’adresse e-mail n’est pas dans le fichier.',
-    inactive_practitioner: '{{value}} n’a pas accès à l’application. Donnez-lui accès, ou réattribuez ces passages.',
+    possible_duplicate_patient:
+      'Un autre patient nommé {{value}} a les mêmes prénom et date de naissance. Une seconde fiche est créée.',
+    possible_duplicate_visit:
+      'Ce patient a déjà un passage à {{value}} ce jour-là. Annulez-le si celui-ci le remplace.',
+    practitioner_name_only:
+      'Ces passages sont attribués au membre nommé {{value}}, dont l’adresse e-mail n’est pas dans le fichier.',
+    inactive_practitioner:
+      '{{value}} n’a pas accès à l’application. Donnez-lui accès, ou réattribuez ces passages.',
   },
 };

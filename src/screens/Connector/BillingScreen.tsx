@@ -24,7 +24,7 @@ export function BillingScreen(): ReactNode {
   const { practitioner: user } = useMembership();
   const today = useSignedInField('today');
   const { offlineSince, pendingCount } = useSyncState();
-  const { data: practitioners = [user] } = useGetPractitionersQuery();
+  const { data: practitioners = [user] } = useGetPractitionersQuery(undefined);
   const { isPreparing, shareSpreadsheet } = useBillingShare();
   const [selectedId, setSelectedId] = useState(user.id);
   const [periodName, setPeriodName] = useState<PeriodName | null>('thisMonth');
@@ -63,7 +63,7 @@ export function BillingScreen(): ReactNode {
       <Card>
         <AppText color="textMuted">{t('connector.billing.intro')}</AppText>
         {user.canPlan && (
-          <SelectField
+          <SelectField<string>
             label={t('connector.billing.practitioner')}
             options={[
               ...practitionerOptions,
@@ -73,7 +73,7 @@ export function BillingScreen(): ReactNode {
             onChange={setSelectedId}
           />
         )}
-        <ChoiceChips
+        <ChoiceChips<PeriodName>
           label={t('connector.billing.period')}
           options={PERIOD_NAMES.map(name => ({
             value: name,

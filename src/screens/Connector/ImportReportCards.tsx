@@ -43,7 +43,11 @@ export function ImportReportCards({ report }: { report: ImportReport }): ReactNo
               count: countRecords(report, 'updated'),
               color: 'primary',
             },
-            { label: t('connector.import.rejected'), count: report.rejectionCount, color: 'danger' },
+            {
+              label: t('connector.import.rejected'),
+              count: report.rejectionCount,
+              color: 'danger',
+            },
           ]}
         />
       </Card>

@@ -21,7 +21,7 @@ export const connectorQueries = serverApi
         invalidatesTags: ['connector'],
       }),
       revokePracticeKey: build.mutation<null, void>({
-        ...defineRequest(({ api }) => revokePracticeKey(api).then(() => null)),
+        ...defineRequest<null>(({ api }) => revokePracticeKey(api).then(() => null)),
         invalidatesTags: ['connector'],
       }),
     }),

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/common';
 import { usePlatform } from '../../components/PlatformContext';
+import { getErrorCode } from '../../domain/errors';
 import {
   importFile,
   type ImportReport,
@@ -27,7 +29,8 @@ interface FileImport extends ImportState {
 export function useFileImport(): FileImport {
   const { filePicker } = usePlatform();
   const { api } = useServices();
-  const { showError } = useToast();
+  const { t } = useTranslation();
+  const { showError, showToast } = useToast();
   const dispatch = useAppDispatch();
   const syncNow = useSyncNow();
   const [state, setState] = useState<ImportState>({});
@@ -45,10 +48,20 @@ export function useFileImport(): FileImport {
     }
   }
 
+  function showPickerError(error: unknown): void {
+    if (getErrorCode(error) === 'file_too_large') {
+      showToast({ message: t('connector.import.tooLarge', { megabytes: MAX_IMPORT_MEGABYTES }) });
+    } else {
+      showError(error);
+    }
+  }
+
   return {
     ...state,
     async pickFile() {
-      const file = await filePicker.pickFile(MAX_IMPORT_MEGABYTES * 1024 * 1024).catch(showError);
+      const file = await filePicker
+        .pickFile(MAX_IMPORT_MEGABYTES * 1024 * 1024)
+        .catch(showPickerError);
       if (file) {
         await requestReport(file);
       }

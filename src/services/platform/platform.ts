@@ -10,12 +10,14 @@ import type { DeviceInfo } from './deviceInfo';
 import type { Display } from './display';
 import type { DocumentScanner } from './documentScanner';
 import type { OpenEventStream } from './eventStream';
+import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
 import type { Gallery } from './gallery';
 import type { Geolocation } from './geolocation';
 import type { ImageProcessor } from './imageProcessor';
 import type { Maps } from './maps';
 import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 
 /** Every device capability that the app uses. The entry point creates it and passes it to App. */
@@ -32,6 +34,7 @@ export interface Platform {
   deviceInfo: DeviceInfo;
   display: Display;
   documentScanner: DocumentScanner;
+  filePicker: FilePicker;
   fileSystem: FileSystem;
   gallery: Gallery;
   geolocation: Geolocation;
@@ -41,5 +44,6 @@ export interface Platform {
   maps: Maps;
   openEventStream: OpenEventStream;
   secureStorage: SecureStorage;
+  sharing: Sharing;
   sqlite: Sqlite;
 }

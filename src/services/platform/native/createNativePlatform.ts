@@ -12,12 +12,14 @@ import { getDeviceInfo } from './deviceInfo';
 import { display } from './display';
 import { documentScanner } from './documentScanner';
 import { openEventStream } from './eventStream';
+import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
 import { gallery } from './gallery';
 import { geolocation } from './geolocation';
 import { imageProcessor } from './imageProcessor';
 import { createMaps } from './maps';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 import { sqlite } from './sqlite';
 
 export function createNativePlatform(): Platform {
@@ -32,6 +34,7 @@ export function createNativePlatform(): Platform {
     deviceInfo: getDeviceInfo(),
     display,
     documentScanner,
+    filePicker,
     fileSystem,
     gallery,
     geolocation,
@@ -39,6 +42,7 @@ export function createNativePlatform(): Platform {
     maps: createMaps(Config.GOOGLE_MAPS_API_KEY),
     openEventStream,
     secureStorage,
+    sharing,
     sqlite,
   };
 }
