@@ -1,5 +1,6 @@
 export const connector = {
   title: 'Practice software',
+  sectionTitle: 'Billing and data',
   settingsHint: 'Import patients and visits, follow exports',
   modes: {
     none: {

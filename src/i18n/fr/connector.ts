@@ -2,6 +2,7 @@ import type { connector as english } from '../en/connector';
 
 export const connector: typeof english = {
   title: 'Logiciel du cabinet',
+  sectionTitle: 'Facturation et données',
   settingsHint: 'Importer patients et passages, suivre les exports',
   modes: {
     none: {
