@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { BillingScreen } from '../screens/Connector/BillingScreen';
+import { ConnectorScreen } from '../screens/Connector/ConnectorScreen';
+import { ImportScreen } from '../screens/Connector/ImportScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { DocumentCaptureScreen } from '../screens/DocumentCapture/DocumentCaptureScreen';
 import { PatientPinScreen } from '../screens/Map/PatientPinScreen';
@@ -45,11 +48,14 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="VisitAuditTrail" component={VisitAuditTrailScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Billing" component={BillingScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       {canPlan && (
         <>
           <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
+          <Stack.Screen name="Connector" component={ConnectorScreen} />
+          <Stack.Screen name="ConnectorImport" component={ImportScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
           <Stack.Screen name="InviteMember" component={InviteMemberScreen} />

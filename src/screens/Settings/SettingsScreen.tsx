@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { Screen, TabHeader } from '../../components/common';
+import { ConnectorSection } from '../Connector/ConnectorSection';
 import { AccountSection } from './AccountSection';
 import { DeviceSection } from './DeviceSection';
 import { PracticeSection } from './PracticeSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<TabHeader title={t('common.tabs.settings')} />}>
       <ProfileSection />
       <PracticeSection />
+      <ConnectorSection />
       <DeviceSection />
       <AccountSection />
       <SignOutButton variant="secondary" />

@@ -69,6 +69,7 @@ export async function eraseWorkspace(
       await queue.eraseCache();
     }
     await database.truncateLog();
+    await dependencies.platform.sharing.deleteSharedFiles();
   } finally {
     await database.close();
   }
