@@ -6,18 +6,7 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Table,
-    Text,
-    TextClause,
-    Uuid,
-    any_,
-    bindparam,
-    cast,
-    text,
-)
+from sqlalchemy import ColumnElement, Table, TextClause, any_, text
 from sqlmodel import Session, SQLModel
 
 
@@ -27,7 +16,9 @@ def get_table(model: type[SQLModel]) -> Table:
 
 def match_ids(id_column: ColumnElement[UUID]) -> ColumnElement[bool]:
     """Match the ids in the `ids` parameter, whose value comes from `format_ids`."""
-    return id_column == any_(cast(bindparam("ids", type_=Text), ARRAY(Uuid)))
+    # The parameter has no type, so PostgreSQL parses it once. A cast from text is repeated for
+    # each row when a table has no statistics yet, as during a practice's first import.
+    return id_column == any_(text("(CAST(:ids AS uuid[]))"))
 
 
 def format_ids(ids: Iterable[UUID]) -> str:
