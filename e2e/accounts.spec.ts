@@ -143,7 +143,7 @@ test('a revoked device is signed out when it reconnects, and erases its cache', 
   await pressButton(coordinatorPage, /^Léa Martin/);
   await pressButton(coordinatorPage, /^Devices/);
   await pressButton(coordinatorPage, /^Revoke /);
-  await pressButton(coordinatorPage, /^Revoke$/);
+  await pressButton(coordinatorPage, 'Revoke access');
   await expect(coordinatorPage.getByText('Revoked', { exact: true })).toBeVisible();
   expect(await isStoredOnDevice(lostPage, 'Marchand')).toBe(true);
 

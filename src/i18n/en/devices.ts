@@ -12,6 +12,7 @@ export const devices = {
   confirmTitle: 'Revoke {{name}}?',
   confirmMessage:
     'It loses access now, and erases its patient data as soon as it is online. Signing in on it again with the password sends its unsent changes.',
+  confirm: 'Revoke access',
   revocationDone: '{{name}} has been revoked.',
   lostTitle: 'Lost or stolen phone?',
   lostMessage: 'Revoke it here. If the password was saved on it, that needs changing too.',

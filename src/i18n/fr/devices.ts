@@ -14,6 +14,7 @@ export const devices: typeof english = {
   confirmTitle: 'Révoquer {{name}} ?',
   confirmMessage:
     'Il perd l’accès immédiatement et efface ses données patients dès qu’il a du réseau. S’y reconnecter avec le mot de passe envoie ses modifications en attente.',
+  confirm: 'Révoquer l’accès',
   revocationDone: '{{name}} a été révoqué.',
   lostTitle: 'Téléphone perdu ou volé ?',
   lostMessage: 'Révoquez-le ici. Si le mot de passe y était enregistré, il faut aussi le changer.',

@@ -53,7 +53,7 @@ export function DeviceRow({ device }: { device: DeviceSummary }): ReactNode {
         <ConfirmDialog
           title={t('devices.confirmTitle', { name })}
           message={t('devices.confirmMessage')}
-          confirmLabel={t('devices.revoke')}
+          confirmLabel={t('devices.confirm')}
           isDestructive
           isLoading={isLoading}
           onConfirm={confirmRevocation}
