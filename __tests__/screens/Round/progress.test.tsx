@@ -10,6 +10,15 @@ beforeEach(() => {
   practice = new TestPractice();
 });
 
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+/** Keeps two presses within one double tap, however slowly the test runs. */
+function freezeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+}
+
 async function launchApp() {
   const device = await createOfflineDevice(practice);
   await renderApp(device);
@@ -39,6 +48,7 @@ test('Start then Complete records the visit and brings up the next one', async (
 test('a double tap on Start does not complete the visit', async () => {
   const visit = practice.addVisit();
   const device = await launchApp();
+  freezeTimers();
 
   await press('Start');
   fireEvent.press(await screen.findByRole('button', { name: 'Complete' }));
@@ -51,6 +61,7 @@ test('a double tap on Complete does not start the next visit', async () => {
   practice.addVisit({ status: 'inProgress' });
   const nextVisit = addSecondVisit();
   const device = await launchApp();
+  freezeTimers();
 
   await press('Complete');
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));

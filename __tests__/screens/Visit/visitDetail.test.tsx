@@ -248,7 +248,7 @@ describe('notes', () => {
     await press('Delete note');
     await press('Delete');
 
-    await waitFor(() => expect(screen.queryByText('Wrong patient.')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Wrong patient.')).not.toBeOnTheScreen());
   });
 
   test('an exported note cannot be deleted', async () => {
