@@ -81,6 +81,7 @@ test('leaving asks first, then deletes the temporary images', async () => {
 
 test('with the camera denied, the scanner stays closed', async () => {
   jest.spyOn(device.platform.cameraPermission, 'request').mockResolvedValue(false);
+  jest.spyOn(device.platform.cameraPermission, 'check').mockResolvedValue(false);
   const scanPages = mockScanner();
 
   await openCapture();

@@ -7,6 +7,8 @@ import type { ImageKey } from './mediaFiles';
 
 /** A transfer on a weak signal may take minutes, so only a lack of progress ends it. */
 export const STALL_TIMEOUT_MS = 30_000;
+/** A body counts as sent once it is in the socket's buffer, which a weak signal drains slowly. */
+const ANSWER_TIMEOUT_MS = 120_000;
 
 export interface TransferOptions {
   api: ApiClient;
@@ -73,10 +75,10 @@ async function transfer<Body>(
   let isSettled = false;
   let cancelStallTimer = clock.startTimer(abort, STALL_TIMEOUT_MS);
 
-  function restartStallTimer(): void {
+  function restartStallTimer(timeoutMs: number): void {
     cancelStallTimer();
     if (!isSettled) {
-      cancelStallTimer = clock.startTimer(abort, STALL_TIMEOUT_MS);
+      cancelStallTimer = clock.startTimer(abort, timeoutMs);
     }
   }
 
@@ -86,15 +88,15 @@ async function transfer<Body>(
       ...config,
       signal: signal?.aborted ? signal : controller.signal,
       timeout: 0,
-      onDownloadProgress: restartStallTimer,
+      onDownloadProgress: () => restartStallTimer(STALL_TIMEOUT_MS),
       onUploadProgress({ progress = 0 }: AxiosProgressEvent) {
-        restartStallTimer();
+        restartStallTimer(progress < 1 ? STALL_TIMEOUT_MS : ANSWER_TIMEOUT_MS);
         onUploadProgress?.(progress);
       },
     });
   } catch (error) {
     if (controller.signal.aborted && !signal?.aborted) {
-      throw new AppError('timeout', `${config.url} made no progress for ${STALL_TIMEOUT_MS} ms.`);
+      throw new AppError('timeout', `The transfer of ${config.url} stopped making progress.`);
     }
     throw error;
   } finally {
