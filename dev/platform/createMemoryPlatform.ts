@@ -1,34 +1,13 @@
 import type { Platform } from '../../src/services/platform/platform';
+import { createHeadlessPlatform } from './createHeadlessPlatform';
 import { DrawnMapView } from './DrawnMapView';
-import { createMemoryCapture } from './memoryCapture';
-import { createMemoryAppLock } from './memoryAppLock';
-import { createMemoryGeolocation } from './memoryGeolocation';
-import { createMemorySecureStorage } from './memorySecureStorage';
-import { createMemorySqlite } from './memorySqlite';
 import { TextDateTimePicker } from './TextDateTimePicker';
 
-/** A device whose storage lives as long as the returned object, and which emits no events. */
+/** The headless device, with stand-ins for the native views. */
 export function createMemoryPlatform(overrides: Partial<Platform> = {}): Platform {
-  return {
-    apiUrl: 'https://api.tournelle.test',
-    appLock: createMemoryAppLock(),
-    backgroundTasks: { schedule: async () => {} },
-    connectivity: { subscribe: () => () => {} },
+  return createHeadlessPlatform({
     dateTimePicker: { presentation: 'inline', Picker: TextDateTimePicker },
-    deviceInfo: { name: 'Test phone', languageTags: ['en-GB'] },
-    display: { setKeepAwake: () => {}, hideLaunchScreen: async () => {} },
-    geolocation: createMemoryGeolocation(),
     maps: { View: DrawnMapView },
-    filePicker: { pickFile: async () => null },
-    openEventStream: () => () => {},
-    secureStorage: createMemorySecureStorage(),
-    sharing: {
-      shareText: async () => {},
-      shareFile: async () => {},
-      deleteSharedFiles: async () => {},
-    },
-    sqlite: createMemorySqlite(),
-    ...createMemoryCapture(),
     ...overrides,
-  };
+  });
 }
