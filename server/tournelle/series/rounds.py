@@ -33,7 +33,7 @@ class Rounds:
     def _get_entries(self, practitioner_id: UUID) -> dict[dt.date, RoundEntries]:
         if practitioner_id not in self._entries:
             self._writer.flush()
-            statement = select(Visit.date, Visit.order, Visit.time).where(
+            statement = select(col(Visit.date), col(Visit.order), col(Visit.time)).where(
                 Visit.practice_id == self._writer.practice_id,
                 Visit.practitioner_id == practitioner_id,
                 Visit.date >= self._first_date,
