@@ -9,8 +9,10 @@ export type Fields = Record<string, unknown>;
  * - `rejected`: refused and rolled back. The user corrects or discards it.
  * - `unverified`: was `sent` before a restore, and awaits comparison with the restored record.
  * - `review`: lost in a restore. The user applies it again or discards it.
+ * - `projected`: the expected effect on a visit of an edit of its series or patient. Never sent.
  */
-export type ChangeState = 'pending' | 'sent' | 'conflict' | 'rejected' | 'unverified' | 'review';
+export type ChangeState =
+  'projected' | 'pending' | 'sent' | 'conflict' | 'rejected' | 'unverified' | 'review';
 
 /** An entry of the change queue. */
 export interface Change {

@@ -13,6 +13,7 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_CARE_ITEM_COUNT = 50;
+export const MAX_CONTACT_COUNT = 20;
 
 const EARLIEST_DATE = '1880-01-01';
 const LATEST_DATE = '2200-01-01';
@@ -76,6 +77,12 @@ export function createPhoneSchema(phoneRegion: string): z.ZodString {
     .overwrite(text => parsePhoneNumber(text, phoneRegion) ?? text);
 }
 
+export interface ContactInput {
+  role: string;
+  name: string;
+  phone: string;
+}
+
 export interface PatientInput {
   lastName: string;
   firstName: string;
@@ -83,12 +90,27 @@ export interface PatientInput {
   phone: string;
   address: string;
   accessInfo: string;
+  alerts?: string;
+  contacts?: ContactInput[];
 }
+
+type PatientShape = Record<
+  Exclude<keyof PatientInput, 'alerts' | 'contacts'>,
+  z.ZodType<string, string>
+> & {
+  alerts: z.ZodOptional<z.ZodString>;
+  contacts: z.ZodOptional<z.ZodType<ContactInput[], ContactInput[]>>;
+};
 
 export function createPatientSchema(
   phoneRegion: string,
   today: CivilDate,
-): z.ZodObject<{ [Field in keyof PatientInput]: z.ZodType<string, string> }> {
+): z.ZodObject<PatientShape> {
+  const contactSchema = z.object({
+    role: createTextSchema(MAX_NAME_LENGTH),
+    name: nameSchema,
+    phone: createPhoneSchema(phoneRegion),
+  });
   return z.object({
     lastName: nameSchema,
     firstName: nameSchema,
@@ -96,6 +118,8 @@ export function createPatientSchema(
     phone: createPhoneSchema(phoneRegion),
     address: createTextSchema(MAX_ADDRESS_LENGTH).min(1, 'required'),
     accessInfo: createTextSchema(MAX_NOTE_LENGTH),
+    alerts: createTextSchema(MAX_NOTE_LENGTH).optional(),
+    contacts: z.array(contactSchema).max(MAX_CONTACT_COUNT, 'invalid_input').optional(),
   });
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BillingScreen } from '../screens/Connector/BillingScreen';
 import { ConnectorScreen } from '../screens/Connector/ConnectorScreen';
 import { ImportScreen } from '../screens/Connector/ImportScreen';
+import { CarePlanItemScreen } from '../screens/CarePlan/CarePlanItemScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { DocumentCaptureScreen } from '../screens/DocumentCapture/DocumentCaptureScreen';
 import { PatientPinScreen } from '../screens/Map/PatientPinScreen';
@@ -17,6 +18,8 @@ import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NewAppointmentScreen } from '../screens/NewAppointment/NewAppointmentScreen';
 import { NotesFeedScreen } from '../screens/NotesFeed/NotesFeedScreen';
+import { PatientDetailScreen } from '../screens/PatientDetail/PatientDetailScreen';
+import { EditPatientScreen } from '../screens/Patients/EditPatientScreen';
 import { ChangePasswordScreen } from '../screens/Settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { EditPracticeScreen } from '../screens/Settings/EditPracticeScreen';
@@ -25,6 +28,7 @@ import { useKeepScreenOn } from '../screens/Settings/useKeepScreenOn';
 import { SyncStatusScreen } from '../screens/SyncStatus/SyncStatusScreen';
 import { VisitDetailScreen } from '../screens/Visit/VisitDetailScreen';
 import { VisitAuditTrailScreen } from '../screens/VisitAuditTrail/VisitAuditTrailScreen';
+import { VisitSeriesScreen } from '../screens/VisitSeries/VisitSeriesScreen';
 import { useMembership } from '../store/hooks';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -42,6 +46,10 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="NotesFeed" component={NotesFeedScreen} />
+      <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="EditPatient" component={EditPatientScreen} />
+      <Stack.Screen name="CarePlanItem" component={CarePlanItemScreen} />
+      <Stack.Screen name="VisitSeries" component={VisitSeriesScreen} />
       <Stack.Screen name="AddMeasurement" component={AddMeasurementScreen} />
       <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
       <Stack.Screen name="PatientPin" component={PatientPinScreen} />

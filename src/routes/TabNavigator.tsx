@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { MapScreen } from '../screens/Map/MapScreen';
+import { PatientsScreen } from '../screens/Patients/PatientsScreen';
 import { RoundScreen } from '../screens/Round/RoundScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Round" component={RoundScreen} />
       <Tab.Screen name="Team" component={TeamScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Patients" component={PatientsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -7,6 +7,7 @@ export type TabParamList = {
   Round: undefined;
   Team: undefined;
   Map: undefined;
+  Patients: undefined;
   Settings: undefined;
 };
 
@@ -14,9 +15,11 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddMeasurement: { visitId: string; type: MeasurementType };
+  CarePlanItem: { patientId: string; itemId?: string };
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Devices: { practitionerId: string } | undefined;
+  EditPatient: { patientId: string } | undefined;
   EditPractice: undefined;
   EditProfile: undefined;
   InviteMember: { practitionerId: string } | undefined;
@@ -31,12 +34,15 @@ export type RootStackParamList = {
   ConnectorImport: undefined;
   NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
   NotesFeed: { patientId: string } | undefined;
+  PatientDetail: { patientId: string };
   PatientPin: { patientId: string };
   PhotoComparison: { patientId: string; photoId: string };
   PhotoViewer: { patientId: string; photoId: string };
   SyncStatus: undefined;
   VisitAuditTrail: { visitId: string };
   VisitDetail: { visitId: string };
+  /** Edits `seriesId` from `date` on, or plans new visits, for `itemId` if it is given. */
+  VisitSeries: { patientId: string; seriesId?: string; date?: string; itemId?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -8,7 +8,7 @@ import type { CareItem } from '../../domain/entities';
 import { toggleCareItem } from '../../services/actions/careChecklistActions';
 import { useRunAction } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';
-import { AppText, Checkbox, Divider, Icon, ListRow, useToast } from '../common';
+import { AppText, Checkbox, Divider, Icon, ListRow, Tag, useToast } from '../common';
 import { useCareChecklist } from './useCareChecklist';
 
 interface Props {
@@ -18,9 +18,16 @@ interface Props {
 }
 
 export function CareChecklist({ item, isEditable }: Props): ReactNode {
+  const { t } = useTranslation();
   const runAction = useRunAction();
   const { showError } = useToast();
   const careItems = useCareChecklist(item);
+  const renderTrailing = (careItem: CareItem, index: number): ReactNode =>
+    item.changedCareIndexes.includes(index) ? (
+      <Tag tone="instruction" label={t('carePlan.changed')} />
+    ) : (
+      <ActCode careItem={careItem} />
+    );
   return (
     <View>
       {careItems.map((careItem, index) => (
@@ -30,14 +37,18 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
             <Checkbox
               label={careItem.label}
               description={careItem.instructions ?? undefined}
-              trailing={<ActCode careItem={careItem} />}
+              trailing={renderTrailing(careItem, index)}
               isChecked={careItem.isPerformed}
               onChange={() =>
                 runAction(toggleCareItem, { visitId: item.id, index }).catch(showError)
               }
             />
           ) : (
-            <CareRow careItem={careItem} isVisitDone={item.visit.status === 'done'} />
+            <CareRow
+              careItem={careItem}
+              trailing={renderTrailing(careItem, index)}
+              isVisitDone={item.visit.status === 'done'}
+            />
           )}
         </Fragment>
       ))}
@@ -47,13 +58,14 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
 
 function CareRow({
   careItem,
+  trailing,
   isVisitDone,
 }: {
   careItem: CareItem;
+  trailing: ReactNode;
   isVisitDone: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const trailing = <ActCode careItem={careItem} />;
   if (isVisitDone && !careItem.isPerformed) {
     return (
       <ListRow

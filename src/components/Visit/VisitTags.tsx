@@ -1,17 +1,22 @@
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faFilePrescription } from '@fortawesome/free-solid-svg-icons/faFilePrescription';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faThumbtack } from '@fortawesome/free-solid-svg-icons/faThumbtack';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isCareSuspended } from '../../domain/recurrence';
 import { isOpenStatus } from '../../domain/visitStatus';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { spacing } from '../../styles/tokens';
 import { Tag } from '../common';
+import { useSeriesLabels } from '../series/useSeriesLabels';
 import { formatColleagueName } from './names';
 
 interface Props {
@@ -23,6 +28,7 @@ interface Props {
 export function VisitTags({ item, variant }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const { formatEnding } = useSeriesLabels();
   const { visit, patient, colleagueVisit } = item;
   const hasInstruction =
     isOpenStatus(item.displayedStatus) &&
@@ -49,6 +55,30 @@ export function VisitTags({ item, variant }: Props): ReactNode {
         tone="instruction"
         icon={faThumbtack}
         label={t('visit.tags.instruction')}
+      />
+    ),
+    item.changedCareIndexes.length > 0 && (
+      <Tag
+        key="changed"
+        tone="instruction"
+        icon={faPen}
+        label={t('carePlan.changedInstructions')}
+      />
+    ),
+    ...item.endingCareItems.map(careItem => (
+      <Tag
+        key={careItem.id}
+        tone="warning"
+        icon={faFilePrescription}
+        label={formatEnding(careItem)}
+      />
+    )),
+    patient && isOpenStatus(item.displayedStatus) && isCareSuspended(patient, visit.date) && (
+      <Tag
+        key="suspended"
+        tone="warning"
+        icon={faPause}
+        label={t(patient.archivedAt ? 'patients.archive.tag' : 'patients.pause.title')}
       />
     ),
     item.isUnfinished && (

@@ -29,6 +29,15 @@ export const errors = {
   storage_full: 'This device is out of storage. Free some space, then try again.',
   time_out_of_range: 'Choose a time between 05:00 and 23:00.',
 
+  // Care plans and repeating visits
+  care_in_use: 'Upcoming visits give this care. Take it off them first, or set its last day.',
+  duplicate_time: 'This time is listed twice.',
+  end_before_start: 'The last day is before the first.',
+  interval_out_of_range: 'Enter a number of days between 1 and 365.',
+  not_in_series: 'This visit no longer follows its series. Change this visit only.',
+  too_many_times: 'A day can have at most 6 visits.',
+  weekday_required: 'Choose at least one day.',
+
   // Documents and photos
   body_site_required: 'Choose the body site.',
   camera_unavailable: 'The camera is not responding. Close other apps that use it, then try again.',

@@ -31,6 +31,16 @@ export const errors: typeof english = {
   storage_full: 'Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.',
   time_out_of_range: 'Choisissez une heure entre 05:00 et 23:00.',
 
+  // Care plans and repeating visits
+  care_in_use:
+    'Des passages à venir comportent ce soin. Retirez-le d’abord, ou fixez son dernier jour.',
+  duplicate_time: 'Cette heure figure deux fois.',
+  end_before_start: 'Le dernier jour précède le premier.',
+  interval_out_of_range: 'Saisissez un nombre de jours entre 1 et 365.',
+  not_in_series: 'Ce passage ne suit plus sa récurrence. Modifiez-le seul.',
+  too_many_times: 'Une journée compte 6 passages au plus.',
+  weekday_required: 'Choisissez au moins un jour.',
+
   // Documents and photos
   body_site_required: 'Choisissez la localisation.',
   camera_unavailable:

@@ -1,6 +1,7 @@
 export { appLock } from './appLock';
 export { auditTrail } from './auditTrail';
 export { auth } from './auth';
+export { carePlan } from './carePlan';
 export { common } from './common';
 export { connector } from './connector';
 export { devices } from './devices';
@@ -14,8 +15,10 @@ export { members } from './members';
 export { newAppointment } from './newAppointment';
 export { notesFeed } from './notesFeed';
 export { patientForm } from './patientForm';
+export { patients } from './patients';
 export { practiceForm } from './practiceForm';
 export { round } from './round';
+export { series } from './series';
 export { settings } from './settings';
 export { syncPill } from './syncPill';
 export { syncStatus } from './syncStatus';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   BackHeader,
@@ -11,15 +11,17 @@ import {
   useDiscardGuard,
   useToast,
 } from '../../components/common';
+import { RepeatCard, type Repetition } from '../../components/series/RepeatCard';
 import { useSubmission } from '../../components/useSubmission';
+import { CareFields, listFreeTextCare } from '../../components/Visit/CareFields';
 import type { Visit } from '../../domain/entities';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/types';
 import { createAppointment } from '../../services/actions/appointmentActions';
+import { createSeries } from '../../services/actions/seriesActions';
 import { useMembership, useRunAction } from '../../store/hooks';
 import { useGetCarePlanQuery } from '../../store/queries/patientQueries';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
-import { CareFields } from './CareFields';
 import { ScheduleCard } from './ScheduleCard';
 import { type AppointmentValues, useAppointmentForm } from './useAppointmentForm';
 
@@ -38,8 +40,12 @@ export function NewAppointmentScreen({
   const { errors, isDirty, isSubmitted } = form.formState;
   const { submit, isSubmitting, errorMessage } = useSubmission();
   const [isSaved, setIsSaved] = useState(false);
-  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
-  const [patientId, date] = useWatch({ control: form.control, name: ['patientId', 'date'] });
+  const [repetition, setRepetition] = useState<Repetition | null>(null);
+  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty || repetition !== null);
+  const [patientId, date, time] = useWatch({
+    control: form.control,
+    name: ['patientId', 'date', 'time'],
+  });
   const { currentData: carePlan = [] } = useGetCarePlanQuery(
     { patientId, date },
     { skip: !patientId },
@@ -53,16 +59,22 @@ export function NewAppointmentScreen({
       : t('newAppointment.added', slot);
   }
 
-  async function saveAppointment({ typedCareItem, ...values }: AppointmentValues): Promise<void> {
-    const visit = await runAction(createAppointment, {
+  async function saveAppointment(values: AppointmentValues): Promise<void> {
+    const input = {
       ...values,
       // A choice made for another patient or date is no longer on screen, so it is not saved.
       carePlanItemIds: values.carePlanItemIds.filter(id => carePlan.some(item => item.id === id)),
-      freeTextCareItems: [...new Set([...values.freeTextCareItems, typedCareItem])].filter(Boolean),
-    });
+      freeTextCareItems: listFreeTextCare(values),
+    };
+    if (repetition) {
+      const times = [time, ...repetition.laterTimes];
+      await runAction(createSeries, { ...input, ...repetition, startDate: date, times });
+      showToast({ message: t('series.planned') });
+    } else {
+      showToast({ message: getConfirmation(await runAction(createAppointment, input)) });
+    }
     // The button stays disabled while the screen slides away.
     setIsSaved(true);
-    showToast({ message: getConfirmation(visit) });
     allowLeaving();
     navigation.goBack();
   }
@@ -86,7 +98,9 @@ export function NewAppointmentScreen({
     >
       <ScheduleCard form={form} />
       <Card>
-        <CareFields form={form} carePlan={carePlan} />
+        <FormProvider {...form}>
+          <CareFields carePlan={carePlan} />
+        </FormProvider>
         <FormTextField
           control={form.control}
           name="note"
@@ -95,6 +109,7 @@ export function NewAppointmentScreen({
           multiline
         />
       </Card>
+      <RepeatCard date={date} time={time} value={repetition} onChange={setRepetition} />
       {discardDialog}
     </Screen>
   );

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, Card, DateField, Notice, TimeField } from '../../components/common';
+import { DurationField } from '../../components/Visit/DurationField';
 import { OverlapWarning } from '../../components/Visit/OverlapWarning';
 import { PractitionerField } from '../../components/Visit/PractitionerField';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useMembership } from '../../store/hooks';
 import { useToday } from '../../store/useToday';
-import { DurationField } from './DurationField';
 import { PatientField } from './PatientField';
 import type { AppointmentForm, AppointmentValues } from './useAppointmentForm';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice, SegmentedControl } from '../../components/common';
 import { AddNoteSheet } from '../../components/Note/AddNoteSheet';
 import { ReorderableList, type ReorderableListHandle } from '../../components/ReorderableList';
+import { KeepOrderButton } from '../../components/series/KeepOrderButton';
 import { formatPatientName } from '../../components/Visit/names';
 import { useVisitProgress } from '../../components/Visit/useVisitProgress';
 import { VisitRow } from '../../components/Visit/VisitRow';
@@ -114,6 +115,9 @@ export function RoundList({
           isReordering={isReordering}
           onToggleReordering={() => setIsReorderRequested(!isReordering)}
         />
+        {isReordering && (
+          <KeepOrderButton items={plannedItems} onKept={() => setIsReorderRequested(false)} />
+        )}
         {isFinishedExpanded && finishedItems.map(item => renderVisit(item))}
         {!isReordering && startedItems.map(item => renderVisit(item))}
       </View>

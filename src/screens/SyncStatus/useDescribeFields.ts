@@ -75,7 +75,10 @@ export function useDescribeFields(): (fields: Fields) => FieldDescription[] {
           .flatMap(item => (item.isPerformed ? item.label : []))
           .join(', ');
       default:
-        return [value].flat().join(', ');
+        return [value]
+          .flat()
+          .filter(item => item !== null)
+          .join(', ');
     }
   }
 

@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, FormSheet, Icon, ListRow, Notice, useToast } from '../../components/common';
+import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
 import { OverlapWarning } from '../../components/Visit/OverlapWarning';
 import type { Practitioner } from '../../domain/entities';
+import { moveFollowingVisits } from '../../services/actions/seriesActions';
 import { placeVisits, reassignVisit } from '../../services/actions/visitScheduleActions';
 import { useMembership, useRunAction } from '../../store/hooks';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
@@ -17,11 +19,18 @@ export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactN
   const user = useMembership().practitioner;
   const { data: practitioners } = useGetPractitionersQuery();
   const [assignee, setAssignee] = useState<Practitioner | null>(null);
+  const [scope, setScope] = useState<SeriesScope>('visit');
   const { id: visitId, practitionerId, date, time, durationMin } = detail.visit;
   const candidates = practitioners?.filter(({ id, active }) => active && id !== practitionerId);
 
   async function assignVisit(): Promise<void> {
     if (!assignee) {
+      return;
+    }
+    if (scope === 'following') {
+      await runAction(moveFollowingVisits, { visitId, practitionerId: assignee.id });
+      onClose();
+      showToast({ message: t('series.saved') });
       return;
     }
     const previousPlacements = await runAction(reassignVisit, {
@@ -44,6 +53,7 @@ export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactN
       onSubmit={assignVisit}
       onClose={onClose}
     >
+      <SeriesScopeControl visit={detail.visit} value={scope} onChange={setScope} />
       {candidates?.length === 0 && <Notice message={t('visit.schedule.noColleague')} />}
       <View role="radiogroup" aria-label={t('visit.actions.changePractitioner')}>
         {candidates?.map(candidate => (

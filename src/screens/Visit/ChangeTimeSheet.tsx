@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, DateField, FormSheet, TimeField, useToast } from '../../components/common';
+import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
 import { OverlapWarning } from '../../components/Visit/OverlapWarning';
 import { visitSlotSchema } from '../../domain/inputSchemas';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useFormatters } from '../../i18n/useFormatters';
+import { moveFollowingVisits } from '../../services/actions/seriesActions';
 import { changeVisitTime, placeVisits } from '../../services/actions/visitScheduleActions';
 import { useRunAction } from '../../store/hooks';
 import type { SheetProps } from './sectionProps';
@@ -21,10 +23,18 @@ export function ChangeTimeSheet({ detail, onClose }: SheetProps): ReactNode {
     resolver: zodResolver(visitSlotSchema),
     defaultValues: { date: detail.visit.date, time: detail.visit.time },
   });
+  const [scope, setScope] = useState<SeriesScope>('visit');
   const { errors } = formState;
-  const { date, time } = watch();
+  const { date: chosenDate, time } = watch();
+  const date = scope === 'following' ? detail.visit.date : chosenDate;
 
   const saveSlot = handleSubmit(async slot => {
+    if (scope === 'following') {
+      await runAction(moveFollowingVisits, { visitId, time: slot.time });
+      onClose();
+      showToast({ message: t('series.saved') });
+      return;
+    }
     const previousPlacements = await runAction(changeVisitTime, { visitId, ...slot });
     onClose();
     if (previousPlacements.length > 0) {
@@ -42,10 +52,12 @@ export function ChangeTimeSheet({ detail, onClose }: SheetProps): ReactNode {
       onSubmit={saveSlot}
       onClose={onClose}
     >
+      <SeriesScopeControl visit={detail.visit} value={scope} onChange={setScope} />
       <ButtonRow>
         <DateField
           label={t('visit.schedule.date')}
           value={date}
+          isDisabled={scope === 'following'}
           error={errors.date && getErrorMessage(errors.date.message)}
           onChange={value => setValue('date', value, { shouldValidate: true })}
         />

@@ -1,24 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card } from '../../components/common';
 import { HighlightedNote } from '../../components/Note/HighlightedNote';
 import { NoteItem } from '../../components/Note/NoteItem';
-import type { Note } from '../../domain/entities';
+import { useMarkNotesRead } from '../../components/Note/useMarkNotesRead';
 import { isOpenStatus } from '../../domain/visitStatus';
-import { markNotesRead } from '../../services/actions/noteActions';
-import { useRunAction } from '../../store/hooks';
 import type { SectionProps } from './sectionProps';
-
-function useMarkNotesRead(notes: readonly Note[]): void {
-  const runAction = useRunAction();
-  useEffect(() => {
-    if (notes.length > 0) {
-      // If this fails the notes stay unread, which is the safe outcome.
-      runAction(markNotesRead, { noteIds: notes.map(note => note.id) }).catch(() => {});
-    }
-  }, [notes, runAction]);
-}
 
 export function HighlightedNotesSection({ detail }: SectionProps): ReactNode {
   useMarkNotesRead(detail.nextVisitNotes);

@@ -1,21 +1,32 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Divider, IconButton, IconText } from '../../components/common';
+import {
+  AppText,
+  Card,
+  Divider,
+  Icon,
+  IconButton,
+  IconText,
+  Touchable,
+} from '../../components/common';
 import { useExternalLinks } from '../../components/useExternalLinks';
 import { formatColleagueName, formatPatientName } from '../../components/Visit/names';
 import { VisitTags } from '../../components/Visit/VisitTags';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useMembership } from '../../store/hooks';
-import { spacing } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 import { CallButton } from './CallButton';
 import type { SectionProps } from './sectionProps';
 
 export function PatientSection({ detail }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatAge, formatDuration } = useFormatters();
   const { openDirections } = useExternalLinks();
   const { visit, patient } = detail;
@@ -30,14 +41,21 @@ export function PatientSection({ detail }: SectionProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <View style={styles.identity}>
-          <AppText role="heading" variant="subtitle">
-            {formatPatientName(patient)}
-          </AppText>
+        <Touchable
+          accessibilityHint={t('patients.detail.open')}
+          onPress={() => navigation.navigate('PatientDetail', { patientId: visit.patientId })}
+          style={styles.identity}
+        >
+          <View style={styles.name}>
+            <AppText role="heading" variant="subtitle" style={styles.nameText}>
+              {formatPatientName(patient)}
+            </AppText>
+            <Icon icon={faChevronRight} size={13} />
+          </View>
           <AppText variant="caption" color="textMuted">
             {facts.filter(Boolean).join(' · ')}
           </AppText>
-        </View>
+        </Touchable>
         {patient && <CallButton patient={patient} />}
         {patient && (
           <IconButton
@@ -63,5 +81,7 @@ export function PatientSection({ detail }: SectionProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  identity: { flex: 1 },
+  identity: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  name: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  nameText: { flexShrink: 1 },
 });

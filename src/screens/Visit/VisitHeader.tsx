@@ -2,8 +2,10 @@ import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
+import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +17,7 @@ import {
   StatusChip,
   useToast,
 } from '../../components/common';
+import { useCanEditSeries } from '../../components/series/SeriesScopeControl';
 import { formatPatientName } from '../../components/Visit/names';
 import { getVisitPermissionError, type VisitAction } from '../../domain/visitPermissions';
 import { isTransitionAllowed } from '../../domain/visitStatus';
@@ -41,6 +44,8 @@ export function VisitHeader({ detail }: SectionProps): ReactNode {
   const today = useToday();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { visit, displayedStatus } = detail;
+  const { patientId, seriesId, date } = visit;
+  const canEditSeries = useCanEditSeries(visit);
   const sheetProps = { detail, onClose: () => setOpenSheet(null) };
 
   /** A refused action stays listed, with the reason. */
@@ -63,11 +68,24 @@ export function VisitHeader({ detail }: SectionProps): ReactNode {
       ...getAvailability('move'),
     },
     {
+      label: t('patients.detail.open'),
+      icon: faUser,
+      onPress: () => navigation.navigate('PatientDetail', { patientId }),
+    },
+    {
       label: t('auditTrail.title'),
       icon: faClockRotateLeft,
       onPress: () => navigation.navigate('VisitAuditTrail', { visitId: visit.id }),
     },
   ];
+  if (seriesId && canEditSeries) {
+    menuActions.push({
+      label: t('series.editTitle'),
+      description: t('series.scope.following'),
+      icon: faRepeat,
+      onPress: () => navigation.navigate('VisitSeries', { patientId, seriesId, date }),
+    });
+  }
   if (isTransitionAllowed(displayedStatus, 'planned')) {
     menuActions.push({
       label: t('visit.actions.undoStart'),

@@ -9,6 +9,28 @@ import { createRecord } from './edits';
 import { addNote } from './noteActions';
 import { assertActivePractitioner, assertVisitPermission } from './visitGuards';
 
+export const NEW_VISIT_FIELDS = {
+  status: 'planned',
+  startedAt: null,
+  completedAt: null,
+  performedCare: null,
+  isLateEntry: false,
+  externalRef: null,
+  exportState: 'pending',
+} as const satisfies Partial<Visit>;
+
+/** Returns a visit's `careItems`: the labels of its care plan items, then its free text. */
+export async function getCareLabels(
+  { transaction }: ActionContext,
+  care: Pick<AppointmentInput, 'carePlanItemIds' | 'freeTextCareItems'>,
+): Promise<string[]> {
+  const planLabels: string[] = [];
+  for (const itemId of care.carePlanItemIds) {
+    planLabels.push((await getRecord(transaction, 'carePlanItem', itemId)).label);
+  }
+  return [...planLabels, ...care.freeTextCareItems];
+}
+
 /** Creates an unplanned visit, inserted by time into its round, and its note if there is one. */
 export async function createAppointment(
   context: ActionContext,
@@ -25,27 +47,17 @@ export async function createAppointment(
   await assertActivePractitioner(context, practitionerId);
   await getRecord(transaction, 'patient', patientId);
 
-  const planLabels: string[] = [];
-  for (const itemId of fields.carePlanItemIds) {
-    planLabels.push((await getRecord(transaction, 'carePlanItem', itemId)).label);
-  }
   const id = generateUuid();
   const round = await listRoundVisits(transaction, practitionerId, date);
   const visit = await createRecord(context, 'visit', {
+    ...NEW_VISIT_FIELDS,
     ...fields,
     id,
     practiceId: member.practice.id,
     order: getInsertionOrders(round, [{ id, time }]).get(id) ?? 0,
-    careItems: [...planLabels, ...freeTextCareItems],
-    status: 'planned',
+    careItems: await getCareLabels(context, { ...fields, freeTextCareItems }),
     origin: 'unplanned',
-    startedAt: null,
-    completedAt: null,
-    performedCare: null,
-    isLateEntry: false,
     seriesId: null,
-    externalRef: null,
-    exportState: 'pending',
   });
   if (note) {
     await addNote(context, { patientId, visitId: id, text: note, forNextVisit: false });

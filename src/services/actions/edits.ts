@@ -3,6 +3,7 @@ import type { Change, Fields } from '../../domain/changes';
 import type { Entities, EntityFields } from '../../domain/entities';
 import { rebuildChangedRecords } from '../database/recordStorage';
 import { insertChange, listChanges } from '../database/repositories/changes';
+import { queueProjectedVisit } from '../database/repositories/projections';
 import { findRecord, getRecord } from '../database/repositories/records';
 import { getRecordTable } from '../database/tables';
 import type { ActionContext } from './action';
@@ -53,6 +54,10 @@ export async function deleteRecord(
 
 async function queueEdit(context: ActionContext, edit: Edit, record: Fields): Promise<void> {
   const patientId = edit.entity === 'patient' ? edit.entityId : record.patientId;
+  const visitId = edit.entity === 'visit' ? edit.entityId : edit.changedFields.visitId;
+  if (typeof visitId === 'string') {
+    await queueProjectedVisit(context.transaction, visitId);
+  }
   await insertChange(context.transaction, {
     ...edit,
     id: generateUuid(),

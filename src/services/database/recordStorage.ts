@@ -87,7 +87,10 @@ async function rebuildVisibleRecords(
   entity: EntityName,
   ids: readonly string[],
 ): Promise<void> {
-  const changes = await listChanges(transaction, { states: ['pending'], entityIds: ids });
+  const changes = await listChanges(transaction, {
+    states: ['pending', 'projected'],
+    entityIds: ids,
+  });
   const entityChanges = changes.filter(change => change.entity === entity);
   if (entityChanges.length > 0) {
     await storeLocalRecords(transaction, entity, entityChanges);

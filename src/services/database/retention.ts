@@ -3,6 +3,7 @@ import { getOldestSyncedDate } from '../../domain/visitSchedule';
 import type { Transaction } from './database';
 import { rebuildChangedRecords } from './recordStorage';
 import { listChanges } from './repositories/changes';
+import { deleteProjectedChanges } from './repositories/projections';
 import { storedRoundChanges } from './repositories/roundChanges';
 import { ENTITY_TABLES } from './tables';
 
@@ -38,6 +39,7 @@ export async function pruneDatabase(
 
 /** Deletes every record that came from the server. The change queue stays. */
 export async function eraseServerRecords(transaction: Transaction): Promise<void> {
+  await deleteProjectedChanges(transaction, () => true);
   for (const table of Object.values(ENTITY_TABLES)) {
     await transaction.query.deleteFrom(table).execute();
     transaction.changedTables.add(table);

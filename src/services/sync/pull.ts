@@ -1,6 +1,7 @@
 import { fetchPage, type PullPage } from '../api/syncApi';
 import type { Transaction } from '../database/database';
 import { deleteServerRecords, storeServerRecords } from '../database/recordStorage';
+import { deleteSettledProjections } from '../database/repositories/projections';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../database/tables';
 import { finishRestore } from './restore';
 import { trackRoundChanges } from './roundChangeTracking';
@@ -81,6 +82,7 @@ async function finishPull(
   lastPage: PullPage,
 ): Promise<Partial<SyncProgress>> {
   const { isFirstSyncComplete, isRestoring } = await storedSyncProgress.read(transaction);
+  await deleteSettledProjections(transaction);
   if (isRestoring) {
     await finishRestore(transaction);
   }

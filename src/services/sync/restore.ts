@@ -12,7 +12,14 @@ import { storedSyncProgress } from './syncProgress';
 const REQUEUED_TYPES: readonly ChangeType[] = ['create', 'delete', 'complete', 'reopen'];
 
 /** The user would have nothing to decide about these fields. */
-const UNREVIEWED_FIELDS = ['order', 'acknowledgedByVisitId', 'dismissedAt'];
+const UNREVIEWED_FIELDS = [
+  'order',
+  'acknowledgedByVisitId',
+  'dismissedAt',
+  'keptOrders',
+  'earlierRules',
+  'instructionsChangedAt',
+];
 
 /** Prepares the device to sync with a server that was restored from a backup (410). */
 export async function beginRestore(transaction: Transaction): Promise<void> {

@@ -15,6 +15,7 @@ import { getDisplayedStatus, isUnfinishedVisit } from '../../../domain/visitStat
 import type { Reader } from '../database';
 import type { TableName } from '../tables';
 import { listNextVisitNotes } from './notes';
+import { type CareMarks, loadCareMarks } from './patientCare';
 import { listRecords } from './records';
 import { listDoneVisits } from './visits';
 
@@ -23,7 +24,7 @@ export interface AuthoredNote extends Note {
 }
 
 /** A visit with everything that its row or card shows. */
-export interface RoundItem {
+export interface RoundItem extends CareMarks {
   id: string;
   visit: Visit;
   /** Null until the patient arrives: a first sync can deliver the visit one page earlier. */
@@ -62,6 +63,7 @@ export async function loadRoundItems(
   const patients = indexById(await listRecords(reader, 'patient', patientIds));
   const practitioners = indexById(await listRecords(reader, 'practitioner'));
   const carePlanItems = indexById(await listRecords(reader, 'carePlanItem', carePlanItemIds));
+  const getCareMarks = await loadCareMarks(reader, visits, carePlanItems, today);
   const notes = await listNextVisitNotes(reader, visits);
   const doneVisits = await listDoneVisits(
     reader,
@@ -81,6 +83,7 @@ export async function loadRoundItems(
       displayedStatus: getDisplayedStatus(visit, today),
       isUnfinished: isUnfinishedVisit(visit, today),
       careItems: getCareItems(visit, carePlanItems),
+      ...getCareMarks(visit),
       nextVisitNotes: notes
         .filter(note => isHighlightedOnVisit(note, visit))
         .map(note => addAuthorName(note, practitioners)),

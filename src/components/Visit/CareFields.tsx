@@ -1,21 +1,31 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { type ReactNode, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, FormTextField, IconButton, MultiChoiceChips } from '../../components/common';
+import { Chip, FormTextField, IconButton, MultiChoiceChips } from '../common';
 import type { CarePlanItem } from '../../domain/entities';
 import { MAX_NAME_LENGTH } from '../../domain/inputSchemas';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import type { AppointmentForm } from './useAppointmentForm';
+
+/** `typedCareItem` is the text in the care field. It is saved even if "+" was not pressed. */
+interface CareValues {
+  carePlanItemIds: string[];
+  freeTextCareItems: string[];
+  typedCareItem: string;
+}
+
+export function listFreeTextCare({ freeTextCareItems, typedCareItem }: CareValues): string[] {
+  return [...new Set([...freeTextCareItems, typedCareItem])].filter(Boolean);
+}
 
 interface Props {
-  form: AppointmentForm;
   carePlan: readonly CarePlanItem[];
 }
 
-/** The care plan's items and the typed ones as chips, with a text field for another. */
-export function CareFields({ form, carePlan }: Props): ReactNode {
+/** The planned and typed care as chips, and a text field for more. It needs a `FormProvider`. */
+export function CareFields({ carePlan }: Props): ReactNode {
   const { t } = useTranslation();
+  const form = useFormContext<CareValues>();
   const { control } = form;
   const planItemIds = useController({ control, name: 'carePlanItemIds' }).field;
   const { field: freeTextItems, fieldState } = useController({

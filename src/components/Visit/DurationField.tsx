@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips, TextField } from '../../components/common';
+import { ChoiceChips, TextField } from '../common';
 import { useFormatters } from '../../i18n/useFormatters';
 
 const PRESET_DURATIONS_MIN = [10, 15, 20, 30];

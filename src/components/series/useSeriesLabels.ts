@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import type { EndingItem } from '../../domain/carePlan';
+import type { DateRange } from '../../domain/careSchemas';
+import { addCivilDays } from '../../domain/civilDates';
+import { type Frequency, isRuleDate, listDates } from '../../domain/recurrence';
+import { capitalize } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
+
+/** Adding an ISO weekday to this Sunday gives a date on that weekday. */
+const REFERENCE_SUNDAY = '2023-12-31';
+
+interface SeriesLabels {
+  /** "Mon" */
+  formatWeekday(isoWeekday: number): string;
+  /** "Every 2 days", "Mon, Thu" */
+  formatFrequency(frequency: Frequency): string;
+  /** "from 14 Jan", "until 10 Feb", both or neither. */
+  listPeriodFacts(range: DateRange): string[];
+  /** "Insulin ends tomorrow" */
+  formatEnding(item: EndingItem): string;
+  /** "60 visits, from Tue 12 Jan to Wed 10 Feb." */
+  formatSummary(schedule: Frequency & DateRange & { times: readonly string[] }): string;
+}
+
+export function useSeriesLabels(): SeriesLabels {
+  const { t } = useTranslation();
+  const { formatDate, formatDayInSentence } = useFormatters();
+  const today = useToday();
+  const formatWeekday = (isoWeekday: number): string =>
+    capitalize(formatDate(addCivilDays(REFERENCE_SUNDAY, isoWeekday), 'weekday'));
+  const formatDay = (date: string): string =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayAndMonth' : 'medium');
+
+  return {
+    formatWeekday,
+    formatFrequency: ({ intervalDays, weekdays }) => {
+      if (weekdays) {
+        return weekdays.map(formatWeekday).join(', ');
+      }
+      return intervalDays && intervalDays > 1
+        ? t('series.everyDays', { count: intervalDays })
+        : t('series.frequencies.daily');
+    },
+    listPeriodFacts: ({ startDate, endDate }) => [
+      ...(startDate > today ? [t('carePlan.since', { date: formatDay(startDate) })] : []),
+      ...(endDate ? [t('carePlan.until', { date: formatDay(endDate) })] : []),
+    ],
+    formatEnding: ({ label, endDate }) =>
+      t(endDate < today ? 'carePlan.ended' : 'carePlan.ends', {
+        label,
+        date: formatDayInSentence(endDate),
+      }),
+    formatSummary: schedule => {
+      const { startDate, endDate, times } = schedule;
+      if (!endDate) {
+        return t('series.openSummary', { startDate: formatDay(startDate) });
+      }
+      const dates = listDates(startDate, endDate).filter(date => isRuleDate(schedule, date));
+      const [firstDate] = dates;
+      return firstDate
+        ? t('series.summary', {
+            count: dates.length * times.length,
+            startDate: formatDay(firstDate),
+            endDate: formatDay(dates.at(-1)!),
+          })
+        : t('series.emptySummary');
+    },
+  };
+}

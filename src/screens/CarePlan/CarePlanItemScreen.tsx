@@ -1,0 +1,186 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  ButtonRow,
+  Card,
+  Checkbox,
+  DateField,
+  FormTextField,
+  Notice,
+  useToast,
+} from '../../components/common';
+import { CareFormScreen } from '../../components/patients/CareFormScreen';
+import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
+import { RemovalButton } from '../../components/patients/RemovalButton';
+import { EndDateField } from '../../components/series/EndDateField';
+import { canPlanSeries, findSeriesEndingWith, hasEnded } from '../../domain/carePlan';
+import { type CarePlanItemInput, carePlanItemSchema } from '../../domain/careSchemas';
+import { addCivilDays } from '../../domain/civilDates';
+import { findNextDate } from '../../domain/recurrence';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { RootScreenProps } from '../../routes/types';
+import {
+  createCarePlanItem,
+  deleteCarePlanItem,
+  updateCarePlanItem,
+} from '../../services/actions/carePlanActions';
+import { useMembership, useRunAction } from '../../store/hooks';
+import type { PatientCare } from '../../store/queries/patientCareQueries';
+import { useToday } from '../../store/useToday';
+import { CareSuggestions } from './CareSuggestions';
+
+type Props = RootScreenProps<'CarePlanItem'>;
+
+const EMPTY_TEXTS = { label: '', actCode: '', instructions: '', frequency: '' };
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+export function CarePlanItemScreen(props: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PatientCareLoader
+      patientId={props.route.params.patientId}
+      title={t('carePlan.title')}
+      renderScreen={care => <CarePlanItemEditor {...props} care={care} />}
+    />
+  );
+}
+
+function CarePlanItemEditor({ navigation, route, care }: Props & { care: PatientCare }): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const runAction = useRunAction();
+  const member = useMembership();
+  const today = useToday();
+  const { patientId, itemId } = route.params;
+  // The record as the form opened: a colleague's edit that arrives meanwhile is not overwritten.
+  const [item] = useState(care.carePlan.find(({ id }) => id === itemId));
+  const [isPlanningNext, setIsPlanningNext] = useState(
+    !care.series.some(series => findNextDate(series, today)),
+  );
+  const form = useForm<CarePlanItemInput>({
+    resolver: zodResolver(carePlanItemSchema),
+    defaultValues: item ?? { ...EMPTY_TEXTS, startDate: today, endDate: null },
+  });
+  const { control, formState, setValue } = form;
+  const [label, startDate, endDate] = useWatch({
+    control,
+    name: ['label', 'startDate', 'endDate'],
+  });
+  const followingSeries = item ? findSeriesEndingWith(item, endDate, care.series) : [];
+  const isSeriesLocked = followingSeries.some(series => !canPlanSeries(series, member));
+  // A renewal's "30 days" count from the end of the current prescription.
+  const renewalDate =
+    item?.endDate && (hasEnded(item, today) ? today : addCivilDays(item.endDate, 1));
+
+  async function saveItem(input: CarePlanItemInput): Promise<() => void> {
+    if (item) {
+      await runAction(updateCarePlanItem, { item, input });
+    } else {
+      const { id } = await runAction(createCarePlanItem, { ...input, patientId });
+      if (isPlanningNext) {
+        return () => navigation.replace('VisitSeries', { patientId, itemId: id });
+      }
+    }
+    showToast({ message: t('carePlan.saved') });
+    return navigation.goBack;
+  }
+
+  return (
+    <CareFormScreen
+      title={t(item ? 'carePlan.editTitle' : 'carePlan.add')}
+      submitLabel={t('common.save')}
+      form={form}
+      onSave={saveItem}
+      renderNotices={() =>
+        followingSeries.length > 0 && (
+          <Notice
+            tone={isSeriesLocked ? 'warning' : 'primary'}
+            message={t(isSeriesLocked ? 'carePlan.seriesLocked' : 'carePlan.seriesFollows')}
+          />
+        )
+      }
+      renderRemoval={saveAndLeave =>
+        item && (
+          <RemovalButton
+            label={t('carePlan.delete')}
+            title={t('carePlan.deleteTitle')}
+            message={t('carePlan.deleteMessage')}
+            onConfirm={() =>
+              saveAndLeave(async () => {
+                await runAction(deleteCarePlanItem, { itemId: item.id });
+                return navigation.goBack;
+              })
+            }
+          />
+        )
+      }
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="label"
+          label={t('carePlan.label')}
+          placeholder={t('carePlan.labelPlaceholder')}
+        />
+        {!item && (
+          <CareSuggestions
+            text={label}
+            onSelect={suggestion => {
+              setValue('label', suggestion.label, EDIT_OPTIONS);
+              setValue('actCode', suggestion.actCode, EDIT_OPTIONS);
+            }}
+          />
+        )}
+        <FormTextField
+          control={control}
+          name="instructions"
+          label={t('carePlan.instructions')}
+          placeholder={t('carePlan.instructionsPlaceholder')}
+          hint={item && t('carePlan.instructionsHint')}
+          multiline
+        />
+        <ButtonRow>
+          <FormTextField
+            control={control}
+            name="actCode"
+            label={t('carePlan.actCode')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <FormTextField
+            control={control}
+            name="frequency"
+            label={t('carePlan.frequency')}
+            placeholder={t('carePlan.frequencyPlaceholder')}
+          />
+        </ButtonRow>
+      </Card>
+      <Card>
+        <DateField
+          label={t('carePlan.startDate')}
+          value={startDate}
+          onChange={value => setValue('startDate', value, EDIT_OPTIONS)}
+        />
+        <EndDateField
+          label={renewalDate ? t('carePlan.extendBy') : undefined}
+          startDate={renewalDate || startDate}
+          value={endDate}
+          hint={t('carePlan.endDateHint')}
+          error={formState.errors.endDate && getErrorMessage(formState.errors.endDate.message)}
+          onChange={value => setValue('endDate', value, EDIT_OPTIONS)}
+        />
+      </Card>
+      {!item && (
+        <Card isList>
+          <Checkbox
+            label={t('carePlan.planNext')}
+            isChecked={isPlanningNext}
+            onChange={setIsPlanningNext}
+          />
+        </Card>
+      )}
+    </CareFormScreen>
+  );
+}

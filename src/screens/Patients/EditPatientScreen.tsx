@@ -1,0 +1,107 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, FormTextField, useToast } from '../../components/common';
+import { CareFormScreen } from '../../components/patients/CareFormScreen';
+import { DuplicatePatientNotice } from '../../components/patients/DuplicatePatientNotice';
+import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
+import {
+  EMPTY_PATIENT_INPUT,
+  PatientForm,
+  usePatientForm,
+} from '../../components/patients/PatientForm';
+import type { Patient } from '../../domain/entities';
+import type { PatientInput } from '../../domain/inputSchemas';
+import { formatPhoneNumber } from '../../domain/phoneNumbers';
+import type { RootScreenProps } from '../../routes/types';
+import { createPatient, updatePatient } from '../../services/actions/patientActions';
+import { useMembership, useRunAction } from '../../store/hooks';
+import { ContactFields } from './ContactFields';
+
+type Props = RootScreenProps<'EditPatient'>;
+
+export function EditPatientScreen({ navigation, route }: Props): ReactNode {
+  const { t } = useTranslation();
+  return route.params ? (
+    <PatientCareLoader
+      patientId={route.params.patientId}
+      title={t('patients.form.editTitle')}
+      renderScreen={({ patient }) => <PatientEditor navigation={navigation} patient={patient} />}
+    />
+  ) : (
+    <PatientEditor navigation={navigation} />
+  );
+}
+
+function toPatientInput(patient: Patient, phoneRegion: string): PatientInput {
+  const { lastName, firstName, birthDate, address, accessInfo, alerts } = patient;
+  const formatPhone = (phone: string | null): string => formatPhoneNumber(phone ?? '', phoneRegion);
+  const contacts = patient.contacts.map(contact => ({
+    ...contact,
+    phone: formatPhone(contact.phone),
+  }));
+  return {
+    lastName,
+    firstName,
+    birthDate,
+    address,
+    accessInfo,
+    alerts,
+    contacts,
+    phone: formatPhone(patient.phone),
+  };
+}
+
+function PatientEditor(props: Pick<Props, 'navigation'> & { patient?: Patient }): ReactNode {
+  const { t } = useTranslation();
+  const { navigation } = props;
+  const { showToast } = useToast();
+  const runAction = useRunAction();
+  const { phoneRegion } = useMembership().practice;
+  // The record as the form opened: a colleague's edit that arrives meanwhile is not overwritten.
+  const [patient] = useState(props.patient);
+  const form = usePatientForm(
+    patient
+      ? toPatientInput(patient, phoneRegion)
+      : { ...EMPTY_PATIENT_INPUT, alerts: '', contacts: [] },
+  );
+
+  async function savePatient(input: PatientInput): Promise<() => void> {
+    if (!patient) {
+      const { id: patientId } = await runAction(createPatient, input);
+      return () => navigation.replace('PatientDetail', { patientId });
+    }
+    await runAction(updatePatient, { patient, input });
+    showToast({ message: t('patients.form.saved') });
+    return navigation.goBack;
+  }
+
+  return (
+    <CareFormScreen
+      title={t(patient ? 'patients.form.editTitle' : 'patientForm.newPatient')}
+      submitLabel={t('patientForm.savePatient')}
+      form={form}
+      onSave={savePatient}
+      renderNotices={() => (
+        <DuplicatePatientNotice
+          control={form.control}
+          patientId={patient?.id}
+          actionLabel={t('patients.form.openDuplicate')}
+          onSelect={({ id }) => navigation.push('PatientDetail', { patientId: id })}
+        />
+      )}
+    >
+      <Card>
+        <PatientForm form={form} />
+        <FormTextField
+          control={form.control}
+          name="alerts"
+          label={t('patients.form.alerts')}
+          placeholder={t('patients.form.alertsPlaceholder')}
+          hint={t('patients.form.alertsHint')}
+          multiline
+        />
+      </Card>
+      <ContactFields control={form.control} />
+    </CareFormScreen>
+  );
+}

@@ -1,0 +1,128 @@
+import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  EmptyState,
+  ErrorState,
+  FloatingButton,
+  HeaderBand,
+  LoadingState,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  TabHeader,
+  TwoPaneLayout,
+  useIsTwoPane,
+} from '../../components/common';
+import type { TabScreenProps } from '../../routes/types';
+import {
+  type PatientFilter,
+  useGetPatientListsQuery,
+} from '../../store/queries/patientCareQueries';
+import { useToday } from '../../store/useToday';
+import { sizes, spacing } from '../../styles/tokens';
+import { PatientDetailView } from '../PatientDetail/PatientDetailView';
+import { PATIENT_FILTERS, PatientListPlaceholder } from './PatientListPlaceholder';
+import { PatientRow } from './PatientRow';
+
+export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isTwoPane = useIsTwoPane();
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState<PatientFilter>('active');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  // `data` keeps the previous matches on screen while the next keystroke is searched.
+  const { data: lists, error, refetch } = useGetPatientListsQuery({ text, today });
+  const items = lists?.[filter] ?? [];
+
+  const openPatient = useCallback(
+    (patientId: string) =>
+      isTwoPane ? setSelectedId(patientId) : navigation.navigate('PatientDetail', { patientId }),
+    [isTwoPane, navigation],
+  );
+
+  const list = (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader title={t('patients.title')}>
+          <View style={styles.search}>
+            <SearchField
+              label={t('patientForm.searchByName')}
+              value={text}
+              onChangeText={setText}
+            />
+          </View>
+        </TabHeader>
+      }
+    >
+      <View style={styles.filters}>
+        <SegmentedControl<PatientFilter>
+          options={PATIENT_FILTERS.map(value => ({ value, label: t(`patients.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {!lists && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {lists && items.length === 0 && (
+        <PatientListPlaceholder
+          lists={lists}
+          filter={filter}
+          text={text}
+          onChangeFilter={setFilter}
+        />
+      )}
+      {items.length > 0 && (
+        <FlashList
+          key={filter}
+          data={items}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => (
+            <PatientRow
+              item={item}
+              isSelected={isTwoPane && item.id === selectedId}
+              onPress={openPatient}
+            />
+          )}
+          ListHeaderComponent={
+            <AppText variant="caption" color="textMuted" style={styles.count}>
+              {t('patients.count', { count: items.length })}
+            </AppText>
+          }
+          // A new search starts at its best match, not at the row that was on screen.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+      <FloatingButton
+        icon={faUserPlus}
+        label={t('patientForm.newPatient')}
+        onPress={() => navigation.navigate('EditPatient')}
+      />
+    </Screen>
+  );
+
+  const detail = selectedId ? (
+    <PatientDetailView key={selectedId} patientId={selectedId} />
+  ) : (
+    <Screen header={<HeaderBand>{null}</HeaderBand>}>
+      <EmptyState icon={faHandPointer} title={t('patients.noSelection')} />
+    </Screen>
+  );
+
+  return <TwoPaneLayout list={list} detail={detail} />;
+}
+
+const styles = StyleSheet.create({
+  search: { paddingVertical: spacing.xs },
+  filters: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  count: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg + spacing.xs },
+  content: { paddingBottom: sizes.floatingButtonClearance },
+});

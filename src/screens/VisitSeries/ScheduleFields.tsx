@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, DateField } from '../../components/common';
+import { EndDateField } from '../../components/series/EndDateField';
+import { FrequencyField } from '../../components/series/FrequencyField';
+import { TimesField } from '../../components/series/TimesField';
+import { DurationField } from '../../components/Visit/DurationField';
+import { PractitionerField } from '../../components/Visit/PractitionerField';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { useMembership } from '../../store/hooks';
+import type { SeriesValues } from './useSeriesForm';
+
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface Props {
+  form: UseFormReturn<SeriesValues>;
+  values: SeriesValues;
+  isNew: boolean;
+}
+
+export function ScheduleFields({ form, values, isNew }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { control, setValue, trigger } = form;
+  const { errors } = useFormState({ control });
+  const { startDate } = values;
+  // A practitioner can hand over her own series, but not plan one for a colleague.
+  const isOwnRoundOnly = !useMembership().practitioner.canPlan && isNew;
+  const getError = (name: keyof SeriesValues): string | undefined =>
+    errors[name] && getErrorMessage(errors[name].message);
+
+  return (
+    <>
+      <Card>
+        <FrequencyField
+          startDate={startDate}
+          value={values}
+          error={getError('intervalDays') ?? getError('weekdays')}
+          onChange={({ intervalDays, weekdays }) => {
+            setValue('intervalDays', intervalDays, EDIT_OPTIONS);
+            setValue('weekdays', weekdays, EDIT_OPTIONS);
+          }}
+        />
+        <TimesField
+          value={values.times}
+          onChange={times => setValue('times', times, EDIT_OPTIONS)}
+        />
+        <DurationField
+          value={values.durationMin}
+          error={getError('durationMin')}
+          onChange={durationMin => setValue('durationMin', durationMin, { shouldDirty: true })}
+          onBlur={() => trigger('durationMin')}
+        />
+      </Card>
+      <Card>
+        <DateField
+          label={t(isNew ? 'series.startDate' : 'series.applyFrom')}
+          hint={isNew ? undefined : t('series.applyFromHint')}
+          value={startDate}
+          error={getError('startDate')}
+          onChange={value => setValue('startDate', value, EDIT_OPTIONS)}
+        />
+        <EndDateField
+          startDate={startDate}
+          value={values.endDate}
+          error={getError('endDate')}
+          onChange={value => setValue('endDate', value, EDIT_OPTIONS)}
+        />
+        <PractitionerField
+          value={values.practitionerId}
+          date={startDate}
+          isDisabled={isOwnRoundOnly}
+          hint={isOwnRoundOnly ? t('newAppointment.ownRoundOnly') : undefined}
+          onChange={value => setValue('practitionerId', value, EDIT_OPTIONS)}
+        />
+      </Card>
+    </>
+  );
+}
