@@ -56,23 +56,43 @@ async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Long-presses `source` with a finger, moves it to the centre of `target` and lifts it. */
-export async function dragByTouch(source: Locator, target: Locator): Promise<void> {
+export interface HeldTouch {
+  /** Moves to a point of the page, or to the centre of an element. */
+  moveTo(target: Locator | { x: number; y: number }): Promise<void>;
+  release(): Promise<void>;
+}
+
+/** Long-presses `source` with a finger, which stays down. */
+export async function holdTouch(source: Locator): Promise<HeldTouch> {
   const page = source.page();
   const session = await page.context().newCDPSession(page);
   await source.scrollIntoViewIfNeeded();
-  const start = await getCenter(source);
+  let start = await getCenter(source);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   await page.waitForTimeout(LONG_PRESS_MS);
-  const end = await getCenter(target);
-  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    const progress = step / DRAG_STEP_COUNT;
-    const point = {
-      x: start.x + (end.x - start.x) * progress,
-      y: start.y + (end.y - start.y) * progress,
-    };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-    await page.waitForTimeout(30);
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return {
+    async moveTo(target) {
+      const end = 'x' in target ? target : await getCenter(target);
+      for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+        const progress = step / DRAG_STEP_COUNT;
+        const point = {
+          x: start.x + (end.x - start.x) * progress,
+          y: start.y + (end.y - start.y) * progress,
+        };
+        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+        await page.waitForTimeout(30);
+      }
+      start = end;
+    },
+    async release() {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+  };
+}
+
+/** Long-presses `source` with a finger, moves it to the centre of `target` and lifts it. */
+export async function dragByTouch(source: Locator, target: Locator): Promise<void> {
+  const touch = await holdTouch(source);
+  await touch.moveTo(target);
+  await touch.release();
 }

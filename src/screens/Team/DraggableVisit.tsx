@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Gesture,
@@ -42,9 +42,16 @@ export function DraggableVisit({ visitId, controls, isDragged, children }: Props
         pointer.set(toPointer(event));
       })
       .onEnd((event, isDropped) => {
-        scheduleOnRN(end, toPointer(event), isDropped);
+        scheduleOnRN(end, visitId, toPointer(event), isDropped);
       });
   }, [controls, visitId]);
+
+  // A colleague's change can remove this view during its drag, and no gesture event then follows.
+  useEffect(() => {
+    if (isDragged) {
+      return () => controls.end(visitId, controls.pointer.get(), false);
+    }
+  }, [controls, isDragged, visitId]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">

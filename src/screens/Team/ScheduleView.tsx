@@ -32,6 +32,8 @@ export function ScheduleView({ schedule }: { schedule: Schedule }): ReactNode {
         ref={surface.verticalScroll}
         onScroll={surface.handleVerticalScroll}
         scrollEventThrottle={16}
+        // Pulling past the top would separate the band behind the grid from the header.
+        bounces={false}
         contentContainerStyle={styles.content}
       >
         <HeaderOverlap>

@@ -24,7 +24,7 @@ export interface DragControls {
   /** Written on the UI thread, in window coordinates. */
   pointer: SharedValue<Pointer>;
   start(visitId: string): void;
-  end(pointer: Pointer, isDropped: boolean): void;
+  end(visitId: string, pointer: Pointer, isDropped: boolean): void;
 }
 
 export interface ActiveDrag {
@@ -92,12 +92,15 @@ export function useVisitDrag(schedule: Schedule, isListBelowGrid: boolean): Visi
     }
   }
 
-  async function endDrag(point: Pointer, isDropped: boolean): Promise<void> {
+  async function endDrag(visitId: string, point: Pointer, isDropped: boolean): Promise<void> {
     const state = gestureState.current;
+    if (state?.visit.id !== visitId) {
+      return;
+    }
     gestureState.current = null;
     setVisit(null);
-    const cell = state && isDropped && (await findTarget(state.visit, point));
-    if (state?.listOffset !== undefined) {
+    const cell = isDropped && (await findTarget(state.visit, point));
+    if (state.listOffset !== undefined) {
       surface.scrollTo(state.listOffset);
     }
     if (cell) {
@@ -140,7 +143,7 @@ export function useVisitDrag(schedule: Schedule, isListBelowGrid: boolean): Visi
       surface,
       pointer,
       start: visitId => void handlers.current.startDrag(visitId),
-      end: (point, isDropped) => void handlers.current.endDrag(point, isDropped),
+      end: (...parameters) => void handlers.current.endDrag(...parameters),
     }),
     [pointer, surface],
   );

@@ -33,7 +33,7 @@ export interface ScheduleRow {
 export interface Schedule {
   startDate: CivilDate;
   dates: CivilDate[];
-  /** The user, then the colleagues who have or can receive visits on `dates`. */
+  /** The user, then the colleagues who have visits on `dates` or have joined and can take some. */
   rows: ScheduleRow[];
   isFirstSyncComplete: boolean;
 }
@@ -58,7 +58,7 @@ export async function readSchedule(
       practitioner =>
         practitioner.id === member.practitioner.id ||
         visitsByPractitioner.has(practitioner.id) ||
-        canReceiveVisits(practitioner, startDate),
+        (practitioner.authSubject !== null && canReceiveVisits(practitioner, startDate)),
     )
     .map(practitioner => {
       const { id } = practitioner;

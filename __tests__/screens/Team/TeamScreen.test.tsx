@@ -1,0 +1,88 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { flushPromises } from '../../../dev/testing/manualClock';
+import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
+import { createOfflineDevice } from '../../../dev/testing/testDevice';
+import { TestPractice } from '../../../dev/testing/testPractice';
+
+let practice: TestPractice;
+
+function setWindowWidth(width: number) {
+  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
+}
+
+beforeEach(() => {
+  practice = new TestPractice();
+  setWindowWidth(390);
+});
+
+async function openTeamTab(member = practice.coordinator) {
+  const device = await createOfflineDevice(practice, member);
+  await renderApp(device);
+  await press('Team', 'tab');
+  return device;
+}
+
+test('a morning is handed over offline in four taps, and the recipient can be called', async () => {
+  practice.addMember({ displayName: 'Inès Robert', phone: '+33639980001' });
+  ['08:00', '09:00', '18:00'].forEach(time => practice.addVisit({ time }));
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openTeamTab();
+
+  await press('Léa, today, 3 visits, 08:00 to 18:00', 'radio');
+  await press('Hand over');
+  await press('Morning · 2', 'radio');
+  await press(/Inès Robert/);
+  await press('Call Inès');
+
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Inès, today, 2 visits, 08:00 to 09:00')).toBeOnTheScreen();
+  expect(openUrl).toHaveBeenCalledWith('tel:+33639980001');
+});
+
+test('the Move button reassigns a visit to another day without a drag', async () => {
+  const visit = practice.addVisit();
+  const device = await openTeamTab(practice.nurse);
+
+  await press('Move Odette Marchand');
+  await press('Karim', 'radio');
+  await pickDateTime('Date', '2027-01-14');
+  await press('Move visit');
+
+  expect(await device.find('visit', visit.id)).toMatchObject({
+    practitionerId: practice.colleague.id,
+    date: '2027-01-14',
+  });
+});
+
+test('a long press on a done visit says why it does not move', async () => {
+  const visit = practice.addVisit({ status: 'done' });
+  await openTeamTab(practice.nurse);
+  await screen.findByRole('heading', { name: 'Léa (you) · today' });
+  await act(flushPromises);
+
+  act(() => fireGestureHandler(getByGestureTestId(`drag-${visit.id}`)));
+
+  expect(await screen.findByText('Done and cancelled visits cannot be moved.')).toBeOnTheScreen();
+});
+
+test('a week that the device does not hold is not shown as days off', async () => {
+  await openTeamTab();
+
+  for (let weekCount = 0; weekCount < 9; weekCount++) {
+    await press('Previous week');
+  }
+
+  expect(await screen.findByText('This week is not on this device')).toBeOnTheScreen();
+  expect(screen.queryByText('Off')).toBeNull();
+});
+
+test('a tablet lists the visits inside the cells', async () => {
+  setWindowWidth(1024);
+  practice.addVisit({ date: '2027-01-15' });
+
+  await openTeamTab();
+
+  expect(await screen.findByLabelText('08:15 Odette Marchand, Planned')).toBeOnTheScreen();
+});

@@ -1,0 +1,74 @@
+import type { Locator, Page } from '@playwright/test';
+import { goOffline, goOnline, holdTouch } from '../support/device';
+import { expect } from '../support/fixtures';
+import { pressButton } from '../support/pressButton';
+import { test } from '../support/screenshots';
+import { openTab } from '../support/team';
+
+function getCell(page: Page, name: string, dayIndex: number): Locator {
+  return page.getByRole('radio', { name: new RegExp(`^${name}`) }).nth(dayIndex);
+}
+
+test('team schedule', async ({ seededPractice, openScreen, capture, strings, screenSize }) => {
+  const page = await openScreen(seededPractice.coordinator);
+  await openTab(page, strings.common.tabs.team);
+  await getCell(page, 'Léa', 0).click();
+  await capture(page, 'team');
+
+  const visits = page.getByTestId(screenSize === 'tablet' ? 'cell-visit' : 'visit-row');
+  const plannedVisit = page.getByRole('button', { name: strings.common.status.planned });
+  const touch = await holdTouch(visits.and(plannedVisit).filter({ visible: true }).first());
+  await expect(page.getByTestId('drag-preview')).toBeVisible();
+  await expect(getCell(page, 'Camille', 1)).toBeInViewport({ ratio: 1 });
+  await touch.moveTo(getCell(page, 'Karim', 1));
+  await page.screenshot({ path: `build/screenshots/${screenSize}-team-drag.png` });
+  await touch.release();
+
+  if (screenSize !== 'tablet') {
+    await pressButton(page, /^(Move|Déplacer) /);
+    await capture(page, 'team-move-visit');
+    await pressButton(page, strings.common.close);
+  }
+
+  await goOffline(page);
+  for (let weekCount = 0; weekCount < 9; weekCount++) {
+    await pressButton(page, strings.team.previousWeek);
+  }
+  await expect(page.getByText(strings.team.unavailable)).toBeVisible();
+  await capture(page, 'team-week-unavailable');
+});
+
+test('hand-over', async ({ seededPractice, openScreen, capture, strings }) => {
+  const { handOver } = strings;
+  const recipientPage = await openScreen(seededPractice.practitioners[1]);
+  const page = await openScreen(seededPractice.coordinator);
+  await openTab(page, strings.common.tabs.team);
+  await goOffline(page);
+  await getCell(page, 'Léa', 0).click();
+  await pressButton(page, handOver.action);
+  await page.getByRole('radio', { name: handOver.scopes.selection }).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await capture(page, 'hand-over-selection');
+  await page.getByRole('radio', { name: handOver.scopes.day }).click();
+  await capture(page, 'hand-over');
+
+  await pressButton(page, /Karim Diallo/);
+  await page.getByTestId('hand-over').scrollIntoViewIfNeeded();
+  await capture(page, 'hand-over-waiting');
+  await goOnline(page);
+  await expect(page.getByText(handOver.statuses.received, { exact: true })).toBeVisible({
+    timeout: 30_000,
+  });
+  await capture(page, 'hand-over-received');
+  await capture(recipientPage, 'round-changes');
+});
+
+test('notes feed', async ({ seededPractice, openScreen, capture, strings }) => {
+  const page = await openScreen(seededPractice.coordinator);
+  await pressButton(page, new RegExp(strings.round.summary.newNotes));
+  await expect(page.getByTestId('feed-note').first()).toBeVisible();
+  await capture(page, 'notes-feed');
+
+  await page.getByTestId('feed-note').first().getByRole('button').first().click();
+  await capture(page, 'notes-feed-patient');
+});
