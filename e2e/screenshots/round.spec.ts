@@ -26,9 +26,8 @@ test('My Round', async ({ seededPractice, openScreen, capture, strings }) => {
 
   await goOffline(page);
   await pressButton(page, visit.actions.start);
-  await page.getByRole('button', { name: common.undo, exact: true }).waitFor();
+  await page.getByRole('checkbox').first().waitFor();
   await capture(page, 'round-started-offline');
-  await page.getByRole('button', { name: common.undo, exact: true }).waitFor({ state: 'hidden' });
 
   await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, 1));
   await capture(page, 'round-other-day');

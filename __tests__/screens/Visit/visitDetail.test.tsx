@@ -67,6 +67,15 @@ describe('contact', () => {
 });
 
 describe('status', () => {
+  test('a visit started by mistake returns to planned', async () => {
+    practice.addVisit({ status: 'inProgress' });
+    await openVisit();
+
+    await chooseMenuAction('Mark as not started');
+
+    expect(await screen.findByRole('button', { name: 'Start visit' })).toBeOnTheScreen();
+  });
+
   test('a visit completed today can be reopened', async () => {
     const visit = practice.addVisit({ status: 'done', completedAt: '2027-01-12T06:30:00.000Z' });
     const device = await openVisit();

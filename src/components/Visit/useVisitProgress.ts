@@ -6,7 +6,6 @@ import {
   completeVisit,
   reopenVisit,
   startVisit,
-  undoVisitStart,
 } from '../../services/actions/visitStatusActions';
 import { useRunAction } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';
@@ -66,11 +65,8 @@ export function useVisitProgress(): VisitProgress {
 
     return {
       isLocked,
-      start: ({ id: visitId, patient }) =>
-        runStep(() => runAction(startVisit, { visitId }), {
-          message: t('visit.toasts.started', { name: formatPatientName(patient) }),
-          onUndo: () => runAction(undoVisitStart, { visitId }),
-        }),
+      // No toast: on a small phone its Undo would cover Complete. The visit's menu undoes a start.
+      start: item => runStep(() => runAction(startVisit, { visitId: item.id })),
       complete: (item, performedCare) =>
         runStep(() => runAction(completeVisit, getCompletionInput(item, performedCare)), {
           message: t('visit.toasts.completed', { name: formatPatientName(item.patient) }),

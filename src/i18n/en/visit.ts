@@ -28,7 +28,6 @@ export const visit = {
     addNote: 'Add note',
   },
   toasts: {
-    started: 'Started: {{name}}',
     completed: 'Completed: {{name}}',
     moved: 'Visit moved to {{day}} at {{time}}',
     reassigned: 'Visit assigned to {{name}}',

@@ -30,7 +30,6 @@ export const visit: typeof english = {
     addNote: 'Transmission',
   },
   toasts: {
-    started: 'Démarré : {{name}}',
     completed: 'Terminé : {{name}}',
     moved: 'Passage déplacé : {{day}} à {{time}}',
     reassigned: 'Passage confié à {{name}}',

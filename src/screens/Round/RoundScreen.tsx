@@ -2,9 +2,9 @@ import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BackHeader,
   EmptyState,
   FloatingButton,
-  HeaderBand,
   Screen,
   TwoPaneLayout,
   useIsTwoPane,
@@ -89,7 +89,7 @@ export function RoundScreen({ navigation }: TabScreenProps<'Round'>): ReactNode 
   const detail = detailVisitId ? (
     <VisitDetailView visitId={detailVisitId} />
   ) : (
-    <Screen header={<HeaderBand>{null}</HeaderBand>}>
+    <Screen header={<BackHeader title={t('visit.title')} />}>
       <EmptyState icon={faHandPointer} title={t('round.noSelection')} />
     </Screen>
   );
