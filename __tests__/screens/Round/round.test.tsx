@@ -1,6 +1,10 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { press, renderApp } from '../../../dev/testing/renderApp';
-import { createOfflineDevice, createSignedInDevice } from '../../../dev/testing/testDevice';
+import {
+  createOfflineDevice,
+  createSignedInDevice,
+  TestDevice,
+} from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
 import type { Visit } from '../../../src/domain/entities';
 
@@ -63,6 +67,16 @@ describe('dates', () => {
 
     expect(await screen.findByText('This day is not on this device')).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_DAY_MESSAGE)).toBeNull();
+  });
+
+  test('a day is never called empty before the first sync has finished', async () => {
+    const device = new TestDevice(practice);
+    device.network.intercept('GET /sync', () => 'disconnect');
+    await device.signIn();
+    await renderApp(device);
+
+    expect(await screen.findByText(/The first download has not finished/)).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_DAY_MESSAGE)).not.toBeOnTheScreen();
   });
 
   test('the round advances to the new day at midnight', async () => {
@@ -171,6 +185,25 @@ describe('sync pill', () => {
     await launchApp();
 
     expect(await screen.findByRole('button', { name: 'Synced' })).toBeOnTheScreen();
+  });
+
+  test('counts a change that is on its way', async () => {
+    practice.addVisit();
+    const device = await launchApp();
+    device.network.intercept('POST /sync/changes', () => 'stall');
+
+    await press('Start');
+
+    expect(await screen.findByRole('button', { name: 'Pending 1 change' })).toBeOnTheScreen();
+  });
+
+  test('reads Error when the server fails', async () => {
+    const device = await launchApp();
+    device.network.intercept('GET /sync', () => ({ status: 500, body: {} }));
+
+    await act(() => device.sync());
+
+    expect(await screen.findByRole('button', { name: 'Error' })).toBeOnTheScreen();
   });
 
   test('says since when the device is offline, and how many changes wait', async () => {
