@@ -2,9 +2,10 @@ import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Card,
+  EmptyState,
   HeaderBand,
   IconButton,
   Notice,
@@ -29,11 +30,14 @@ import { type MapVisitActions, MapVisitRow } from './MapVisitRow';
 import { RoundMap } from './RoundMap';
 
 const DAY_PERIODS: DayPeriod[] = ['morning', 'evening'];
+/** In a shorter window, the current visit's card would leave too little room for the map. */
+const MIN_HEIGHT_FOR_VISIT_CARD = 700;
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const isTwoPane = useIsTwoPane();
+  const { height } = useWindowDimensions();
   const MapView = usePlatform().maps.View;
   // A null date follows the calendar, and a null period follows the round's progress.
   const [chosenDate, setChosenDate] = useState<CivilDate | null>(null);
@@ -55,7 +59,8 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
     [navigation],
   );
 
-  const currentVisit = date === today ? findCurrentVisit(visits) : undefined;
+  const currentVisit =
+    date === today && height >= MIN_HEIGHT_FOR_VISIT_CARD ? findCurrentVisit(visits) : undefined;
   const canToggleList = MapView !== null && !isTwoPane;
   const map = MapView && <RoundMap MapView={MapView} visits={visits} {...actions} />;
 
@@ -108,7 +113,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
       </View>
     ) : (
       <ScrollView contentContainerStyle={styles.content}>
-        {!MapView && <Notice message={t('map.noMap')} />}
+        {!MapView && !isTwoPane && <Notice message={t('map.noMap')} />}
         <Card isList style={styles.card}>
           <MapVisitList visits={visits} {...actions} />
         </Card>
@@ -133,7 +138,9 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
 
   const mapPane = (
     <Screen isScrollable={false} header={<HeaderBand>{null}</HeaderBand>}>
-      <View style={[styles.fill, styles.mapPane]}>{map}</View>
+      <View style={[styles.fill, styles.mapPane]}>
+        {map ?? <EmptyState icon={faMap} title={t('map.noMap')} />}
+      </View>
     </Screen>
   );
   return <TwoPaneLayout list={mainPane} detail={mapPane} />;
