@@ -32,8 +32,9 @@ export function MembershipCard({ status, practiceName }: Props): ReactNode {
 
   useEffect(() => {
     // A failed poll is silent: the button reports its errors.
-    const poll = (): void => void session.refreshMembership().catch(() => {});
-    const intervalId = setInterval(poll, POLL_INTERVAL_MS);
+    const intervalId = setInterval(() => {
+      session.refreshMembership().catch(() => {});
+    }, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [session]);
 
