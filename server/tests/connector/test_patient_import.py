@@ -1,5 +1,7 @@
 import datetime as dt
 
+import pytest
+
 from tests import factories
 from tests.connector.samples import (
     PATIENTS_CSV,
@@ -84,10 +86,11 @@ def test_a_namesake_is_reported_and_never_matched(session, practice, run_import)
     assert list_codes(report.warnings) == ["possible_duplicate_patient"]
 
 
-def test_a_reference_matches_after_losing_its_leading_zeros(run_import):
-    run_import(PATIENTS_CSV.replace("P1", "0042"))
+@pytest.mark.parametrize("reference", ["1041", "1\u202f041", "1041,00", "1041.0"])
+def test_a_reference_matches_after_a_spreadsheet_formats_it_as_a_number(run_import, reference):
+    run_import(PATIENTS_CSV.replace("P1", "01041"))
 
-    assert run_import(PATIENTS_CSV.replace("P1", "42")).patients.unchanged == 1
+    assert run_import(PATIENTS_CSV.replace("P1", reference)).patients.unchanged == 1
 
 
 def test_a_reference_reused_for_someone_else_is_rejected_with_her_visits(run_import, nurse):

@@ -31,6 +31,15 @@ def test_a_revoked_key_is_refused(client, coordinator_client):
     assert get_status_code(client, key) == 401
 
 
+def test_a_restore_revokes_the_key(client, coordinator_client, monkeypatch):
+    monkeypatch.setattr("tournelle.accounts.commands.enqueue_task", lambda *_: None)
+    key = create_key(coordinator_client)
+
+    CliRunner().invoke(cli, ["invalidate-tokens"])
+
+    assert get_status_code(client, key) == 401
+
+
 def test_the_key_is_not_stored(session, coordinator_client):
     key = create_key(coordinator_client)
 

@@ -131,7 +131,15 @@ def test_a_deceased_patient_loses_her_upcoming_visits(session, run_import, visit
     run_import("Réf;Nom;Date de décès\nP1;Lefèvre;09/01/2027")
 
     assert list_rows(session, Patient)[0].archived_at is not None
-    assert factories.reload_row(session, visit).status == VisitStatus.CANCELLED
+    assert factories.reload_row(session, visit).deleted_at is not None
+
+
+def test_a_reactivated_patient_gets_her_visits_back(session, run_import, visit):
+    run_import("Réf;Nom;Actif\nP1;Lefèvre;non")
+
+    run_import("Réf;Nom;Actif\nP1;Lefèvre;oui")
+
+    assert factories.reload_row(session, visit).deleted_at is None
 
 
 @pytest.mark.parametrize("elements", [{"deceasedBoolean": True}, {"active": False}])

@@ -42,6 +42,11 @@ def set_key(session: Session, *, practice_id: UUID, key: str | None) -> None:
     session.commit()
 
 
+def revoke_all_keys(session: Session) -> None:
+    """For a restored database, which can hold a key revoked since. The caller commits."""
+    session.exec(update(Connector).values(key_hash=None, key_created_at=None, key_used_at=None))
+
+
 def set_endpoint(
     session: Session, *, practice_id: UUID, url: str | None, token: str | None
 ) -> None:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 import httpx
 import typer
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from tournelle.connector.access import set_endpoint
 from tournelle.connector.imports.report import describe_problem
@@ -21,14 +21,6 @@ app = typer.Typer(no_args_is_help=True, help="Link a practice to its software.")
 def _check_practice(session: Session, practice_id: UUID) -> None:
     if session.get(Practice, practice_id) is None:
         raise SystemExit(f"No practice has the id {practice_id}")
-
-
-@app.command("list-practices")
-def list_practices() -> None:
-    """Print the id, the mode and the name of each practice."""
-    with create_session() as session:
-        for practice in session.exec(select(Practice).order_by(col(Practice.name))):
-            typer.echo(f"{practice.id}\t{practice.software_mode}\t{practice.name}")
 
 
 @app.command("import")

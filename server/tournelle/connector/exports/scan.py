@@ -34,7 +34,8 @@ def _queue_version(
         practice_id=record.practice_id,
         entity=record.entity_name,
         entity_id=record.id,
-        export_id=uuid5(record.practice_id, f"export/{record.rev}"),
+        # Revisions repeat after a database restore, so the id also depends on the content.
+        export_id=uuid5(record.practice_id, f"{record.id}/{record.rev}/{content_hash}"),
         patient_id=record.patient_id,
         version=delivered_version + 1,
         delivered_version=delivered_version,

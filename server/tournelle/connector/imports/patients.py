@@ -2,7 +2,7 @@ import datetime as dt
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 
 from tournelle.connector.imports.base import (
     Importer,
@@ -16,9 +16,10 @@ from tournelle.connector.readers.rows import PatientRow
 from tournelle.connector.readers.text import fold_text, normalize_key
 from tournelle.patients.models import Patient
 from tournelle.patients.schemas import PatientFields
+from tournelle.series.planner import Planner
+from tournelle.sync.authorship import Author
 from tournelle.sync.base import Values
 from tournelle.sync.writer import Writer
-from tournelle.visits.models import Visit, VisitStatus
 
 MAX_REFERENCE_LENGTH = 200
 IMPORTED_COLUMNS = (
@@ -126,9 +127,9 @@ class PatientImporter(Importer[PatientRow, Patient]):
         if "is_active" in new_values:
             is_active = new_values.pop("is_active")
             new_values["archived_at"] = None if is_active else writer.received_at
-            if not is_active:
-                self._cancel_upcoming_visits(writer, patient)
         outcome = self.update_record(writer, patient, new_values)
+        if "archived_at" in new_values:
+            self._replan_visits(writer, patient)
         self._register_patient(patient, is_active_in_file=row.is_active is not False)
         return outcome
 
@@ -151,15 +152,11 @@ class PatientImporter(Importer[PatientRow, Patient]):
             self._mismatched_ids.add(patient.id)
             raise RecordError(ProblemCode.DIFFERENT_PATIENT, ImportField.PATIENT, row.external_ref)
 
-    def _cancel_upcoming_visits(self, writer: Writer, patient: Patient) -> None:
-        for visit in writer.find_rows(
-            Visit,
-            Visit.patient_id == patient.id,
-            Visit.status == VisitStatus.PLANNED,
-            Visit.date >= self.run.context.today,
-            col(Visit.deleted_at).is_(None),
-        ):
-            writer.update_row(visit, {"status": VisitStatus.CANCELLED}, author=self.run.author)
+    def _replan_visits(self, writer: Writer, patient: Patient) -> None:
+        """Withdraw or restore the upcoming visits, as archiving the patient in the app does."""
+        today = self.run.context.today
+        planner = Planner(writer, today=today, first_date=today, author=Author(is_generated=True))
+        planner.plan_patient(patient.id, is_new_suspension=True)
 
     def _register_patient(self, patient: Patient, *, is_active_in_file: bool = True) -> None:
         if patient.external_ref:

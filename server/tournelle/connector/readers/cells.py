@@ -56,14 +56,14 @@ def split_date_and_time(cell: Cell) -> tuple[Cell, Cell | None]:
 
 
 def get_day_and_month(cell: Cell) -> tuple[int, int] | None:
-    """Returns the first two numbers of a date such as `12/01/2027`, whose order is a convention."""
+    """Return the first two numbers of a date such as `12/01/2027`, whose order is a convention."""
     date_cell, _ = split_date_and_time(cell)
     match = _DAY_FIRST_DATE.fullmatch(date_cell) if isinstance(date_cell, str) else None
     return (int(match["day"]), int(match["month"])) if match else None
 
 
 def _split_date(cell: Cell) -> tuple[int, int, int]:
-    """Returns the year as written, the month and the day."""
+    """Return the year as written, the month and the day."""
     date_cell, _ = split_date_and_time(cell)
     if isinstance(date_cell, dt.date):
         return date_cell.year, date_cell.month, date_cell.day
@@ -123,14 +123,14 @@ def parse_duration_min(cell: Cell) -> int:
 
 
 def parse_reference(cell: Cell) -> str:
-    """Refuses a reference that a spreadsheet has turned into a date or rounded to `1,85E+14`."""
+    """Refuse a reference that a spreadsheet has turned into a date or rounded to `1,85E+14`."""
     if not isinstance(cell, str) or _SCIENTIFIC_NUMBER.fullmatch(cell):
         raise ValueError("reference was reformatted by a spreadsheet")
     return cell
 
 
 def parse_phone(text: str, region: str | None) -> str:
-    """Returns the E.164 form. A national number needs `region`, but not its leading zero."""
+    """Return the E.164 form. A national number needs `region`, but not its leading zero."""
     try:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException as error:

@@ -54,7 +54,7 @@ _FILLER_WORDS = {"d", "de", "du", "des", "of"}
 
 
 def _normalize_header(header: str) -> str:
-    """Gives `Date de naissance`, `DATE_NAISSANCE` and `dateNaissance` the same form."""
+    """Give `Date de naissance`, `DATE_NAISSANCE` and `dateNaissance` the same form."""
     return "".join(word for word in fold_text(header).split() if word not in _FILLER_WORDS)
 
 
@@ -78,7 +78,7 @@ def count_known_headers(cells: Sequence[Cell]) -> int:
 
 
 def find_header(rows: Sequence[Sequence[Cell]], sheet: str | None) -> Header | None:
-    """Returns the first row with the most known headers, if that is at least two."""
+    """Return the first row with the most known headers, if that is at least two."""
     counts = [count_known_headers(cells) for cells in rows[:MAX_TITLE_ROW_COUNT]]
     if max(counts, default=0) < 2:
         return None

@@ -12,7 +12,7 @@ RowType = TypeVar("RowType", bound=Row)
 
 
 def _merge_row(target: Row, row: Row) -> bool:
-    """Adds the values of `row` to `target`, and returns False if the two disagree."""
+    """Add the values of `row` to `target`, and return False if the two disagree."""
     for field in fields(row):
         current_value, value = getattr(target, field.name), getattr(row, field.name)
         if field.name in ("source", "external_ref") or value is None or value == current_value:
@@ -28,7 +28,7 @@ def _merge_row(target: Row, row: Row) -> bool:
 
 
 def merge_duplicates(rows: list[RowType], rejections: list[Problem]) -> list[RowType]:
-    """Returns one row for each reference. Rows that disagree are all added to `rejections`."""
+    """Return one row for each reference. Rows that disagree are all added to `rejections`."""
     rows_by_key: dict[str, list[RowType]] = defaultdict(list)
     for row in rows:
         rows_by_key[normalize_key(row.external_ref)].append(row)

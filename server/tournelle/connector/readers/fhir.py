@@ -58,7 +58,7 @@ def _read_appointment(
     entry: Entry, context: ReadContext, result: ImportRows, *, types_by_alias: Mapping[str, str]
 ) -> None:
     appointment = _Appointment.model_validate(entry.content)
-    if not appointment.start or "T" not in appointment.start:
+    if not appointment.start or len(appointment.start) <= len("yyyy-mm-dd"):
         raise RecordError(ProblemCode.MISSING_VALUE, ImportField.TIME)
     patient_keys = _find_actor_keys(appointment.participant, "Patient", types_by_alias)
     if not patient_keys:

@@ -83,7 +83,7 @@ class _CarePlan(Resource):
 
 
 def _parse_bound(text: str | None, field: ImportField, context: ReadContext) -> dt.date | None:
-    """Reads a year or a month as its first day for a start, and as its last day for an end."""
+    """Read a year or a month as its first day for a start, and as its last day for an end."""
     if not text:
         return None
     if not is_partial_date(text):
@@ -155,7 +155,7 @@ def read_service_request(entry: Entry, context: ReadContext, result: ImportRows)
 
 
 def _get_activity_care(activity: _Activity) -> _Care | None:
-    """Returns None for a reference to a ServiceRequest, which is imported as its own resource."""
+    """Return None for a reference to a ServiceRequest, which is imported as its own resource."""
     reference = activity.reference
     if activity.detail or reference is None:
         return activity.detail
@@ -165,7 +165,7 @@ def _get_activity_care(activity: _Activity) -> _Care | None:
 
 
 def read_care_plan(entry: Entry, context: ReadContext, result: ImportRows) -> None:
-    """Reads one item for each activity, or one for the whole plan if it has no activity."""
+    """Read one item for each activity, or one for the whole plan if it has no activity."""
     plan = _CarePlan.model_validate(entry.content)
     patient_key = _get_patient_key(plan.subject)
     plan_ref = plan.get_external_ref(entry.full_url)

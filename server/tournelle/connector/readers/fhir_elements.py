@@ -56,7 +56,7 @@ class Reference(Element):
     display: Text = ""
 
     def get_key(self) -> str:
-        """Returns `Type/id` for a URL, a `urn:` or `#` reference as it is, else the identifier."""
+        """Return `Type/id` for a URL, a `urn:` or `#` reference as it is, else the identifier."""
         if match := _RELATIVE_REFERENCE.fullmatch(self.reference):
             return match[1]
         return self.reference or (self.identifier.value if self.identifier else "")
@@ -102,7 +102,7 @@ class Resource(Element):
     identifier: list[Identifier] = create_list_field()
 
     def get_external_ref(self, full_url: str) -> str:
-        """Prefers the software's record number, then the id, to a national identifier.
+        """Prefer the software's record number, then the id, to a national identifier.
 
         An `official` identifier such as a social security number can be shared by a family.
         """
@@ -125,7 +125,7 @@ def is_partial_date(text: str) -> bool:
 
 
 def parse_local_datetime(text: str, field: ImportField, time_zone: ZoneInfo) -> dt.datetime:
-    """Converts an instant to `time_zone`. A date, or a time without an offset, stays as written."""
+    """Convert an instant to `time_zone`. A date, or a time without an offset, stays as written."""
     try:
         value = dt.datetime.fromisoformat(text)
         return value.astimezone(time_zone) if value.tzinfo else value

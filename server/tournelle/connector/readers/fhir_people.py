@@ -47,7 +47,7 @@ class _Person(Resource):
     address: list[Address] = create_list_field()
 
     def get_phone_region(self, context: ReadContext) -> str | None:
-        """Returns None for someone abroad, whose national numbers could pass for French ones."""
+        """Return None for someone abroad, whose national numbers could pass for French ones."""
         countries = {address.country.upper() for address in self.address if address.use != "old"}
         is_local = countries <= {"", "FR", "FRA", "FRANCE", context.phone_region}
         return context.phone_region if is_local else None
@@ -62,7 +62,7 @@ class _Patient(_Person):
 
 
 def _select_name(names: list[HumanName]) -> HumanName:
-    """Prefers the name that the person uses, such as a married name, to the official one."""
+    """Prefer the name that the person uses, such as a married name, to the official one."""
     priorities = {"usual": 0, "official": 1, "": 2}
     candidates = [name for name in names if name.family or name.text]
     if not candidates:

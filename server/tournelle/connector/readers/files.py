@@ -24,7 +24,7 @@ def _read_tables(tables: list[Table], context: ReadContext, result: ImportRows) 
 
 
 def read_file(content: bytes, context: ReadContext) -> ImportRows:
-    """Reads FHIR JSON, CSV or XLSX, whatever the file's name. Raises FileError."""
+    """Read FHIR JSON, CSV or XLSX, whatever the file's name. Raise FileError."""
     result = ImportRows()
     if content.startswith(_UNSUPPORTED_SIGNATURES):
         raise FileError(ProblemCode.UNSUPPORTED_FORMAT)

@@ -46,7 +46,7 @@ def _convert_cell(value: object) -> Cell:
 
 
 def _convert_rows(rows: Iterable[Iterable[object]]) -> list[list[Cell]]:
-    """Keeps empty rows, as empty lists, so that an index gives the row number that users see."""
+    """Keep empty rows, as empty lists, so that an index gives the row number that users see."""
     converted_rows: list[list[Cell]] = []
     record_count = 0
     for values in rows:
@@ -59,7 +59,7 @@ def _convert_rows(rows: Iterable[Iterable[object]]) -> list[list[Cell]]:
 
 
 def _find_delimiter(text: str) -> str:
-    """Returns the delimiter that splits a line into the most known headers."""
+    """Return the delimiter that splits a line into the most known headers."""
     lines = list(islice(io.StringIO(text, newline=""), MAX_TITLE_ROW_COUNT))
 
     def count_headers(delimiter: str) -> int:

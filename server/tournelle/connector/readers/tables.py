@@ -169,7 +169,7 @@ def _read_visit(record: _Record) -> VisitRow:
 
 
 def _check_date_order(records: list[_Record]) -> None:
-    """Refuses a table that has dates such as 01/31/2027 and none such as 31/01/2027."""
+    """Refuse a table that has dates such as 01/31/2027 and none such as 31/01/2027."""
     month_first_error = None
     for record in records:
         for field in _DATE_FIELDS:
@@ -203,7 +203,7 @@ def _read_records(
 
 
 def read_table(table: Table, header: Header, context: ReadContext, result: ImportRows) -> None:
-    """Adds the table's rows to `result`. A visit or care row that has a name is also a patient."""
+    """Add the table's rows to `result`. A visit or care row that has a name is also a patient."""
     columns = dict(header.column_indexes)
     has_visits = ImportField.DATE in columns or ImportField.TIME in columns
     has_care_items = ImportField.CARE in columns and not has_visits
