@@ -29,7 +29,7 @@ def _update_software_mode(session: Session, connector: Connector) -> None:
 
 
 def generate_key() -> str:
-    return KEY_PREFIX + secrets.token_urlsafe(32)
+    return KEY_PREFIX + secrets.token_hex(20)
 
 
 def set_key(session: Session, *, practice_id: UUID, key: str | None) -> None:

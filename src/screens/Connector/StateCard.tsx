@@ -59,9 +59,11 @@ export function StateCard({ state }: { state: ConnectorState }): ReactNode {
               { label: t('connector.queue.failed'), count: state.failedCount, color: 'danger' },
             ]}
           />
-          <AppText variant="caption" color="textMuted">
-            {t('connector.queue.hold', { count: practice.exportDelayMin })}
-          </AppText>
+          {practice.exportDelayMin > 0 && (
+            <AppText variant="caption" color="textMuted">
+              {t('connector.queue.hold', { count: practice.exportDelayMin })}
+            </AppText>
+          )}
         </Card>
       )}
     </>
