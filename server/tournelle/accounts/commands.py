@@ -14,6 +14,7 @@ from tournelle.accounts.models import Account, Device, EmailCode
 from tournelle.accounts.notifications import list_coordinator_accounts
 from tournelle.accounts.schemas import Email, NewPassword
 from tournelle.accounts.sessions import end_sessions
+from tournelle.connector.access import revoke_all_keys
 from tournelle.database import create_session
 from tournelle.errors import ServiceUnavailableError, TournelleError
 from tournelle.mail.tasks import enqueue_task, send_mail
@@ -108,8 +109,9 @@ def invalidate_tokens() -> None:
     with create_session() as session:
         device_count = end_sessions(session)
         session.exec(delete(EmailCode))
+        revoke_all_keys(session)
         session.commit()
-        typer.echo(f"Signed out {device_count} devices")
+        typer.echo(f"Signed out {device_count} devices, and revoked the practice keys")
         try:
             mail_count = request_member_reviews(session)
         except ServiceUnavailableError:

@@ -178,6 +178,10 @@ class Importer(ABC, Generic[RowType, Model]):
         self.save_link(row, record_id, file_values)
         return new_values
 
+    def create_record(self, writer: Writer, record_id: UUID, values: Values) -> Model:
+        keys = {"id": record_id, "practice_id": self.run.practice_id}
+        return writer.create_row(self.model.build_row(values | keys), author=self.run.author)
+
     def update_record(self, writer: Writer, record: Model, values: Values) -> Outcome:
         if not values:
             return Outcome.UNCHANGED

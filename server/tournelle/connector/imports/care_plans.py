@@ -82,13 +82,7 @@ class CarePlanImporter(Importer[CareRow, CarePlanItem]):
         if item is None:
             start_date = min(self.run.context.today, values.get("end_date", dt.date.max))
             values.setdefault("start_date", start_date)
-            item = CarePlanItem(
-                id=record_id,
-                practice_id=self.run.practice_id,
-                patient_id=patient.id,
-                **values,
-            )
-            writer.create_row(item, author=self.run.author)
+            item = self.create_record(writer, record_id, values | {"patient_id": patient.id})
             self.save_link(row, record_id, _get_current_values(item) | {"is_ended": row.is_ended})
             self._register_item(item)
             return Outcome.CREATED

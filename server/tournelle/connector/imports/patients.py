@@ -103,14 +103,9 @@ class PatientImporter(Importer[PatientRow, Patient]):
         if _get_identity(row) in self._identities:
             self.add_warning(row, ProblemCode.POSSIBLE_DUPLICATE_PATIENT, value=row.last_name)
         values.setdefault("first_name", "")
-        patient = Patient(
-            id=record_id,
-            practice_id=self.run.practice_id,
-            external_ref=row.external_ref,
-            archived_at=writer.received_at if row.is_active is False else None,
-            **values,
-        )
-        writer.create_row(patient, author=self.run.author)
+        values["external_ref"] = row.external_ref
+        values["archived_at"] = writer.received_at if row.is_active is False else None
+        patient = self.create_record(writer, record_id, values)
         self.save_link(row, record_id, _get_current_values(patient))
         self._register_patient(patient)
         return Outcome.CREATED

@@ -112,15 +112,10 @@ class VisitImporter(Importer[VisitRow, Visit]):
             values["practitioner_id"] = self._practitioners.find_practitioner(()).id
         if other_time := self._other_times.get((patient.id, row.date)):
             self.add_warning(row, ProblemCode.POSSIBLE_DUPLICATE_VISIT, value=other_time)
-        visit = Visit(
-            id=record_id,
-            practice_id=self.run.practice_id,
-            patient_id=patient.id,
-            external_ref=row.external_ref,
-            order=self._insert_in_round(values),
-            **values,
+        other_values = {"patient_id": patient.id, "external_ref": row.external_ref}
+        self.create_record(
+            writer, record_id, values | other_values | {"order": self._insert_in_round(values)}
         )
-        writer.create_row(visit, author=self.run.author)
         self.save_link(row, record_id, values)
         return Outcome.CREATED
 
