@@ -14,7 +14,7 @@ async function launchApp() {
   jest.mocked(AppState.addEventListener).mockClear();
   isOwnerRecognised.mockReturnValue(false).mockReturnValueOnce(true);
   const practice = new TestPractice();
-  practice.addVisit();
+  practice.addVisit({ status: 'inProgress' });
   const appLock = createMemoryAppLock({ hasScreenLock: () => true, isOwnerRecognised });
   const device = await createSignedInDevice(practice, practice.nurse, { appLock });
   device.network.goOffline();
@@ -38,9 +38,8 @@ async function leaveApp(device: { clockErrorMs: number }, minuteCount: number) {
 
 test('the lock hides an open sheet, and unlocking brings its text back', async () => {
   const device = await launchApp();
-  await press('Start');
   await press('Add note');
-  fireEvent.changeText(screen.getByDisplayValue(''), 'Wound is clean.');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Wound is clean.');
 
   await leaveApp(device, 30);
   expect(screen.queryByText('Odette Marchand')).toBeNull();

@@ -1,6 +1,6 @@
 export const appLock = {
   lockedTitle: 'Tournelle is locked',
-  lockedMessage: 'Unlock it to see your round. It works without a network.',
+  lockedMessage: 'Unlock it to see your round, even offline.',
   unlock: 'Unlock',
   prompt: 'Unlock Tournelle',
   usePassword: 'Sign in with my password',

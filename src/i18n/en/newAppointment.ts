@@ -14,7 +14,7 @@ export const newAppointment = {
   note: 'Note',
   notePlaceholder: 'Anything the team should know',
   submit: 'Add to round',
-  checkFields: 'Check the fields marked in red.',
+  checkFields: 'Check the marked fields above.',
   added: 'Visit added: {{date}}, {{time}}',
   addedForColleague: 'Visit added for {{name}}: {{date}}, {{time}}',
 };

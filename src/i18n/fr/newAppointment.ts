@@ -16,7 +16,7 @@ export const newAppointment: typeof english = {
   note: 'Transmission',
   notePlaceholder: 'Ce que l’équipe doit savoir',
   submit: 'Ajouter à la tournée',
-  checkFields: 'Vérifiez les champs signalés en rouge.',
+  checkFields: 'Vérifiez les champs signalés ci-dessus.',
   added: 'Passage ajouté : {{date}}, {{time}}',
   addedForColleague: 'Passage ajouté pour {{name}} : {{date}}, {{time}}',
 };

@@ -11,8 +11,9 @@ import {
   Notice,
   Screen,
   SectionHeader,
+  useToast,
 } from '../../components/common';
-import { useSyncNow, useSyncState } from '../../store/hooks';
+import { useServices, useSyncNow, useSyncState } from '../../store/hooks';
 import { useGetUploadsQuery } from '../../store/queries/mediaQueries';
 import { type SyncQueue, useGetSyncQueueQuery } from '../../store/queries/syncQueries';
 import { ConflictCard } from './ConflictCard';
@@ -23,6 +24,8 @@ import { UnappliedChangeCard } from './UnappliedChangeCard';
 
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation();
+  const { showError } = useToast();
+  const { session } = useServices();
   const state = useSyncState();
   const syncNow = useSyncNow();
   const { data: queue, error, refetch } = useGetSyncQueueQuery();
@@ -33,6 +36,10 @@ export function SyncStatusScreen(): ReactNode {
     setIsSyncRequested(true);
     await syncNow();
     setIsSyncRequested(false);
+    // Without this, a press while offline would change nothing on screen.
+    if (session.workspace?.engine.state.offlineSince) {
+      showError('network_error');
+    }
   }
 
   return (
