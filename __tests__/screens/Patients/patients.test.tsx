@@ -1,0 +1,106 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
+import { addSeries, getDate, listDayTimes } from '../../../dev/testing/series';
+import { createOfflineDevice } from '../../../dev/testing/testDevice';
+import { TestPractice } from '../../../dev/testing/testPractice';
+
+let practice: TestPractice;
+
+beforeEach(() => {
+  practice = new TestPractice();
+});
+
+async function openPatientsTab() {
+  const device = await createOfflineDevice(practice);
+  await renderApp(device);
+  await press('Patients', 'tab');
+  return device;
+}
+
+test('search ignores accents, case and punctuation', async () => {
+  practice.addPatient({ firstName: 'Hélène', lastName: 'D’Arc' });
+  await openPatientsTab();
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'HELENE darc');
+
+  await screen.findByText('1 patient');
+  expect(screen.getByTestId('patient-row')).toHaveTextContent(/D’Arc Hélène/);
+});
+
+test('a new patient is flagged as the duplicate of an archived one', async () => {
+  const archivedAt = '2026-11-02T10:00:00.000Z';
+  practice.addPatient({
+    firstName: 'Henri',
+    lastName: 'Lefèvre',
+    birthDate: '1938-05-02',
+    archivedAt,
+  });
+  await openPatientsTab();
+  await press('New patient');
+
+  fireEvent.changeText(await screen.findByLabelText('Last name'), 'lefevre');
+  fireEvent.changeText(screen.getByLabelText('Date of birth'), '02051938');
+
+  expect(await screen.findByText(/Henri Lefèvre already has a record/)).toBeOnTheScreen();
+});
+
+test('a suggested act leads to its repeating visits', async () => {
+  const device = await openPatientsTab();
+  await press(/Marchand/);
+
+  await press('Add care');
+  await press('Insulin injection');
+  await press('7 days', 'radio');
+  await press('Save');
+  await press('Add a time');
+  await screen.findByText('14 visits, from 12 Jan to 18 Jan.');
+  await press('Plan visits');
+
+  await screen.findByText('Every day · 08:00, 18:00');
+  expect(await device.list('carePlanItem')).toMatchObject([
+    { actCode: 'AMI 1', endDate: getDate(6) },
+  ]);
+});
+
+test('"This and following" changes the time of the later visits', async () => {
+  addSeries(practice);
+  const device = await createOfflineDevice(practice);
+  await renderApp(device);
+  await press(/Odette Marchand/);
+
+  await press('More actions');
+  await press('Change time');
+  await press('This and following', 'radio');
+  await pickDateTime('Time', '07:30');
+  await press('Save');
+
+  await waitFor(async () => expect(await listDayTimes(device, 5)).toEqual(['07:30', '18:00']));
+});
+
+test('archiving can be undone', async () => {
+  addSeries(practice);
+  const device = await openPatientsTab();
+  await press(/Marchand/);
+
+  await press('More actions');
+  await press('End care and archive');
+  await press('End care and archive');
+  await screen.findByText('Care ended');
+  await press('Undo');
+
+  expect(await device.list('visit')).toHaveLength(20);
+});
+
+test('older visits load on demand, and say when they cannot', async () => {
+  practice.addVisit({ date: '2026-06-15', status: 'done' });
+  const device = await openPatientsTab();
+  await press(/Marchand/);
+  await press('Visits', 'tab');
+
+  await press('Load older visits');
+  await screen.findByText(/The server cannot be reached/);
+  device.network.goOnline();
+  await press('Load older visits');
+
+  expect(await screen.findByText(/15 Jun 2026/)).toBeOnTheScreen();
+});

@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+import { addCivilDays } from '../../src/domain/civilDates';
+import { expect } from '../support/fixtures';
+import { createPatient, createRecords, type TestPractice } from '../support/practice';
+import { pressButton } from '../support/pressButton';
+import { test } from '../support/screenshots';
+
+/** Odette has insulin that ends in 5 days and whose dose was changed. Two others have no care. */
+async function createPatients(practice: TestPractice): Promise<void> {
+  const { coordinator, today } = practice;
+  const patientId = await createPatient(practice, {
+    phone: '+33612345678',
+    accessInfo: 'Code 2580B, 2e étage',
+    alerts: 'Allergie à l’iode',
+    contacts: [
+      { role: 'relative', name: 'Claire Marchand', phone: '+33698765432' },
+      { role: 'doctor', name: 'Dr Morel', phone: '+33240123456' },
+    ],
+  });
+  await createPatient(practice, {
+    firstName: 'Henri',
+    lastName: 'Lefèvre',
+    birthDate: '1938-05-02',
+    pauseStartDate: today,
+  });
+  await createPatient(practice, {
+    firstName: 'Marie-Bernadette',
+    lastName: 'de La Rochefoucauld-Montbel',
+    birthDate: '1951-11-23',
+  });
+  const careItems = ['Injection d’insuline', 'Glycémie capillaire'];
+  const item = { patientId, actCode: 'AMI 1', frequency: 'Matin et soir', startDate: today };
+  const carePlanItemIds = await createRecords(coordinator, 'carePlanItem', [
+    {
+      ...item,
+      label: careItems[0],
+      instructions: '14 UI, dans l’abdomen.',
+      instructionsChangedAt: new Date().toISOString(),
+      endDate: addCivilDays(today, 5),
+    },
+    { ...item, label: careItems[1], instructions: 'Avant le repas, main gauche.' },
+  ]);
+  await createRecords(coordinator, 'visitSeries', [
+    {
+      patientId,
+      practitionerId: coordinator.practitionerId,
+      careItems,
+      carePlanItemIds,
+      times: ['09:00', '12:00'],
+      durationMin: 15,
+      intervalDays: 1,
+      startDate: today,
+      endDate: addCivilDays(today, 5),
+    },
+  ]);
+  await createRecords(practice.practitioners[0], 'note', [
+    {
+      patientId,
+      text: 'A bien mangé. Sa fille passe vendredi.',
+      createdAt: new Date().toISOString(),
+    },
+  ]);
+}
+
+function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name, exact: true }).last().click();
+}
+
+test('patient list and record', async ({ practice, openScreen, capture, strings, screenSize }) => {
+  test.slow();
+  const { common, patients, patientForm, series } = strings;
+  await createPatients(practice);
+  const page = await openScreen(practice.coordinator);
+  await openTab(page, common.tabs.patients);
+  await expect(page.getByTestId('patient-row')).toHaveCount(3);
+  await capture(page, 'patients');
+
+  await page.getByTestId('patient-row').last().click();
+  await expect(page.getByText(strings.carePlan.renewalTitle)).toBeVisible();
+  await capture(page, 'patient-care');
+  await page.getByText('Dr Morel').scrollIntoViewIfNeeded();
+  await capture(page, 'patient-contacts');
+  for (const section of ['notes', 'files', 'visits'] as const) {
+    await openTab(page, patients.detail.sections[section]);
+    await capture(page, `patient-${section}`);
+  }
+
+  await pressButton(page, common.moreActions);
+  await page.getByRole('button', { name: patients.pause.action }).click();
+  await page.getByRole('radio', { name: series.dayCount.replace('{{count}}', '7') }).click();
+  await capture(page, 'patient-pause');
+  await pressButton(page, patients.pause.action);
+  await page.getByRole('button', { name: patients.pause.resume }).scrollIntoViewIfNeeded();
+  await capture(page, 'patient-paused');
+
+  if (screenSize !== 'tablet') {
+    await pressButton(page, common.back);
+  }
+  await page.getByRole('searchbox', { name: patientForm.searchByName }).fill('Dupont');
+  await capture(page, 'patients-no-match');
+});
+
+test('patient, care and series forms', async ({ practice, openScreen, capture, strings }) => {
+  test.slow();
+  const { carePlan, common, patients, series } = strings;
+  await createPatients(practice);
+  const page = await openScreen(practice.coordinator);
+  await capture(page, 'round-care-marks');
+  await openTab(page, common.tabs.patients);
+  await page.getByTestId('patient-row').last().click();
+
+  await pressButton(page, patients.form.editTitle);
+  await page.getByLabel(patients.contacts.name, { exact: true }).first().scrollIntoViewIfNeeded();
+  await capture(page, 'patient-edit');
+  await pressButton(page, common.back);
+
+  await pressButton(page, carePlan.add);
+  await capture(page, 'care-new');
+  await pressButton(page, common.back);
+
+  await page.getByRole('button', { name: series.frequencies.daily }).click();
+  await capture(page, 'series-edit');
+  await page.getByRole('radio', { name: series.frequencies.weekdays }).click();
+  await page.getByRole('button', { name: series.stop }).scrollIntoViewIfNeeded();
+  await capture(page, 'series-edit-end');
+});
