@@ -35,7 +35,11 @@ export async function storeServerRecords(
     .onConflict(conflict =>
       conflict
         .column('id')
-        .doUpdateSet({ rev: sql`excluded.rev`, serverRecord: sql`excluded.serverRecord` })
+        .doUpdateSet({
+          rev: sql`excluded.rev`,
+          serverRecord: sql`excluded.serverRecord`,
+          localRecord: null,
+        })
         .where(sql<boolean>`rev is null or rev <= excluded.rev`),
     )
     .execute();

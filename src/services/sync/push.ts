@@ -115,11 +115,6 @@ async function storeOutcomes(
 
   const answered = outcomes.filter(outcome => outcome.state !== 'pending');
   const dependants = await rejectDependants(transaction, answered);
-  await rebuildChangedRecords(transaction, [
-    ...answered.map(({ change }) => change),
-    ...dependants,
-  ]);
-
   for (const [entity, group] of groupBy(answered, ({ change }) => change.entity)) {
     const records = group.flatMap(({ result }) => result.record ?? []);
     // A refused change can lack its record for another reason than a deletion.
@@ -131,6 +126,11 @@ async function storeOutcomes(
       deleted.map(({ change }) => change.entityId),
     );
   }
+  // This comes last, so that a row which its result has replaced is written only once.
+  await rebuildChangedRecords(transaction, [
+    ...answered.map(({ change }) => change),
+    ...dependants,
+  ]);
 }
 
 /** Rejects the pending changes that need a refused create, and returns them. */
