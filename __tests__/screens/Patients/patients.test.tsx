@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
-import { addSeries, getDate, listDayTimes } from '../../../dev/testing/series';
+import { addSeries, getDate, listDayTimes, listDayVisits } from '../../../dev/testing/series';
 import { createOfflineDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
 
@@ -59,6 +59,23 @@ test('a suggested act leads to its repeating visits', async () => {
   await screen.findByText('Every day · 08:00, 18:00');
   expect(await device.list('carePlanItem')).toMatchObject([
     { actCode: 'AMI 1', endDate: getDate(6) },
+  ]);
+});
+
+test('new care joins the visits that the patient already has', async () => {
+  addSeries(practice);
+  const device = await openPatientsTab();
+  await press(/Marchand/);
+
+  await press('Add care');
+  await press('Blood glucose');
+  await press('Save');
+  await screen.findByText('Edit repeating visits');
+  await press('Save');
+
+  expect(await listDayVisits(device, 1)).toMatchObject([
+    { careItems: ['Blood glucose', 'Insulin'] },
+    { careItems: ['Blood glucose', 'Insulin'] },
   ]);
 });
 

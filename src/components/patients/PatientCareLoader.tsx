@@ -8,14 +8,16 @@ interface Props {
   patientId: string;
   /** The header's title until `renderScreen` takes over. */
   title: string;
+  /** Keeps loading until it holds: a record that was just saved is not in the cached result. */
+  isReady?(care: PatientCare): boolean;
   renderScreen(care: PatientCare): ReactNode;
 }
 
 /** Shows the loading, error and missing states of a screen about one patient. */
-export function PatientCareLoader({ patientId, title, renderScreen }: Props): ReactNode {
+export function PatientCareLoader({ patientId, title, isReady, renderScreen }: Props): ReactNode {
   const { t } = useTranslation();
   const { currentData: care, error, refetch } = useGetPatientCareQuery(patientId);
-  if (care) {
+  if (care && (isReady?.(care) ?? true)) {
     return renderScreen(care);
   }
   return (
@@ -27,8 +29,7 @@ export function PatientCareLoader({ patientId, title, renderScreen }: Props): Re
           message={t('patients.detail.missingHint')}
         />
       )}
-      {care === undefined &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {care !== null && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
     </Screen>
   );
 }

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type { EndingItem } from '../../domain/carePlan';
 import type { DateRange } from '../../domain/careSchemas';
 import { addCivilDays } from '../../domain/civilDates';
-import { type Frequency, isRuleDate, listDates } from '../../domain/recurrence';
+import {
+  type Frequency,
+  isRuleDate,
+  listDates,
+  listTimes,
+  type SeriesRule,
+} from '../../domain/recurrence';
 import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
@@ -13,8 +19,8 @@ const REFERENCE_SUNDAY = '2023-12-31';
 interface SeriesLabels {
   /** "Mon" */
   formatWeekday(isoWeekday: number): string;
-  /** "Every 2 days", "Mon, Thu" */
-  formatFrequency(frequency: Frequency): string;
+  /** "Every 2 days · 08:00", "Mon, Thu · 08:00, 18:00" */
+  formatSchedule(rule: SeriesRule): string;
   /** "from 14 Jan", "until 10 Feb", both or neither. */
   listPeriodFacts(range: DateRange): string[];
   /** "Insulin ends tomorrow" */
@@ -32,16 +38,18 @@ export function useSeriesLabels(): SeriesLabels {
   const formatDay = (date: string): string =>
     formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayAndMonth' : 'medium');
 
+  function formatFrequency({ intervalDays, weekdays }: Frequency): string {
+    if (weekdays) {
+      return weekdays.map(formatWeekday).join(', ');
+    }
+    return intervalDays && intervalDays > 1
+      ? t('series.everyDays', { count: intervalDays })
+      : t('series.frequencies.daily');
+  }
+
   return {
     formatWeekday,
-    formatFrequency: ({ intervalDays, weekdays }) => {
-      if (weekdays) {
-        return weekdays.map(formatWeekday).join(', ');
-      }
-      return intervalDays && intervalDays > 1
-        ? t('series.everyDays', { count: intervalDays })
-        : t('series.frequencies.daily');
-    },
+    formatSchedule: rule => `${formatFrequency(rule)} · ${listTimes(rule).join(', ')}`,
     listPeriodFacts: ({ startDate, endDate }) => [
       ...(startDate > today ? [t('carePlan.since', { date: formatDay(startDate) })] : []),
       ...(endDate ? [t('carePlan.until', { date: formatDay(endDate) })] : []),
@@ -59,7 +67,7 @@ export function useSeriesLabels(): SeriesLabels {
       const dates = listDates(startDate, endDate).filter(date => isRuleDate(schedule, date));
       const [firstDate] = dates;
       return firstDate
-        ? t('series.summary', {
+        ? t(dates.length === 1 ? 'series.daySummary' : 'series.summary', {
             count: dates.length * times.length,
             startDate: formatDay(firstDate),
             endDate: formatDay(dates.at(-1)!),

@@ -13,7 +13,12 @@ export const carePlan = {
   frequencyPlaceholder: 'Twice a day',
   startDate: 'First day',
   endDateHint: 'You are warned 7 days before, to get the prescription renewed.',
-  planNext: 'Plan its repeating visits next',
+  planning: {
+    label: 'Given at',
+    hint: 'You confirm the visits on the next screen.',
+    newSeries: 'New repeating visits',
+    later: 'Decide later',
+  },
   seriesFollows: 'The last day of its repeating visits changes too.',
   seriesLocked:
     'Its repeating visits are a colleague’s and will not change. Ask her or a coordinator.',

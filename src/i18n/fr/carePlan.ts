@@ -15,7 +15,12 @@ export const carePlan: typeof english = {
   frequencyPlaceholder: 'Matin et soir',
   startDate: 'Premier jour',
   endDateHint: 'Une alerte s’affiche 7 jours avant, pour faire renouveler l’ordonnance.',
-  planNext: 'Planifier ensuite ses passages',
+  planning: {
+    label: 'À faire lors de',
+    hint: 'Vous confirmez les passages à l’écran suivant.',
+    newSeries: 'Nouveaux passages',
+    later: 'Décider plus tard',
+  },
   seriesFollows: 'Le dernier jour de ses passages récurrents change aussi.',
   seriesLocked:
     'Ses passages récurrents sont ceux d’un collègue et ne changeront pas. Prévenez-le, ou un coordinateur.',

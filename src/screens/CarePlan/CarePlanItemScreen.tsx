@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ButtonRow,
   Card,
-  Checkbox,
+  ChoiceChips,
   DateField,
   FormTextField,
   Notice,
@@ -15,9 +15,11 @@ import { CareFormScreen } from '../../components/patients/CareFormScreen';
 import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
 import { RemovalButton } from '../../components/patients/RemovalButton';
 import { EndDateField } from '../../components/series/EndDateField';
+import { useSeriesLabels } from '../../components/series/useSeriesLabels';
 import { canPlanSeries, findSeriesEndingWith, hasEnded } from '../../domain/carePlan';
 import { type CarePlanItemInput, carePlanItemSchema } from '../../domain/careSchemas';
 import { addCivilDays } from '../../domain/civilDates';
+import { getPatientName } from '../../domain/entities';
 import { findNextDate } from '../../domain/recurrence';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../routes/types';
@@ -32,6 +34,10 @@ import { useToday } from '../../store/useToday';
 import { CareSuggestions } from './CareSuggestions';
 
 type Props = RootScreenProps<'CarePlanItem'>;
+
+// The choices, beside the ids of the patient's series, of the visits that give new care.
+const NEW_SERIES = 'new';
+const NO_SERIES = 'none';
 
 const EMPTY_TEXTS = { label: '', actCode: '', instructions: '', frequency: '' };
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -49,6 +55,7 @@ export function CarePlanItemScreen(props: Props): ReactNode {
 
 function CarePlanItemEditor({ navigation, route, care }: Props & { care: PatientCare }): ReactNode {
   const { t } = useTranslation();
+  const { formatSchedule } = useSeriesLabels();
   const { showToast } = useToast();
   const runAction = useRunAction();
   const member = useMembership();
@@ -56,9 +63,10 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
   const { patientId, itemId } = route.params;
   // The record as the form opened: a colleague's edit that arrives meanwhile is not overwritten.
   const [item] = useState(care.carePlan.find(({ id }) => id === itemId));
-  const [isPlanningNext, setIsPlanningNext] = useState(
-    !care.series.some(series => findNextDate(series, today)),
+  const currentSeries = care.series.filter(
+    series => findNextDate(series, today) && canPlanSeries(series, member),
   );
+  const [planning, setPlanning] = useState(currentSeries[0]?.id ?? NEW_SERIES);
   const form = useForm<CarePlanItemInput>({
     resolver: zodResolver(carePlanItemSchema),
     defaultValues: item ?? { ...EMPTY_TEXTS, startDate: today, endDate: null },
@@ -79,8 +87,9 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
       await runAction(updateCarePlanItem, { item, input });
     } else {
       const { id } = await runAction(createCarePlanItem, { ...input, patientId });
-      if (isPlanningNext) {
-        return () => navigation.replace('VisitSeries', { patientId, itemId: id });
+      if (planning !== NO_SERIES) {
+        const seriesId = planning === NEW_SERIES ? undefined : planning;
+        return () => navigation.replace('VisitSeries', { patientId, seriesId, itemId: id });
       }
     }
     showToast({ message: t('carePlan.saved') });
@@ -117,7 +126,7 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
         )
       }
     >
-      <Card>
+      <Card title={getPatientName(care.patient)}>
         <FormTextField
           control={control}
           name="label"
@@ -173,11 +182,17 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
         />
       </Card>
       {!item && (
-        <Card isList>
-          <Checkbox
-            label={t('carePlan.planNext')}
-            isChecked={isPlanningNext}
-            onChange={setIsPlanningNext}
+        <Card>
+          <ChoiceChips
+            label={t('carePlan.planning.label')}
+            hint={planning === NO_SERIES ? undefined : t('carePlan.planning.hint')}
+            options={[
+              ...currentSeries.map(series => ({ value: series.id, label: formatSchedule(series) })),
+              { value: NEW_SERIES, label: t('carePlan.planning.newSeries') },
+              { value: NO_SERIES, label: t('carePlan.planning.later') },
+            ]}
+            value={planning}
+            onChange={setPlanning}
           />
         </Card>
       )}

@@ -42,7 +42,7 @@ export function PatientHeader({ patient }: { patient: Patient }): ReactNode {
   return (
     <>
       <BackHeader
-        title={t('patients.detail.open')}
+        title={name}
         actions={
           <>
             <IconButton

@@ -8,7 +8,7 @@ import { useSeriesLabels } from '../../components/series/useSeriesLabels';
 import { formatColleagueName } from '../../components/Visit/names';
 import { canPlanSeries } from '../../domain/carePlan';
 import type { VisitSeries } from '../../domain/entities';
-import { findNextDate, listTimes } from '../../domain/recurrence';
+import { findNextDate } from '../../domain/recurrence';
 import { capitalize } from '../../i18n/formatters';
 import { useMembership } from '../../store/hooks';
 import type { PatientCare } from '../../store/queries/patientCareQueries';
@@ -49,7 +49,7 @@ function SeriesRow({ series }: { series: VisitSeries }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError } = useToast();
-  const { formatFrequency, listPeriodFacts } = useSeriesLabels();
+  const { formatSchedule, listPeriodFacts } = useSeriesLabels();
   const member = useMembership();
   const today = useToday();
   const { id: seriesId, patientId, practitionerId } = series;
@@ -68,7 +68,7 @@ function SeriesRow({ series }: { series: VisitSeries }): ReactNode {
   return (
     <ListRow
       icon={faRepeat}
-      title={`${formatFrequency(series)} · ${listTimes(series).join(', ')}`}
+      title={formatSchedule(series)}
       subtitle={[series.careItems.join(', '), capitalize(facts.join(' · '))]
         .filter(Boolean)
         .join('\n')}

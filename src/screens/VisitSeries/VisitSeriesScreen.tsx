@@ -24,10 +24,12 @@ type Props = RootScreenProps<'VisitSeries'>;
 
 export function VisitSeriesScreen(props: Props): ReactNode {
   const { t } = useTranslation();
+  const { patientId, itemId } = props.route.params;
   return (
     <PatientCareLoader
-      patientId={props.route.params.patientId}
+      patientId={patientId}
       title={t('series.title')}
+      isReady={({ carePlan }) => !itemId || carePlan.some(item => item.id === itemId)}
       renderScreen={care => <SeriesEditor {...props} care={care} />}
     />
   );

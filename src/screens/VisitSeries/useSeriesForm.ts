@@ -28,10 +28,16 @@ function getInitialInput(
 ): SeriesInput {
   const series = allSeries.find(({ id }) => id === seriesId);
   if (series) {
+    const addedItems = carePlan.filter(item => item.id === itemId);
+    const firstDate =
+      date ?? getLatestDate([today, series.startDate, ...addedItems.map(item => item.startDate)]);
     // Starting on a visit day keeps the rhythm of "every 2 days".
-    const firstDate = date ?? getLatestDate([today, series.startDate]);
     const startDate = findNextDate(series, firstDate) ?? firstDate;
-    return toSeriesInput(findRule(series, startDate) ?? series, startDate, series.endDate);
+    const input = toSeriesInput(findRule(series, startDate) ?? series, startDate, series.endDate);
+    return {
+      ...input,
+      carePlanItemIds: [...input.carePlanItemIds, ...addedItems.map(item => item.id)],
+    };
   }
   const plannedIds = allSeries.flatMap(other =>
     findNextDate(other, today) ? other.carePlanItemIds : [],
