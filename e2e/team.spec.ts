@@ -161,6 +161,25 @@ test('a drag that rests on an edge scrolls to a day that is out of view', async 
   await expect(lastCell).toHaveAccessibleName(/1 visit/);
 });
 
+test('on a tablet, a drag from inside a cell scrolls down to a colleague', async ({
+  practice,
+  openDevice,
+}) => {
+  await createDay(practice, practice.coordinator, 4);
+  const page = await openDevice(practice.coordinator, { viewport: { width: 1024, height: 600 } });
+  await openTab(page, 'Team');
+  const cell = getCell(page, 'Léa, today');
+  await expect(cell).not.toBeInViewport();
+
+  const touch = await holdTouch(page.getByTestId('cell-visit').first());
+  await touch.moveTo({ x: 100, y: 530 });
+  await expect(cell).toBeInViewport({ ratio: 1 });
+  await touch.moveTo(cell);
+  await touch.release();
+
+  await expect(cell).toHaveAccessibleName('Léa, today, 1 visit, 06:00');
+});
+
 test('a drop on an occupied time warns of the overlap', async ({ practice, openDevice }) => {
   await createVisitsToOnePatient(practice);
   const page = await openDevice(practice.coordinator);

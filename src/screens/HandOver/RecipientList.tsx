@@ -1,8 +1,9 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar, Divider, Icon, ListRow, Notice, Tag } from '../../components/common';
+import { AppText, Avatar, Divider, Icon, ListRow, Notice } from '../../components/common';
 import type { Practitioner } from '../../domain/entities';
 import { canReceiveVisits } from '../../domain/teamSchedule';
 import { findOverlappingVisits } from '../../domain/visitSchedule';
@@ -44,18 +45,18 @@ export function RecipientList({ rows, visits, isDisabled, onPress }: Props): Rea
       ownVisits.length > 0
         ? t('handOver.workload', { count: ownVisits.length })
         : t('handOver.free');
+    const details = [
+      practitioner.authSubject ? workload : t('handOver.notJoined'),
+      overlapCount > 0 && t('handOver.overlaps', { count: overlapCount }),
+    ];
     return (
       <ListRow
         title={practitioner.id === userId ? t('common.selfName', { name }) : name}
-        subtitle={practitioner.authSubject ? workload : t('handOver.notJoined')}
+        subtitle={details.filter(Boolean).join(' · ')}
         leading={<Avatar name={name} size={40} />}
         trailing={
           <>
-            {overlapCount > 0 && (
-              <View>
-                <Tag tone="warning" label={t('handOver.overlaps', { count: overlapCount })} />
-              </View>
-            )}
+            {overlapCount > 0 && <Icon icon={faTriangleExclamation} color="warning" />}
             <Icon icon={faArrowRight} color="primary" />
           </>
         }

@@ -15,7 +15,7 @@ interface Props {
   practitionerName: string;
   isSelected: boolean;
   isDropTarget: boolean;
-  /** Puts the first and the last time on one line. */
+  /** A wide row is tall and scrolls far from the top, so each of its cells names its day. */
   isWide: boolean;
   onSelect(cell: ScheduleCell): void;
 }
@@ -31,7 +31,7 @@ export const DayCell = memo(function DayCellContent({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDayInSentence } = useFormatters();
+  const { formatDayInSentence, formatRelativeDate } = useFormatters();
   const { practitionerId, date } = day;
   const times = day.visits
     .filter(visit => visit.status !== 'cancelled')
@@ -62,6 +62,7 @@ export const DayCell = memo(function DayCellContent({
       <View
         style={[
           styles.cell,
+          isWide && styles.wideCell,
           count === 0
             ? [styles.empty, { borderColor: colors.border }]
             : { backgroundColor: colors.primaryFill },
@@ -72,6 +73,11 @@ export const DayCell = memo(function DayCellContent({
           ],
         ]}
       >
+        {isWide && (
+          <AppText variant="captionStrong" color={isFilled ? 'onPrimary' : 'primary'} isCentered>
+            {formatRelativeDate(date)}
+          </AppText>
+        )}
         {count > 0 && (
           <AppText variant="heading" color={isFilled ? 'onPrimary' : 'text'}>
             {count}
@@ -98,7 +104,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget + spacing.sm,
     paddingVertical: 2,
   },
+  wideCell: { minHeight: sizes.touchTarget + spacing.xl },
   empty: { borderStyle: 'dashed' },
-  dropTarget: { borderStyle: 'solid', transform: [{ scale: 1.08 }] },
+  dropTarget: { borderStyle: 'solid', transform: [{ scale: 1.03 }] },
   detail: { fontSize: 12, lineHeight: 15 },
 });

@@ -53,21 +53,23 @@ export function ScheduleGrid(props: Props): ReactNode {
         scrollEventThrottle={16}
       >
         <View style={[styles.grid, { width: gridWidth }]}>
-          <View aria-hidden style={styles.dates}>
-            {schedule.dates.map(date => (
-              <AppText
-                key={date}
-                variant="captionStrong"
-                color={date === today ? 'primary' : 'textMuted'}
-                isCentered
-                style={[styles.date, !isWide && styles.narrowDate]}
-              >
-                {date === today
-                  ? t('team.todayColumn')
-                  : `${capitalize(formatDate(date, 'weekday')).replace('.', '')} ${formatDate(date, 'dayOfMonth')}`}
-              </AppText>
-            ))}
-          </View>
+          {!isWide && (
+            <View aria-hidden style={styles.dates}>
+              {schedule.dates.map(date => (
+                <AppText
+                  key={date}
+                  variant="captionStrong"
+                  color={date === today ? 'primary' : 'textMuted'}
+                  isCentered
+                  style={styles.date}
+                >
+                  {date === today
+                    ? t('team.todayColumn')
+                    : `${capitalize(formatDate(date, 'weekday')).replace('.', '')} ${formatDate(date, 'dayOfMonth')}`}
+                </AppText>
+              ))}
+            </View>
+          )}
           {schedule.rows.map(row => (
             <PractitionerRow
               key={row.id}
@@ -91,8 +93,7 @@ export function ScheduleGrid(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm, paddingVertical: 0 },
-  grid: { paddingBottom: spacing.md, paddingTop: spacing.md },
-  dates: { flexDirection: 'row' },
-  date: { flex: 1 },
-  narrowDate: { fontSize: 12 },
+  grid: { paddingBottom: spacing.md },
+  dates: { flexDirection: 'row', paddingTop: spacing.md },
+  date: { flex: 1, fontSize: 12 },
 });

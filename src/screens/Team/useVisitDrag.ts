@@ -142,8 +142,8 @@ export function useVisitDrag(schedule: Schedule, isListBelowGrid: boolean): Visi
     () => ({
       surface,
       pointer,
-      start: visitId => void handlers.current.startDrag(visitId),
-      end: (...parameters) => void handlers.current.endDrag(...parameters),
+      start: visitId => handlers.current.startDrag(visitId),
+      end: (...parameters) => handlers.current.endDrag(...parameters),
     }),
     [pointer, surface],
   );
