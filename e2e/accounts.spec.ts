@@ -1,21 +1,11 @@
 import type { Page } from '@playwright/test';
-import {
-  createAccount,
-  createLogin,
-  fillField,
-  isStoredOnDevice,
-  pressButton,
-} from './support/accounts';
+import { createAccount, createLogin, fillField, isStoredOnDevice } from './support/accounts';
 import { goOffline, goOnline, signIn, waitUntilSynced } from './support/device';
 import { expect, test } from './support/fixtures';
 import { readMailedCode, readMailedJoinCode } from './support/mail';
-import {
-  createPatient,
-  createRecords,
-  createVisits,
-  type Login,
-  queryServer,
-} from './support/practice';
+import { pickDateTime } from './support/pickDateTime';
+import { createPatient, createVisits, type Login } from './support/practice';
+import { pressButton } from './support/pressButton';
 
 const EMPTY_DAY_MESSAGE = 'No visits planned for this day.';
 
@@ -44,27 +34,24 @@ async function completeNextVisit(page: Page): Promise<void> {
   await pressButton(page, /^Complete/);
 }
 
-/** Gives each nurse a visit to one patient today. */
-async function planSharedPatient(coordinator: Login, colleague: Login): Promise<void> {
-  const [patientId] = await createRecords(coordinator, 'patient', [
-    {
-      firstName: 'Odette',
-      lastName: 'Marchand',
-      birthDate: '1942-03-09',
-      address: '1 quai Duguay',
-    },
-  ]);
-  const visits = await queryServer(
-    `SELECT id AS "practitionerId", to_char(now() AT TIME ZONE 'Europe/Paris', 'YYYY-MM-DD') AS date
-     FROM practitioners WHERE email = ANY($1)`,
-    [[coordinator.email, colleague.email]],
-  );
-  const fields = { patientId, time: '10:00', durationMin: 15, careItems: ['Dressing'] };
-  await createRecords(
-    coordinator,
-    'visit',
-    visits.map(visit => ({ ...visit, ...fields })),
-  );
+async function openPatientPicker(page: Page): Promise<void> {
+  await pressButton(page, 'New appointment');
+  await pressButton(page, /^Patient, /);
+}
+
+async function enterNewPatient(page: Page): Promise<void> {
+  await pressButton(page, 'New patient');
+  await fillField(page, 'Last name', 'Marchand');
+  await fillField(page, 'First name', 'Odette');
+  await page.getByLabel('Date of birth').pressSequentially('09031942');
+  await fillField(page, 'Address', '1 quai Duguay, 44000 Nantes');
+  await pressButton(page, 'Save patient');
+}
+
+async function saveAppointment(page: Page, time: string): Promise<void> {
+  await pickDateTime(page, 'Time', time);
+  await page.getByRole('textbox', { name: 'Care' }).fill('Dressing');
+  await pressButton(page, 'Add to round');
 }
 
 test('acceptance 1: a new install signs in, joins and shows the empty day', async ({
@@ -102,7 +89,13 @@ test('two nurses start a practice without any seed, and see each other’s visit
 
   await pressButton(founderPage, 'Back');
   await founderPage.getByRole('tab', { name: 'Round' }).click();
-  await planSharedPatient(founder, colleague);
+  await openPatientPicker(founderPage);
+  await enterNewPatient(founderPage);
+  await saveAppointment(founderPage, '08:00');
+  await openPatientPicker(colleaguePage);
+  await pressButton(colleaguePage, /Marchand/);
+  await saveAppointment(colleaguePage, '18:00');
+
   await completeNextVisit(founderPage);
   await expect(colleaguePage.getByText(/Visited by Anne/)).toBeVisible({ timeout: 30_000 });
   await completeNextVisit(colleaguePage);

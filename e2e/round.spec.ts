@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { dragByTouch, goOffline, goOnline, restartApp, waitUntilSynced } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createPatient, createVisits, queryServer, type TestPractice } from './support/practice';
+import { pressButton } from './support/pressButton';
 
 const FIRST_NAMES = ['Odette', 'Henri', 'Paul', 'Simone'];
 
@@ -14,10 +15,6 @@ async function createRound(practice: TestPractice) {
     practice,
     patientIds.map((patientId, index) => ({ patientId, time: `${9 + index}:00`.padStart(5, '0') })),
   );
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function addNote(page: Page, text: string, { forNextVisit = false } = {}) {

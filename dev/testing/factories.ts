@@ -30,6 +30,7 @@ export function buildPractice(fields: Partial<Practice> = {}): Practice {
     phoneRegion: 'FR',
     postcode: '44000',
     exportDelayMin: 30,
+    needsMemberReview: false,
     ...fields,
   };
 }

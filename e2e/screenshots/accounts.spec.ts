@@ -1,8 +1,9 @@
 import { formatJoinCode } from '../../src/domain/accountSchemas';
-import { createAccount, createLogin, fillField, pressButton } from '../support/accounts';
+import { createAccount, createLogin, fillField } from '../support/accounts';
 import { goOffline, signIn } from '../support/device';
 import { expect } from '../support/fixtures';
-import { postJson, getAccessToken } from '../support/practice';
+import { getAccessToken, postJson, queryServer } from '../support/practice';
+import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
 
 test('sign-in and sign-up', async ({ openScreen, capture, strings: { auth, errors } }) => {
@@ -62,13 +63,13 @@ test('settings', async ({ openScreen, capture, practice, strings }) => {
     [settings.changePassword.title, 'settings-password'],
     [settings.deleteAccount.title, 'settings-delete-account'],
   ] as const) {
-    await pressButton(page, rowName);
+    await pressButton(page, new RegExp(rowName));
     await capture(page, fileName);
     await pressButton(page, common.back);
   }
 
   await goOffline(page);
-  await pressButton(page, devices.description);
+  await pressButton(page, new RegExp(devices.description));
   await expect(page.getByRole('button', { name: common.retry })).toBeVisible();
   await capture(page, 'devices-offline');
   await pressButton(page, common.back);
@@ -85,7 +86,7 @@ test('members', async ({ openScreen, capture, seededPractice: practice, strings 
   const page = await openScreen(practice.coordinator);
   await page.getByRole('tab', { name: common.tabs.settings }).click();
 
-  await pressButton(page, settings.membersDescription);
+  await pressButton(page, new RegExp(settings.membersDescription));
   await expect(page.getByText(members.request.title)).toBeVisible();
   await capture(page, 'members');
   await expect(page.getByText(formatJoinCode(practice.joinCode))).toBeAttached();
@@ -96,8 +97,18 @@ test('members', async ({ openScreen, capture, seededPractice: practice, strings 
   await capture(page, 'members-invite');
   await pressButton(page, common.back);
 
-  await pressButton(page, 'Léa Martin');
+  await pressButton(page, /Léa Martin/);
   await capture(page, 'member');
   await pressButton(page, members.deactivate.action);
   await capture(page, 'member-deactivate');
+});
+
+test('member review', async ({ openScreen, capture, practice, strings: { members } }) => {
+  await queryServer('UPDATE practices SET needs_member_review = true WHERE id = $1', [practice.id]);
+  const page = await openScreen(practice.coordinator);
+  await capture(page, 'round-member-review');
+
+  await pressButton(page, members.review.open);
+  await expect(page.getByText(members.review.instructions)).toBeVisible();
+  await capture(page, 'members-review');
 });

@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 import { addCivilDays } from '../../src/domain/civilDates';
 import { goOffline } from '../support/device';
 import { createPatient, createRecords, createVisits } from '../support/practice';
+import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function chooseDate(page: Page, labels: { chooseDate: string; done: string }, date: string) {
   await pressButton(page, labels.chooseDate);

@@ -20,11 +20,6 @@ export async function createAccount(name: string, displayName: string): Promise<
   return login;
 }
 
-/** Presses the button named `name`. A string also matches a row that has a subtitle. */
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
-}
-
 export function fillField(page: Page, label: string, text: string): Promise<void> {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 }

@@ -4,6 +4,7 @@ from typer.testing import CliRunner
 from tests.accounts.requests import get_membership, sign_in
 from tests.responses import get_error
 from tournelle.cli import app as cli
+from tournelle.config import get_settings
 
 pytestmark = pytest.mark.usefixtures("inbox")
 
@@ -72,3 +73,26 @@ def test_invalidate_tokens_asks_only_coordinators_for_a_review(
 
     assert len(inbox.messages) == 1
     assert "review the members" in inbox.read_subject(coordinator_client.account.email)
+
+
+def test_invalidate_tokens_flags_the_practice_for_a_review(sign_in_as, coordinator):
+    run_command("invalidate-tokens")
+
+    assert get_membership(sign_in_as(coordinator))["practice"]["needsMemberReview"]
+
+
+def test_coordinator_ends_the_review(sign_in_as, coordinator):
+    run_command("invalidate-tokens")
+    coordinator_client = sign_in_as(coordinator)
+
+    coordinator_client.patch("/practices/current", json={"needsMemberReview": False})
+
+    assert not get_membership(coordinator_client)["practice"]["needsMemberReview"]
+
+
+def test_invalidate_tokens_succeeds_without_smtp(monkeypatch, coordinator_client):
+    monkeypatch.setattr(get_settings(), "smtp_url", None)
+
+    result = run_command("invalidate-tokens")
+
+    assert (result.exit_code, "SMTP_URL" in result.output) == (0, True)

@@ -111,17 +111,24 @@ def invalidate_tokens() -> None:
         session.exec(delete(EmailCode))
         revoke_all_keys(session)
         session.commit()
+        flag_member_reviews(session)
         typer.echo(f"Signed out {device_count} devices, and revoked the practice keys")
         try:
-            mail_count = request_member_reviews(session)
-        except ServiceUnavailableError:
-            raise SystemExit(
-                "Cannot reach REDIS_URL to mail coordinators: run this again"
-            ) from None
+            mail_count = mail_member_reviews(session)
+        except ServiceUnavailableError as error:
+            typer.echo(f"{error.message}: coordinators get the review request in the app only")
+            return
     typer.echo(f"Asked {mail_count} coordinators to review their members")
 
 
-def request_member_reviews(session: Session) -> int:
+def flag_member_reviews(session: Session) -> None:
+    for practice in session.exec(select(Practice)).all():
+        with open_writer(session, practice_id=practice.id) as writer:
+            writer.update_row(practice, {"needs_member_review": True}, author=Author())
+        session.commit()
+
+
+def mail_member_reviews(session: Session) -> int:
     mail_count = 0
     for practice in session.exec(select(Practice)).all():
         for account in list_coordinator_accounts(session, practice_id=practice.id):

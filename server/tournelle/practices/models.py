@@ -27,6 +27,7 @@ class Practice(SyncedRow, table=True):
     phone_region: str = "FR"
     postcode: str = ""
     export_delay_min: int = 30
+    needs_member_review: bool = False
 
 
 class Practitioner(PracticeRow, table=True):

@@ -15,6 +15,9 @@ class PracticeRecord(SyncedRecord):
     phone_region: str
     postcode: str
     export_delay_min: int
+    needs_member_review: bool = Field(
+        description="True from a server restore until a coordinator has reviewed the members."
+    )
 
 
 class PractitionerRecord(SyncedRecord):

@@ -48,6 +48,7 @@ class UpdatePracticeRequest(ChangedFields):
     time_zone: TimeZone = OMITTED
     phone_region: PhoneRegion = OMITTED
     postcode: Postcode = OMITTED
+    needs_member_review: bool = OMITTED
 
 
 class UpdateProfileRequest(ChangedFields):

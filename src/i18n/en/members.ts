@@ -25,6 +25,15 @@ export const members = {
     accessEnded: 'Access ended',
     inactive: 'Inactive',
   },
+  review: {
+    title: 'Check who has access',
+    reason: 'The server was restored from a backup. Recent access changes may be undone.',
+    open: 'Check',
+    instructions:
+      'Deactivate anyone who has left, revoke lost devices again, and change the join code.',
+    confirm: 'All checked',
+    done: 'Access checked.',
+  },
   request: {
     title: 'Asks to join',
     approve: 'Approve',

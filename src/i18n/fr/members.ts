@@ -27,6 +27,15 @@ export const members: typeof english = {
     accessEnded: 'Accès terminé',
     inactive: 'Inactif',
   },
+  review: {
+    title: 'Vérifiez les accès',
+    reason: 'Le serveur a été restauré. Des changements d’accès récents ont pu être annulés.',
+    open: 'Vérifier',
+    instructions:
+      'Désactivez les personnes parties, révoquez à nouveau les appareils perdus et changez le code du cabinet.',
+    confirm: 'C’est fait',
+    done: 'Accès vérifiés.',
+  },
   request: {
     title: 'Demande à vous rejoindre',
     approve: 'Accepter',

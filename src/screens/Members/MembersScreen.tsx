@@ -2,6 +2,7 @@ import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberList } from '../../components/account/useMemberList';
+import { useOutcomeToast } from '../../components/account/useOutcomeToast';
 import {
   BackHeader,
   Button,
@@ -12,14 +13,17 @@ import {
   Screen,
 } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
-import type { MemberSummary } from '../../store/queries/memberQueries';
+import { type MemberSummary, useUpdatePracticeMutation } from '../../store/queries/memberQueries';
 import { JoinRequestCard } from './JoinRequestCard';
+import { MemberReviewNotice } from './MemberReviewNotice';
 import { MemberRow } from './MemberRow';
 import { PracticeCodeCard } from './PracticeCodeCard';
 
 export function MembersScreen({ navigation }: RootScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation();
   const { memberList, error, refetch } = useMemberList();
+  const reportOutcome = useOutcomeToast();
+  const [updatePractice] = useUpdatePracticeMutation();
   const header = <BackHeader title={t('members.title')} />;
   if (!memberList) {
     return (
@@ -31,6 +35,8 @@ export function MembersScreen({ navigation }: RootScreenProps<'Members'>): React
 
   const selectMembers = (...statuses: MemberSummary['status'][]): MemberSummary[] =>
     memberList.members.filter(({ status }) => statuses.includes(status));
+  const endReview = (): Promise<void> =>
+    reportOutcome(updatePractice({ needsMemberReview: false }), t('members.review.done'));
 
   return (
     <Screen
@@ -43,6 +49,10 @@ export function MembersScreen({ navigation }: RootScreenProps<'Members'>): React
         />
       }
     >
+      <MemberReviewNotice
+        message={t('members.review.instructions')}
+        action={{ label: t('members.review.confirm'), onPress: endReview }}
+      />
       {selectMembers('awaitingApproval').map(({ practitioner }) => (
         <JoinRequestCard key={practitioner.id} practitioner={practitioner} />
       ))}

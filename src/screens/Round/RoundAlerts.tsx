@@ -8,6 +8,7 @@ import { useAppSelector, useSyncBanner } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { useGetConflictsQuery } from '../../store/queries/syncQueries';
 import { RoundChangesCard } from '../HandOver/RoundChangesCard';
+import { MemberReviewNotice } from '../Members/MemberReviewNotice';
 
 interface Props {
   unfinishedItems: readonly RoundItem[];
@@ -56,6 +57,10 @@ export function RoundAlerts({ unfinishedItems, onOpenVisit }: Props): ReactNode 
           action={reviewAction}
         />
       )}
+      <MemberReviewNotice
+        message={t('members.review.reason')}
+        action={{ label: t('members.review.open'), onPress: () => navigation.navigate('Members') }}
+      />
       {isClockWrong && <Notice tone="warning" message={t('round.alerts.wrongClock')} />}
     </>
   );
