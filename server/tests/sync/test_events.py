@@ -12,12 +12,10 @@ from sqlalchemy import text
 
 from tests import factories
 from tests.changes import build_start, pull_page, push_change
-from tournelle.accounts.models import Device
-from tournelle.clock import get_current_time
+from tests.fixtures.accounts import PASSWORD
 from tournelle.config import get_settings
 from tournelle.main import create_app
 from tournelle.sync import events
-from tournelle.sync.notifications import notify_access_change
 
 
 @pytest.fixture
@@ -94,13 +92,23 @@ def test_deactivation_closes_the_stream(open_stream, session, nurse, nurse_clien
     assert len(list(stream)) <= 2
 
 
-def test_device_revocation_closes_the_stream(open_stream, session, practice, nurse_client):
+def test_device_revocation_closes_the_stream(open_stream, coordinator_client, nurse_client):
     stream = open_stream(nurse_client)
     next(stream)
 
-    session.get(Device, nurse_client.device_id).revoked_at = get_current_time()
-    notify_access_change(session, practice_id=practice.id)
-    session.commit()
+    coordinator_client.post(f"/devices/{nurse_client.device_id}/revoke")
+
+    assert len(list(stream)) <= 1
+
+
+def test_password_change_closes_the_stream_of_another_device(
+    open_stream, sign_in_as, nurse, nurse_client
+):
+    stream = open_stream(nurse_client)
+    next(stream)
+
+    body = {"currentPassword": PASSWORD, "newPassword": "un tout autre secret"}
+    sign_in_as(nurse).post("/auth/change-password", json=body)
 
     assert len(list(stream)) <= 1
 
