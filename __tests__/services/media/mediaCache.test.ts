@@ -138,6 +138,27 @@ describe('purge', () => {
     expect(await listStoredIds()).toEqual([id]);
   });
 
+  test('removes a prefetched image once its patient is no longer due', async () => {
+    practice.addVisit();
+    addPhoto(practice);
+    await device.sync();
+
+    await syncAfterDays(1);
+
+    expect(await listStoredIds()).toEqual([]);
+  });
+
+  test('removes a prefetched photo once its site has a later one', async () => {
+    practice.addVisit();
+    addPhoto(practice, { takenAt: '2027-01-01T08:00:00Z' });
+    await device.sync();
+    const { id } = addPhoto(practice, { takenAt: '2027-01-08T08:00:00Z' });
+
+    await device.sync();
+
+    expect(await listStoredIds()).toEqual([id]);
+  });
+
   test('removes the copy of a photo that its author has deleted', async () => {
     const { id } = addPhoto(practice);
     await loadImage(device, id);
@@ -166,4 +187,14 @@ test('sign-out erases downloaded images and keeps pending ones', async () => {
   await device.session.signOut();
 
   expect(await listStoredIds()).toEqual([pendingId]);
+});
+
+test('sign-out erases prefetched images', async () => {
+  practice.addVisit();
+  addPhoto(practice);
+  await device.sync();
+
+  await device.session.signOut();
+
+  expect(await listStoredIds()).toEqual([]);
 });

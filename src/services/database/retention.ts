@@ -47,3 +47,13 @@ export async function eraseServerRecords(transaction: Transaction): Promise<void
   await storedRoundChanges.update(transaction, { changes: [] });
   await rebuildChangedRecords(transaction, await listChanges(transaction, { states: ['pending'] }));
 }
+
+/** Deletes the changes and the image rows that the server has confirmed. Unsent work stays. */
+export async function deleteConfirmedWork({ query }: Transaction): Promise<void> {
+  await query.deleteFrom('changes').where('state', 'in', ['sent', 'conflict']).execute();
+  const unsentIds = query
+    .selectFrom('mediaFiles')
+    .select('entityId')
+    .where('state', '=', 'pending');
+  await query.deleteFrom('mediaFiles').where('entityId', 'not in', unsentIds).execute();
+}

@@ -6,8 +6,9 @@ import type { Transaction } from '../database/database';
 import type { UploadQueue } from '../sync/uploadQueue';
 import { downloadImage } from './mediaApi';
 import {
-  deleteCachedFiles,
+  deleteDownloadedFiles,
   deleteEntityFiles,
+  type DownloadState,
   type ImageKey,
   listFiles,
   type MediaFile,
@@ -38,8 +39,7 @@ export class MediaCache implements UploadQueue {
     if (storedUri) {
       return storedUri;
     }
-    const content = await downloadImage({ ...this.dependencies, signal }, key);
-    await this.storage.storeDownload(key, content);
+    await this.downloadFile(key, 'cached', signal);
     const uri = await this.storage.findUri(key);
     if (!uri) {
       throw new AppError('not_found', `entityId ${key.entityId} was deleted during its download.`);
@@ -65,8 +65,17 @@ export class MediaCache implements UploadQueue {
   async requeueAfterRestore(): Promise<void> {}
 
   async eraseCache(): Promise<void> {
-    await this.dependencies.database.write(deleteCachedFiles);
+    await this.dependencies.database.write(deleteDownloadedFiles);
     await this.storage.collectGarbage();
+  }
+
+  private async downloadFile(
+    key: ImageKey,
+    state: DownloadState,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const content = await downloadImage({ ...this.dependencies, signal }, key);
+    await this.storage.storeDownload(key, content, state);
   }
 
   private async findStoredUri(key: ImageKey): Promise<string | null> {
@@ -88,7 +97,7 @@ export class MediaCache implements UploadQueue {
         return false;
       }
       const isDeleted = state === 'cached' && !visibleRecords.has(entityId);
-      return isDeleted || (transferredAtMs ?? 0) <= oldestTimeMs;
+      return isDeleted || state === 'prefetched' || (transferredAtMs ?? 0) <= oldestTimeMs;
     }
 
     // A document's pages go together, so its retention runs from the upload of the last one.
@@ -109,7 +118,10 @@ export class MediaCache implements UploadQueue {
       if (signal.aborted || (await fileSystem.getFreeByteCount()) < MIN_FREE_BYTE_COUNT) {
         return;
       }
-      const errorCode = await this.loadImage(key, signal).then(() => null, getErrorCode);
+      const errorCode = await this.downloadFile(key, 'prefetched', signal).then(
+        () => null,
+        getErrorCode,
+      );
       if (errorCode === 'network_error' || errorCode === 'timeout') {
         return;
       }

@@ -12,15 +12,24 @@ export interface ImageKey {
   variant: 'original' | 'scor' | 'thumbnail';
 }
 
+/** A `cached` file was downloaded for a screen, and a `prefetched` one for the next rounds. */
+export type DownloadState = 'cached' | 'prefetched';
+
+const DOWNLOAD_STATES: readonly MediaFile['state'][] = ['cached', 'prefetched'];
+
 /** A row of the `mediaFiles` table. A file without a row is garbage. */
 export interface MediaFile extends ImageKey {
-  /** `pending` and `uploaded` files were captured on this device; `cached` ones were downloaded. */
-  state: 'pending' | 'uploaded' | 'cached';
+  /** `pending` and `uploaded` files were captured on this device. */
+  state: 'pending' | 'uploaded' | DownloadState;
   byteCount: number;
   /** The server's time at the upload or download, from which the retention runs. */
   transferredAtMs: number | null;
   /** Why the last upload attempt failed. */
   errorCode: string | null;
+}
+
+export function isDownloaded(file: MediaFile): boolean {
+  return DOWNLOAD_STATES.includes(file.state);
 }
 
 export function listFiles({ query }: Reader): Promise<MediaFile[]> {
@@ -110,7 +119,7 @@ export async function deleteEntityFiles(
   }
 }
 
-export async function deleteCachedFiles({ query, changedTables }: Transaction): Promise<void> {
-  await query.deleteFrom('mediaFiles').where('state', '=', 'cached').execute();
+export async function deleteDownloadedFiles({ query, changedTables }: Transaction): Promise<void> {
+  await query.deleteFrom('mediaFiles').where('state', 'in', DOWNLOAD_STATES).execute();
   changedTables.add('mediaFiles');
 }

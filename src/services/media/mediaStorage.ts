@@ -6,7 +6,14 @@ import type { FileSystem, FormDataFile } from '../platform/fileSystem';
 import type { ImageFile } from '../platform/imageProcessor';
 import { storedSyncProgress } from '../sync/syncProgress';
 import { detectFullStorage } from './imagePreparation';
-import { hasFile, type ImageKey, insertFiles, listFiles, type MediaFile } from './mediaFiles';
+import {
+  type DownloadState,
+  hasFile,
+  type ImageKey,
+  insertFiles,
+  listFiles,
+  type MediaFile,
+} from './mediaFiles';
 
 export interface MediaDependencies {
   api: ApiClient;
@@ -44,7 +51,7 @@ export class MediaStorage {
     });
   }
 
-  storeDownload(key: ImageKey, content: Uint8Array): Promise<void> {
+  storeDownload(key: ImageKey, content: Uint8Array, state: DownloadState): Promise<void> {
     const { database, fileSystem } = this.dependencies;
     const writtenKeys: ImageKey[] = [];
     return this.writeFiles(writtenKeys, async () => {
@@ -57,7 +64,7 @@ export class MediaStorage {
       await database.write(async transaction => {
         const transferredAtMs = await this.readServerTime(transaction);
         const columns = { byteCount: content.length, transferredAtMs, errorCode: null };
-        await insertFiles(transaction, [{ ...key, ...columns, state: 'cached' }]);
+        await insertFiles(transaction, [{ ...key, ...columns, state }]);
       });
     });
   }

@@ -17,12 +17,8 @@ import {
   type SignOutReason,
 } from './sessionState';
 import { SessionStorage } from './sessionStorage';
-import {
-  eraseWorkspace,
-  getWorkspaceAccess,
-  Workspace,
-  type WorkspaceDependencies,
-} from './workspace';
+import { getWorkspaceAccess, Workspace, type WorkspaceDependencies } from './workspace';
+import { pruneErasedWorkspaces, replaceCachedWorkspace } from './workspaceErasure';
 
 /** Only these answers end a session. A network or keychain error never does. */
 const SIGN_OUT_REASONS: Record<string, SignOutReason> = {
@@ -159,6 +155,8 @@ export class Session {
     if (!storage.value.identity) {
       await this.clearTokens();
     }
+    // A failure only postpones the pruning to the next launch.
+    await pruneErasedWorkspaces(this.dependencies, storage).catch(() => {});
     this.unsubscribers = [
       api.failures.subscribe(errorCode => this.handleRequestFailure(errorCode)),
       platform.connectivity.subscribe(() => this.workspace?.handleNetworkChange()),
@@ -207,10 +205,7 @@ export class Session {
       }
       // After an expiry the same nurse usually signs in again, so the cache waits for her.
       if (cachedWorkspaceName !== readableName && signOutReason !== 'expired') {
-        if (cachedWorkspaceName) {
-          await eraseWorkspace(this.dependencies, cachedWorkspaceName);
-        }
-        await storage.update({ cachedWorkspaceName: readableName });
+        await replaceCachedWorkspace(this.dependencies, storage, readableName);
       }
       if (access && !this.workspace) {
         this.setWorkspace(await Workspace.open(this.dependencies, access));

@@ -13,6 +13,8 @@ export interface StoredSession {
   signOutReason: SignOutReason | null;
   /** The workspace that may hold patient data. It is cleared only once that data is erased. */
   cachedWorkspaceName: string | null;
+  /** When each workspace that still holds confirmed work was erased, in epoch milliseconds. */
+  eraseTimesByWorkspace: Record<string, number>;
 }
 
 const storedSession = new StoredValue<StoredSession>('session', {
@@ -20,6 +22,7 @@ const storedSession = new StoredValue<StoredSession>('session', {
   identity: null,
   signOutReason: null,
   cachedWorkspaceName: null,
+  eraseTimesByWorkspace: {},
 });
 
 /**

@@ -9,7 +9,12 @@ import {
 } from '../../domain/media';
 import { listChanges } from '../../services/database/repositories/changes';
 import { listRecords } from '../../services/database/repositories/records';
-import { type ImageKey, listFiles, type MediaFile } from '../../services/media/mediaFiles';
+import {
+  type ImageKey,
+  isDownloaded,
+  listFiles,
+  type MediaFile,
+} from '../../services/media/mediaFiles';
 import { getMediaCache } from '../../services/media/mediaQueues';
 import { listMediaRecords, listPatientMediaRecords } from '../../services/media/mediaRecords';
 import { databaseApi, defineQuery, type QueryContext } from '../databaseApi';
@@ -42,7 +47,7 @@ async function readPatientMedia(
 }
 
 async function readUploads({ reader }: QueryContext): Promise<Upload[]> {
-  const capturedFiles = (await listFiles(reader)).filter(file => file.state !== 'cached');
+  const capturedFiles = (await listFiles(reader)).filter(file => !isDownloaded(file));
   const pagesById = groupBy(capturedFiles, file => file.entityId);
   // Sync Status already lists these as refused changes.
   const rejectedChanges = await listChanges(reader, { states: ['rejected'] });

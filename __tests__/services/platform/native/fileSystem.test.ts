@@ -65,7 +65,10 @@ test('offers no upload for a missing file', async () => {
 
 test.each([
   ['ios', ['/tmp/photo.jpg', '/caches/resized.jpeg', '/documents/DOCUMENT_SCAN_0.jpg']],
-  ['android', ['/caches/resized.JPEG', '/caches/mlkit_docscan_ui_client/1.jpg']],
+  [
+    'android',
+    ['/caches/resized.JPEG', '/caches/picked.avif', '/caches/mlkit_docscan_ui_client/1.jpg'],
+  ],
 ] as const)('deletes only the temporary images on %s', async (os, temporaryPaths) => {
   jest.replaceProperty(Platform, 'OS', os);
   mockFiles(

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '../fileSystem';
 
-const IMAGE_FILE_NAME = /\.(jpe?g|png|heic|heif|webp|gif)$/i;
+/** The gallery picker's copy keeps the format of the original. */
+const IMAGE_FILE_NAME = /\.(jpe?g|png|hei[cf]|avif|webp|gif|bmp|tiff?|dng)$/i;
 
 /** Android's manifest disables backups; iOS excludes this directory when it is created. */
 function getMediaDirectory(): string {
