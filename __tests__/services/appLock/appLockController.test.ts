@@ -101,3 +101,10 @@ test('it never locks on a device without a screen lock', async () => {
 
   expect(await getStatusInForeground(controller)).toBe('unlocked');
 });
+
+test('the timeout decides when the availability check fails', async () => {
+  const { controller, platform } = await createIdleDevice(30);
+  platform.appLock.isAvailable.mockRejectedValue(new Error('E_INTERNAL_ERROR'));
+
+  expect(await getStatusInForeground(controller)).toBe('locked');
+});

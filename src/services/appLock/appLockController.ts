@@ -44,7 +44,9 @@ export class AppLockController {
   async enterForeground(): Promise<void> {
     this.isInForeground = true;
     this.loading ??= this.loadStoredState();
-    const [isAvailable] = await Promise.all([this.platform.appLock.isAvailable(), this.loading]);
+    // If the check fails the lock still applies; otherwise `status` would stay `undecided`.
+    const availability = this.platform.appLock.isAvailable().catch(() => true);
+    const [isAvailable] = await Promise.all([availability, this.loading]);
     this.updateState({ isAvailable });
 
     if (!this.isInForeground) {
