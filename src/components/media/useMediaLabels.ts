@@ -7,7 +7,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useMembership } from '../../store/hooks';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
 
-
 interface MediaLabels {
   getCaptureDate(record: MediaRecord): string;
   /** "Yesterday" */
