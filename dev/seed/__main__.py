@@ -5,6 +5,7 @@ from pathlib import Path
 
 from sqlmodel import Session, select
 
+from dev.seed.media import seed_media
 from dev.seed.members import LOGINS, Team, create_accounts, create_team
 from dev.seed.rounds import NURSE_COUNT, seed_rounds
 from tournelle.accounts.service import find_account
@@ -43,6 +44,7 @@ def seed_database() -> None:
             create_practices(session)
         team = read_team(session)
         seed_rounds(session, team)
+        seed_media(session, team.practice)
         session.commit()
         key = json.loads(PRACTICE_KEY_PATH.read_text())["key"]
         set_key(session, practice_id=team.practice.id, key=key)
