@@ -12,7 +12,7 @@ import { AppNavigator } from './routes/AppNavigator';
 import type { Platform } from './services/platform/platform';
 import { getServices } from './services/services';
 import { useAppSelector, useServices } from './store/hooks';
-import { createStore } from './store/store';
+import { connectStore, createStore } from './store/store';
 import { useAppLifecycle } from './store/useAppLifecycle';
 
 export function App({ platform }: { platform: Platform }): ReactNode {
@@ -20,6 +20,8 @@ export function App({ platform }: { platform: Platform }): ReactNode {
     void i18n.changeLanguage(selectLanguage(platform.deviceInfo.languageTags));
     return createStore(getServices(platform));
   });
+  // Android unmounts the app when it recreates the activity, while the services live on.
+  useEffect(() => connectStore(store, getServices(platform)), [platform, store]);
   return (
     <PlatformContext value={platform}>
       <Provider store={store}>

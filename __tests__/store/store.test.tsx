@@ -12,7 +12,7 @@ import { startVisit } from '../../src/services/actions/visitStatusActions';
 import { useSyncBanner } from '../../src/store/hooks';
 import { useGetPreferencesQuery } from '../../src/store/queries/practiceQueries';
 import { useGetOverlapsQuery, useGetVisitDetailQuery } from '../../src/store/queries/visitQueries';
-import { createStore } from '../../src/store/store';
+import { connectStore, createStore } from '../../src/store/store';
 import { useRound } from '../../src/store/useRound';
 
 let practice: TestPractice;
@@ -29,6 +29,7 @@ afterEach(() => {
 
 function renderStoreHook<Result>(device: TestDevice, useHook: () => Result) {
   const store = createStore(device.services);
+  connectStore(store, device.services);
   const wrapper = ({ children }: { children: React.ReactNode }) => (
     <Provider store={store}>{children}</Provider>
   );

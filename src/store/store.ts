@@ -19,8 +19,9 @@ export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
+/** The store stays empty until `connectStore` is called. */
 export function createStore(services: Services): AppStore {
-  const store = configureStore({
+  return configureStore({
     reducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -31,19 +32,25 @@ export function createStore(services: Services): AppStore {
       }).concat(databaseApi.middleware, serverApi.middleware),
     devTools: false,
   });
-  const { session } = services;
+}
+
+/** Keeps `store` in step with the session, until the returned function is called. */
+export function connectStore(store: AppStore, { session }: Services): () => void {
   store.dispatch(sessionChanged(session.state));
-  session.states.subscribe(state => store.dispatch(sessionChanged(state)));
+  const unsubscribeFromStates = session.states.subscribe(state =>
+    store.dispatch(sessionChanged(state)),
+  );
 
   let disconnectWorkspace = connectWorkspace(store, session.workspace);
-  session.workspaces.subscribe(workspace => {
+  const unsubscribeFromWorkspaces = session.workspaces.subscribe(workspace => {
     disconnectWorkspace();
-    // No result of one workspace may be shown in another.
-    store.dispatch(databaseApi.util.resetApiState());
-    store.dispatch(serverApi.util.resetApiState());
     disconnectWorkspace = connectWorkspace(store, workspace);
   });
-  return store;
+  return () => {
+    unsubscribeFromStates();
+    unsubscribeFromWorkspaces();
+    disconnectWorkspace();
+  };
 }
 
 function connectWorkspace({ dispatch }: AppStore, workspace: Workspace | null): () => void {
@@ -54,5 +61,10 @@ function connectWorkspace({ dispatch }: AppStore, workspace: Workspace | null): 
       dispatch(databaseApi.util.invalidateTags([...tables])),
     ),
   ];
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe?.());
+    // No result of one workspace may be shown in another.
+    dispatch(databaseApi.util.resetApiState());
+    dispatch(serverApi.util.resetApiState());
+  };
 }
