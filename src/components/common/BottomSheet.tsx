@@ -1,13 +1,14 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { ConfirmPanel } from './ConfirmDialog';
 import { useDiscardPrompt } from './DiscardGuard';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -80,9 +81,7 @@ export function BottomSheet({
             onPress={requestClose}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
       {isConfirmingDiscard && (

@@ -5,6 +5,7 @@ import { useTheme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { IconText } from './IconText';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -20,6 +21,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAlertAnnouncement(error && `${label}, ${error}`);
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textMuted">

@@ -12,6 +12,7 @@ import { AppText } from './AppText';
 import type { IconDefinition } from './Icon';
 import { IconText } from './IconText';
 import { Touchable } from './Touchable';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconDefinition> = {
   primary: faCircleInfo,
@@ -41,6 +42,7 @@ export function Notice({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const isAlert = tone === 'warning' || tone === 'danger';
+  useAlertAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}>
       <View

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { LockCover } from './LockCover';
+import { usePauseToasts } from './Toast';
+
+/** False inside an `Overlay` until the platform has presented it. */
+export const IsWindowShownContext = createContext(true);
 
 interface Props {
   label: string;
@@ -13,6 +17,8 @@ interface Props {
 /** A modal layer over a scrim, whose content stays clear of the keyboard. */
 export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const [isShown, setIsShown] = useState(false);
+  usePauseToasts();
   return (
     <Modal
       aria-label={label}
@@ -20,6 +26,7 @@ export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
+      onShow={() => setIsShown(true)}
       onRequestClose={onRequestClose}
     >
       <LockCover>
@@ -33,7 +40,7 @@ export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
             onPress={onRequestClose}
             style={StyleSheet.absoluteFill}
           />
-          {children}
+          <IsWindowShownContext value={isShown}>{children}</IsWindowShownContext>
         </KeyboardAvoidingView>
       </LockCover>
     </Modal>

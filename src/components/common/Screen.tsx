@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
+import { FormScrollView } from './FormScrollView';
 
 interface Props {
   /** A `TabHeader` or a `BackHeader`. */
@@ -35,12 +36,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Props)
         ]}
       >
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentStyle={[styles.column, styles.content]}>{children}</FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -24,8 +24,10 @@ interface ToastContent extends ToastOptions {
 
 interface Toasts {
   showToast(options: ToastOptions): void;
-  /** Shows the user's words for `error`. An open sheet covers toasts: use a `Notice` there. */
+  /** Shows the user's words for `error`. In a sheet, use a `Notice`: toasts wait until it closes. */
   showError(error: unknown): void;
+  /** Holds toasts back until the returned function is called. */
+  pauseToasts(): () => void;
 }
 
 const ToastContext = createContext<Toasts | null>(null);
@@ -38,12 +40,24 @@ export function useToast(): Toasts {
   return toasts;
 }
 
+/** Holds toasts back while the caller is mounted, since one would expire unseen under a modal. */
+export function usePauseToasts(): void {
+  const toasts = useContext(ToastContext);
+  useEffect(() => toasts?.pauseToasts(), [toasts]);
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<ToastContent | null>(null);
+  const [latestToast, setToast] = useState<ToastContent | null>(null);
+  const [pauseCount, setPauseCount] = useState(0);
+  const toast = pauseCount === 0 ? latestToast : null;
   const toasts = useMemo<Toasts>(
     () => ({
       showToast: setToast,
       showError: error => setToast({ message: getErrorMessage(error), isError: true }),
+      pauseToasts() {
+        setPauseCount(count => count + 1);
+        return () => setPauseCount(count => count - 1);
+      },
     }),
     [],
   );
