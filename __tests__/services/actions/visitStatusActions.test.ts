@@ -34,6 +34,15 @@ function addStartedVisit(fields = {}) {
 }
 
 describe('start', () => {
+  test('a visit of a later day is refused', async () => {
+    const { id: visitId } = practice.addVisit({ date: '2027-01-13' });
+    const device = await createOfflineDevice(practice);
+
+    await expect(device.run(startVisit, { visitId })).rejects.toMatchObject({
+      code: 'visit_in_future',
+    });
+  });
+
   test('a second tap neither completes the visit nor queues a change', async () => {
     const { id: visitId } = practice.addVisit();
     const device = await createOfflineDevice(practice);

@@ -23,6 +23,7 @@ export const errors = {
   timeout: 'The server is taking too long to answer. Please try again.',
   too_long: 'This text is too long. Shorten it.',
   too_many_care_items: 'A visit can have at most 50 care items.',
+  visit_in_future: 'This visit is planned for a later day. Move it to today to start it.',
   visit_not_movable: 'Done and cancelled visits cannot be moved.',
   planning_right_required: 'Planning right required',
   required: 'Fill in this field.',

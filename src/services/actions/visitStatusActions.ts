@@ -28,6 +28,9 @@ export async function startVisit(context: ActionContext, { visitId }: VisitInput
   const visit = await getPermittedVisit(context, 'start', visitId);
   // Going from done to inProgress is a reopen, which has its own rules.
   assertStatus(context, visit, 'planned');
+  if (visit.date > context.today) {
+    throw new AppError('visit_in_future', `Visit date ${visit.date} is after ${context.today}.`);
+  }
   await updateRecord(context, 'visit', visitId, { status: 'inProgress', startedAt: context.now });
 }
 
