@@ -21,3 +21,11 @@ export function getCareItems(
     })
   );
 }
+
+/** Identifies a visit's care item in a way that survives an edit of the other items. */
+export function getCareItemKey(
+  visit: Pick<Visit, 'careItems' | 'carePlanItemIds'>,
+  index: number,
+): string {
+  return visit.carePlanItemIds[index] ?? visit.careItems[index] ?? '';
+}

@@ -108,6 +108,18 @@ test('an unticked care item stays unticked after a restart, and is recorded as n
   ]);
 });
 
+test('an unticked care item stays the same one when a colleague edits the list', async () => {
+  const visit = practice.addVisit({ status: 'inProgress', careItems: ['Dressing', 'Injection'] });
+  const device = await launchApp();
+  await press('Injection', 'checkbox');
+
+  practice.server.records.save('visit', { ...visit, careItems: ['Injection', 'Blood test'] });
+  await act(() => device.reconnect());
+
+  expect(await screen.findByRole('checkbox', { name: 'Blood test' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Injection' })).not.toBeChecked();
+});
+
 test('completing a visit acknowledges the note that its card displayed', async () => {
   const visit = practice.addVisit({ status: 'inProgress' });
   const note = practice.addNote({ text: 'Hold insulin.', forNextVisit: true });

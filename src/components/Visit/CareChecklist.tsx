@@ -4,6 +4,7 @@ import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getCareItemKey } from '../../domain/careItems';
 import type { CareItem } from '../../domain/entities';
 import { toggleCareItem } from '../../services/actions/careChecklistActions';
 import { useRunAction } from '../../store/hooks';
@@ -40,7 +41,10 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
               trailing={renderTrailing(careItem, index)}
               isChecked={careItem.isPerformed}
               onChange={() =>
-                runAction(toggleCareItem, { visitId: item.id, index }).catch(showError)
+                runAction(toggleCareItem, {
+                  visitId: item.id,
+                  key: getCareItemKey(item.visit, index),
+                }).catch(showError)
               }
             />
           ) : (

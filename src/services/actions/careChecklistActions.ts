@@ -5,17 +5,15 @@ import type { ActionContext } from './action';
 /** Ticks or unticks a care item of an open visit, and forgets the visits that no longer exist. */
 export async function toggleCareItem(
   { transaction }: ActionContext,
-  { visitId, index }: { visitId: string; index: number },
+  { visitId, key }: { visitId: string; key: string },
 ): Promise<void> {
-  const { indexesByVisitId } = await storedSkippedCare.read(transaction);
-  const visits = await listRecords(transaction, 'visit', Object.keys(indexesByVisitId));
-  const indexes = indexesByVisitId[visitId] ?? [];
+  const { keysByVisitId } = await storedSkippedCare.read(transaction);
+  const visits = await listRecords(transaction, 'visit', Object.keys(keysByVisitId));
+  const keys = keysByVisitId[visitId] ?? [];
   await storedSkippedCare.update(transaction, {
-    indexesByVisitId: {
-      ...Object.fromEntries(visits.map(({ id }) => [id, indexesByVisitId[id] ?? []])),
-      [visitId]: indexes.includes(index)
-        ? indexes.filter(other => other !== index)
-        : [...indexes, index],
+    keysByVisitId: {
+      ...Object.fromEntries(visits.map(({ id }) => [id, keysByVisitId[id] ?? []])),
+      [visitId]: keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key],
     },
   });
 }

@@ -6,7 +6,7 @@ export const { useGetSkippedCareQuery } = databaseApi.injectEndpoints({
     getSkippedCare: build.query(
       defineQuery(
         ['keyValues'],
-        async ({ reader }) => (await storedSkippedCare.read(reader)).indexesByVisitId,
+        async ({ reader }) => (await storedSkippedCare.read(reader)).keysByVisitId,
       ),
     ),
   }),

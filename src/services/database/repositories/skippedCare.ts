@@ -1,7 +1,7 @@
 import { StoredValue } from '../keyValues';
 
-/** The indexes of the care items that the user unticked, by visit id. They never sync. */
-export const storedSkippedCare = new StoredValue<{ indexesByVisitId: Record<string, number[]> }>(
+/** The keys of the care items that the user unticked, by visit id. They never sync. */
+export const storedSkippedCare = new StoredValue<{ keysByVisitId: Record<string, string[]> }>(
   'skippedCare',
-  { indexesByVisitId: {} },
+  { keysByVisitId: {} },
 );
