@@ -91,6 +91,32 @@ describe('dates', () => {
 });
 
 describe('list', () => {
+  test('the evening tab chosen last night is not kept in the morning', async () => {
+    for (const date of ['2027-01-12', '2027-01-13']) {
+      practice.addVisit({ date, time: '06:30' });
+      practice.addVisit({ date, time: '18:00' });
+    }
+    practice.clock.setTime('2027-01-12T22:59:00.000Z');
+    await launchApp();
+    await press('Evening · 1', 'tab');
+
+    await act(() => practice.clock.advance(120_000));
+
+    expect(await screen.findByText('Next · 06:30')).toBeOnTheScreen();
+  });
+
+  test('the evening still comes up by itself after a look at its tab', async () => {
+    practice.addVisit({ status: 'inProgress' });
+    addVisitTo('Henri', { time: '18:00' });
+    await launchApp();
+    await press('Evening · 1', 'tab');
+    await press('Morning · 1', 'tab');
+
+    await press('Complete');
+
+    expect(await screen.findByText('Next · 18:00')).toBeOnTheScreen();
+  });
+
   test('finished visits are collapsed until asked for', async () => {
     addVisitTo('Henri', { time: '07:00', status: 'done' });
     practice.addVisit();

@@ -4,7 +4,7 @@ import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faPenToSquare } from '@fortawesome/free-solid-svg-icons/faPenToSquare';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -38,7 +38,7 @@ interface Props {
 }
 
 /** The next visit with Start, or a started one with its care items and Complete. */
-export function CurrentVisitCard({
+export const CurrentVisitCard = memo(function CurrentVisitCardContent({
   item,
   progress,
   onOpen,
@@ -143,7 +143,7 @@ export function CurrentVisitCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -28,6 +28,10 @@ interface Props {
   selectedVisitId: string | undefined;
   onChangePeriod(period: DayPeriod): void;
   onOpenVisit(visitId: string): void;
+  /** Called when a card's button starts or completes a visit. */
+  onStep(): void;
+  /** Puts a "+" button in the toolbar. */
+  onAddAppointment?(): void;
 }
 
 export function RoundList({
@@ -37,6 +41,8 @@ export function RoundList({
   selectedVisitId,
   onChangePeriod,
   onOpenVisit,
+  onStep,
+  onAddAppointment,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { period, periodCounts, finishedItems, startedItems, plannedItems } = layout;
@@ -46,7 +52,13 @@ export function RoundList({
   const [finishedExpansion, setFinishedExpansion] = useState<boolean | null>(null);
   const [noteItem, setNoteItem] = useState<RoundItem | null>(null);
   const listRef = useRef<ReorderableListHandle>(null);
-  const revealCard = useCallback((card: View) => listRef.current?.revealView(card), []);
+  const handleStep = useCallback(
+    (card: View) => {
+      listRef.current?.revealView(card);
+      onStep();
+    },
+    [onStep],
+  );
 
   const canReorder = plannedItems.length > 1;
   const isReordering = canReorder && isReorderRequested;
@@ -64,7 +76,7 @@ export function RoundList({
         progress={progress}
         onOpen={onOpenVisit}
         onAddNote={setNoteItem}
-        onStep={revealCard}
+        onStep={handleStep}
         onLongPress={startDrag}
       />
     ) : (
@@ -114,6 +126,7 @@ export function RoundList({
           canReorder={canReorder}
           isReordering={isReordering}
           onToggleReordering={() => setIsReorderRequested(!isReordering)}
+          onAddAppointment={onAddAppointment}
         />
         {isReordering && (
           <KeepOrderButton items={plannedItems} onKept={() => setIsReorderRequested(false)} />
@@ -126,7 +139,7 @@ export function RoundList({
 
   return (
     // A step shifts the layout, so the second tap of a double tap could land on any control.
-    <View style={[styles.fill, progress.isLocked && styles.locked]}>
+    <View collapsable={false} style={[styles.fill, progress.isLocked && styles.locked]}>
       <ReorderableList
         ref={listRef}
         items={plannedItems}

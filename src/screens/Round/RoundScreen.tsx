@@ -1,6 +1,7 @@
 import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   BackHeader,
   EmptyState,
@@ -16,9 +17,12 @@ import { useRound } from '../../store/useRound';
 import { useToday } from '../../store/useToday';
 import { VisitDetailView } from '../Visit/VisitDetailView';
 import { RoundHeader } from './RoundHeader';
-import { getRoundLayout } from './roundLayout';
+import { getCurrentPeriod, getRoundLayout } from './roundLayout';
 import { RoundList } from './RoundList';
 import { RoundPlaceholder } from './RoundPlaceholder';
+
+/** In a shorter window, a floating button would cover Start or Complete. */
+const FLOATING_BUTTON_MIN_WINDOW_HEIGHT = 760;
 
 /** What the user chose. A null field follows the calendar or the round's progress. */
 interface Selection {
@@ -28,8 +32,18 @@ interface Selection {
 }
 
 export function RoundScreen({ navigation }: TabScreenProps<'Round'>): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
+  // The key keeps last night's selection from opening the evening round in the morning.
+  return <RoundView key={today} today={today} navigation={navigation} />;
+}
+
+interface RoundViewProps extends Pick<TabScreenProps<'Round'>, 'navigation'> {
+  today: CivilDate;
+}
+
+function RoundView({ today, navigation }: RoundViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const isTwoPane = useIsTwoPane();
   const [selection, setSelection] = useState<Selection>({
     date: null,
@@ -54,6 +68,21 @@ export function RoundScreen({ navigation }: TabScreenProps<'Round'>): ReactNode 
     [isTwoPane, navigation],
   );
 
+  // The detail pane returns to the current visit, so that no photo goes to another patient.
+  const clearSelectedVisit = useCallback(
+    () => setSelection(current => (current.visitId ? { ...current, visitId: null } : current)),
+    [],
+  );
+
+  function choosePeriod(period: DayPeriod): void {
+    // Going back to the period under way lets the list follow the round's progress again.
+    const isCurrentPeriod = period === getCurrentPeriod(items ?? []);
+    setSelection({ ...selection, period: isCurrentPeriod ? null : period, visitId: null });
+  }
+
+  const addAppointment = (): void => navigation.navigate('NewAppointment', { date });
+  const hasFloatingButton = !items?.length || height >= FLOATING_BUTTON_MIN_WINDOW_HEIGHT;
+
   const list = (
     <Screen
       isScrollable={false}
@@ -73,16 +102,17 @@ export function RoundScreen({ navigation }: TabScreenProps<'Round'>): ReactNode 
           layout={layout}
           isToday={date === today}
           selectedVisitId={isTwoPane ? detailVisitId : undefined}
-          onChangePeriod={period => setSelection({ ...selection, period, visitId: null })}
+          onChangePeriod={choosePeriod}
+          onStep={clearSelectedVisit}
+          onAddAppointment={hasFloatingButton ? undefined : addAppointment}
           onOpenVisit={openVisit}
         />
       ) : (
         <RoundPlaceholder {...roundResult} onOpenVisit={openVisit} />
       )}
-      <FloatingButton
-        label={t('round.newAppointment')}
-        onPress={() => navigation.navigate('NewAppointment', { date })}
-      />
+      {hasFloatingButton && (
+        <FloatingButton label={t('round.newAppointment')} onPress={addAppointment} />
+      )}
     </Screen>
   );
 

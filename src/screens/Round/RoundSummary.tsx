@@ -40,6 +40,7 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
             count={round.unreadNoteCount}
             label={t('round.summary.newNotes')}
             color="instruction"
+            isAccessible={false}
           />
         </Touchable>
       </Card>
@@ -51,13 +52,16 @@ function Figure({
   count,
   label,
   color,
+  isAccessible = true,
 }: {
   count: number;
   label: string;
   color: ColorName;
+  /** False inside a button, which TalkBack would otherwise read without its text. */
+  isAccessible?: boolean;
 }): ReactNode {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible={isAccessible} style={styles.figure}>
       <AppText variant="title" color={color}>
         {count}
       </AppText>

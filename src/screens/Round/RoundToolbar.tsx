@@ -1,11 +1,12 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faSort } from '@fortawesome/free-solid-svg-icons/faSort';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, IconText, Touchable } from '../../components/common';
+import { AppText, Button, IconButton, IconText, Touchable } from '../../components/common';
 import { sizes, spacing } from '../../styles/tokens';
 
 interface Props {
@@ -15,12 +16,13 @@ interface Props {
   canReorder: boolean;
   isReordering: boolean;
   onToggleReordering(): void;
+  onAddAppointment?(): void;
 }
 
 export function RoundToolbar(props: Props): ReactNode {
   const { t } = useTranslation();
-  const { finishedCount, isFinishedExpanded, canReorder, isReordering } = props;
-  if (finishedCount === 0 && !canReorder) {
+  const { finishedCount, isFinishedExpanded, canReorder, isReordering, onAddAppointment } = props;
+  if (finishedCount === 0 && !canReorder && !onAddAppointment) {
     return null;
   }
   return (
@@ -54,6 +56,9 @@ export function RoundToolbar(props: Props): ReactNode {
           accessibilityLabel={isReordering ? t('round.reorder.finish') : undefined}
           onPress={props.onToggleReordering}
         />
+      )}
+      {onAddAppointment && !isReordering && (
+        <IconButton icon={faPlus} label={t('round.newAppointment')} onPress={onAddAppointment} />
       )}
     </View>
   );

@@ -19,7 +19,7 @@ function getPeriod(item: RoundItem): DayPeriod {
  * Returns the period that the nurse is working on. It follows her progress instead of the clock:
  * a late morning stays on screen, and a skipped morning visit does not hide a started evening.
  */
-function getCurrentPeriod(items: readonly RoundItem[]): DayPeriod {
+export function getCurrentPeriod(items: readonly RoundItem[]): DayPeriod {
   const eveningItems = items.filter(item => getPeriod(item) === 'evening');
   const hasEveningBegun = eveningItems.some(item => item.displayedStatus === 'done');
   const isPlanned = (item: RoundItem): boolean => item.displayedStatus === 'planned';
