@@ -183,7 +183,7 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
       </Card>
       {!item && (
         <Card>
-          <ChoiceChips
+          <ChoiceChips<string>
             label={t('carePlan.planning.label')}
             hint={planning === NO_SERIES ? undefined : t('carePlan.planning.hint')}
             options={[
