@@ -25,7 +25,7 @@ export interface TemporaryStack extends StackOptions {
   destroy(): Promise<void>;
 }
 
-async function findFreePorts(): Promise<Ports> {
+export async function findFreePorts(): Promise<Ports> {
   const ports = { ...DEFAULT_PORTS };
   for (const service of Object.keys(ports) as (keyof Ports)[]) {
     ports[service] = await getPort();
