@@ -204,6 +204,17 @@ def test_completion_withdraws_the_conflict_of_its_deleted_start(
     assert pull_page(nurse_client)["conflicts"] == []
 
 
+def test_completion_keeps_the_conflict_of_a_cancellation_on_a_second_device(
+    visit, nurse, nurse_client, sign_in_as
+):
+    push_changes(sign_in_as(nurse), *build_cancellation(visit, "07:00"))
+
+    push_changes(nurse_client, build_start(visit), build_completion(visit))
+
+    [conflict] = pull_page(nurse_client)["conflicts"]
+    assert conflict["losingValues"]["status"] == "cancelled"
+
+
 def test_reopen_returns_the_visit_to_in_progress(visit, nurse_client):
     completion = build_completion(visit)
 

@@ -11,7 +11,7 @@ from tournelle.errors import ConflictError, ErrorCode
 from tournelle.practices.models import Practitioner
 from tournelle.sync.authorship import MAX_CLOCK_LEAD, Author, FieldWrite
 from tournelle.sync.base import ExportState, Values
-from tournelle.sync.conflicts import AuthoredValues, create_conflict
+from tournelle.sync.conflicts import AuthoredValues, convert_to_record_fields, create_conflict
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.merge import Merge, has_priority, split_merge_groups
 from tournelle.sync.models import Conflict, ConflictType
@@ -20,7 +20,6 @@ from tournelle.sync.serialization import convert_to_json
 from tournelle.visits.checks import check_permission
 from tournelle.visits.history import get_intended_values, parse_stored_values, was_assigned
 from tournelle.visits.models import (
-    ASSIGNMENT_COLUMNS,
     NOT_COMPLETED_VALUES,
     STATUS_COLUMNS,
     Visit,
@@ -31,7 +30,8 @@ from tournelle.visits.rules import VisitAction
 
 # What a double care alert shows of each completion.
 ALERT_COLUMNS = ("patient_id", "practitioner_id", "date", "time", "status", "completed_at")
-SUPERSEDED_FIELDS = {to_camel(name) for name in (*STATUS_COLUMNS, *ASSIGNMENT_COLUMNS, "order")}
+# A completion replaces these fields of a lost start or move, whatever their values.
+REPLACED_FIELDS = {to_camel(name) for name in (*STATUS_COLUMNS, "order")}
 
 
 def complete_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
@@ -43,7 +43,7 @@ def complete_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
     status_values = build_status_values(context, edit, visit, completion_key)
     assignment = get_intended_values(context, edit, visit, ("date", "time"))
     assignment["practitioner_id"] = context.practitioner.id
-    delete_superseded_conflicts(context, edit, visit)
+    delete_superseded_conflicts(context, edit, visit, assignment)
     if can_complete(context, edit, visit):
         apply_completion(context, edit, visit, status_values, assignment)
     else:
@@ -58,11 +58,17 @@ def is_current_completion(context: PushContext, visit: Visit, completion_key: da
     )
 
 
-def delete_superseded_conflicts(context: PushContext, edit: Edit, visit: Visit) -> None:
-    """Withdraw the conflicts of the author's start and moves, which her completion now carries."""
+def delete_superseded_conflicts(
+    context: PushContext, edit: Edit, visit: Visit, assignment: Values
+) -> None:
+    """Withdraw the conflicts of the author's start and moves, which her completion now carries.
+
+    A cancellation or another move that she made on a second device stays lost, and stays reported.
+    """
     column_names = ("status", "date", "practitioner_id", "deleted_at")
     if not any(edit.get_concurrent_write(visit, name) for name in column_names):
         return
+    carried_fields = convert_to_record_fields(assignment)
     for conflict in context.writer.find_rows(
         Conflict,
         Conflict.entity_id == visit.id,
@@ -70,7 +76,11 @@ def delete_superseded_conflicts(context: PushContext, edit: Edit, visit: Visit) 
         Conflict.type == ConflictType.EDIT,
         Conflict.rev > edit.base_rev,
     ):
-        if conflict.losing_values.keys() <= SUPERSEDED_FIELDS:
+        lost_fields = conflict.losing_values
+        if lost_fields.get("status") != VisitStatus.CANCELLED and all(
+            name in REPLACED_FIELDS or (name, value) in carried_fields.items()
+            for name, value in lost_fields.items()
+        ):
             context.writer.delete_row(conflict, author=Author(is_generated=True))
 
 
