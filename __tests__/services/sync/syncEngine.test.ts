@@ -171,6 +171,39 @@ describe.each([
   });
 });
 
+describe('a device whose clock is reset to 1970 while it is offline', () => {
+  async function createResetDevice() {
+    const device = await createOfflineDevice(practice);
+    device.clockErrorMs = -Date.parse(TEST_NOW);
+    await device.restart();
+    return device;
+  }
+
+  test('warns the user', async () => {
+    expect((await createResetDevice()).syncState.isClockWrong).toBe(true);
+  });
+
+  test('stamps changes with the time of its last pull', async () => {
+    const { id: visitId } = practice.addVisit();
+    const device = await createResetDevice();
+
+    await device.run(startVisit, { visitId });
+
+    expect(await device.listChanges('pending')).toMatchObject([{ queuedAt: TEST_NOW }]);
+  });
+
+  test('keeps its sent changes for a server restore', async () => {
+    const { id: visitId } = practice.addVisit();
+    const device = await createResetDevice();
+    await device.run(startVisit, { visitId });
+    await device.reconnect();
+
+    await device.restart();
+
+    expect(await device.listChanges('sent')).toHaveLength(1);
+  });
+});
+
 describe('an upload queue', () => {
   async function openEngine(uploadPending: UploadQueue['uploadPending']) {
     const device = await createSignedInDevice(practice);

@@ -52,10 +52,12 @@ export class ServerClock {
       return 0;
     }
     const { offsetMs, serverTimeMs } = this.measurement;
+    const deviceTimeMs = this.deviceClock.now();
     // The user corrected a clock that was months off, and the device has not synced since.
     const isCorrected =
       Math.abs(offsetMs) > CORRECTION_THRESHOLD_MS &&
-      Math.abs(this.deviceClock.now() - serverTimeMs) < CORRECTION_THRESHOLD_MS / 2;
-    return isCorrected ? 0 : offsetMs;
+      Math.abs(deviceTimeMs - serverTimeMs) < CORRECTION_THRESHOLD_MS / 2;
+    // A clock that was set back since, such as to 1970, cannot make it earlier than the last pull.
+    return Math.max(isCorrected ? 0 : offsetMs, serverTimeMs - deviceTimeMs);
   }
 }
