@@ -53,8 +53,8 @@ async function startDevelopmentStack(): Promise<void> {
     processes.map(definition => ({ ...definition, env: environment })),
     { cwd: ROOT_DIRECTORY, killOthersOn: ['failure'], prefixColors: ['auto'] },
   );
-  const resources = [`http-get://127.0.0.1:${options.ports.preview}/api/health`];
-  void waitOn({ resources, delay: 3000 }).then(() => printLogins(environment));
+  const resources = [`tcp:127.0.0.1:${options.ports.preview}`, `${environment.API_URL}/health`];
+  void waitOn({ resources }).then(() => printLogins(environment));
   await result.catch(() => {
     throw new Error('A service stopped: its output is above.');
   });
