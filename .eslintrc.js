@@ -28,6 +28,15 @@ const NATIVE_ONLY_IMPORTS = {
   message: 'Only src/services/platform/native may import a native-only library.',
 };
 
+const PACKAGE_INDEX_IMPORTS = [
+  '@fortawesome/free-solid-svg-icons',
+  'date-fns',
+  'date-fns/locale',
+].map(name => ({
+  name,
+  message: 'Import the single module: Metro bundles all that an index exports.',
+}));
+
 /** Returns the rules that forbid imports from the given layers or packages, and from dev/. */
 function restrictImports(...group) {
   const patterns = [DEV_IMPORTS, NATIVE_ONLY_IMPORTS];
@@ -37,7 +46,7 @@ function restrictImports(...group) {
       message: 'Imports point one way: screens, then components and store, services, domain.',
     });
   }
-  return { 'no-restricted-imports': ['error', { patterns }] };
+  return { 'no-restricted-imports': ['error', { paths: PACKAGE_INDEX_IMPORTS, patterns }] };
 }
 
 const SCREEN_LAYER = ['**/screens/**'];
@@ -75,7 +84,12 @@ module.exports = {
     { files: ['src/services/**'], rules: restrictImports(...UI_LAYERS) },
     {
       files: ['src/services/platform/native/**'],
-      rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { paths: PACKAGE_INDEX_IMPORTS, patterns: [DEV_IMPORTS] },
+        ],
+      },
     },
     {
       files: ['src/domain/**'],

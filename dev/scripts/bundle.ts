@@ -39,9 +39,9 @@ function findForbiddenSources(sourceMapPath: string): string[] {
 
 function compileBundle(bundlePath: string, bytecodePath: string): void {
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  // As in the Gradle and Xcode builds, the source map replaces the bytecode's debug information.
+  const flags = ['-O', '-output-source-map', '-w', '-emit-binary'];
+  execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
 }
 
 function formatFileSize(filePath: string): string {

@@ -1,5 +1,6 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -7,12 +8,12 @@ import type { DateTimePicker, DateTimePickerProps } from '../dateTimePicker';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 /** A day without a daylight saving transition, so that every time of day exists. */
-const REFERENCE_DATE = new Date(2001, 0, 15);
+const REFERENCE_DATE = '2001-01-15';
 /** iOS has no 24-hour option, and takes the clock format from the locale. */
 const TIME_LOCALE = 'en-GB';
 
 function parseValue({ mode, value }: DateTimePickerProps): Date {
-  return parse(value, VALUE_FORMATS[mode], REFERENCE_DATE);
+  return parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value}`);
 }
 
 function reportValue({ mode, onChange }: DateTimePickerProps, date: Date): void {
