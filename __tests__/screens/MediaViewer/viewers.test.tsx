@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDocument, addPhoto } from '../../../dev/testing/media';
 import { press, renderApp } from '../../../dev/testing/renderApp';
 import { createSignedInDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
+import { getMediaCache } from '../../../src/services/media/mediaQueues';
 
 let practice: TestPractice;
 
@@ -40,6 +41,19 @@ describe('document', () => {
     await press('Black and white', 'tab');
 
     expect(await findImageUri('Page 1 of 1')).toMatch(/_1_scor\.png$/);
+  });
+
+  test('downloads a page again if it was purged since it was last shown', async () => {
+    const { id } = addDocument(practice);
+    const device = await openFromVisit(/Prescription/);
+    await findImageUri('Page 1 of 1');
+    await press('Back');
+    await act(() => getMediaCache(device.workspace).eraseCache());
+
+    await press(/Prescription/);
+
+    await findImageUri('Page 1 of 1');
+    expect(device.network.listRequests(`GET /media/${id}/pages/1`)).toHaveLength(2);
   });
 
   test('explains an image that needs a signal', async () => {

@@ -77,8 +77,12 @@ export const { useGetPatientMediaQuery, useGetUploadsQuery } = databaseApi.injec
 export const { useLoadImageQuery } = serverApi.injectEndpoints({
   endpoints: build => ({
     /** Resolves to the URI of a local file. */
-    loadImage: build.query<string, ImageKey>(
-      defineRequest(({ session }, key) => getMediaCache(session.getWorkspace()).loadImage(key)),
-    ),
+    loadImage: build.query<string, ImageKey>({
+      ...defineRequest(({ session }, key: ImageKey) =>
+        getMediaCache(session.getWorkspace()).loadImage(key),
+      ),
+      // The purge can delete the file before the image is shown again.
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
