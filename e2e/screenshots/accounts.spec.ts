@@ -59,6 +59,7 @@ test('settings', async ({ openScreen, capture, practice, strings }) => {
 
   for (const [rowName, fileName] of [
     ['Camille Durand', 'settings-profile'],
+    ['^Cabinet des Lilas', 'settings-practice'],
     [devices.description, 'devices'],
     [settings.changePassword.title, 'settings-password'],
     [settings.deleteAccount.title, 'settings-delete-account'],

@@ -168,6 +168,34 @@ describe('deactivation', () => {
   });
 });
 
+test('the visits of an expired locum are handed over without deactivating her', async () => {
+  members[1]!.status = 'accessEnded';
+  const requests = recordRequests(
+    practice,
+    `POST /practices/members/${practice.nurse.id}/hand-over`,
+  );
+  await openMembers();
+  await press(/^Léa Martin/);
+  await press(/^Hand over visits/);
+
+  await press('Camille Robert', 'radio');
+  await press('Hand over');
+
+  expect(requests).toEqual([{ successorId: practice.coordinator.id }]);
+});
+
+test('a coordinator sets the export delay', async () => {
+  const requests = recordRequests(practice, 'PATCH /practices/current');
+  await openSettings(practice, practice.coordinator);
+  await press(/^Cabinet des Lilas/);
+
+  await press(/^Delay before export/);
+  await press('2 hours', 'radio');
+  await press('Save');
+
+  expect(requests).toMatchObject([{ exportDelayMin: 120 }]);
+});
+
 test('offline, the members are not shown as if they were current', async () => {
   const device = await openSettings(practice, practice.coordinator);
   device.network.goOffline();

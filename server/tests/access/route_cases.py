@@ -69,6 +69,10 @@ def send_invitation(target):
     return {"json": {"email": "nora@example.com", "displayName": "Nora"}}
 
 
+def send_successor(target):
+    return {"json": {"successorId": str(target.client.account.practitioner_id)}}
+
+
 def send_period(target):
     today = factories.get_today()
     return {"params": {"startDate": today, "endDate": today}}
@@ -116,6 +120,7 @@ CASES = {
     "GET /practices/members/{practitioner_id}/devices": Case(Level.COORDINATOR),
     "POST /practices/members/{practitioner_id}/activate": Case(Level.COORDINATOR),
     "POST /practices/members/{practitioner_id}/deactivate": Case(Level.COORDINATOR, send_json()),
+    "POST /practices/members/{practitioner_id}/hand-over": Case(Level.COORDINATOR, send_successor),
     # Sync and visits
     "GET /sync": Case(Level.MEMBER, lambda target: {"params": {"since": 0}}),
     "POST /sync/changes": Case(Level.PUSHING_MEMBER, send_changes),

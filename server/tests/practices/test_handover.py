@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests import factories
+from tests.accounts.requests import get_membership
 from tests.responses import get_error
 from tournelle.visits.models import VisitSeries, VisitStatus
 
@@ -85,3 +86,24 @@ def test_member_list_counts_upcoming_visits(session, coordinator_client, patient
     members = coordinator_client.get("/practices/members").json()["members"]
 
     assert [member["upcomingVisitCount"] for member in members] == [0, 1]
+
+
+@pytest.fixture
+def hand_over_locum(session, coordinator_client, nurse, colleague):
+    factories.update_row(session, nurse, access_end_date=factories.get_today() - timedelta(days=1))
+    body = {"successorId": str(colleague.id)}
+    return lambda: coordinator_client.post(f"/practices/members/{nurse.id}/hand-over", json=body)
+
+
+def test_visits_of_an_expired_locum_move(session, hand_over_locum, patient, nurse, colleague):
+    visit = factories.create_visit(session, patient, nurse)
+
+    hand_over_locum()
+
+    assert factories.reload_row(session, visit).practitioner_id == colleague.id
+
+
+def test_locum_keeps_her_grace_period_after_a_hand_over(nurse_client, hand_over_locum):
+    hand_over_locum().raise_for_status()
+
+    assert get_membership(nurse_client)["status"] == "pushOnly"

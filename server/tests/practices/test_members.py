@@ -193,3 +193,12 @@ def test_coordinator_moves_the_practice_overseas(session, coordinator_client, pr
     coordinator_client.patch("/practices/current", json=fields)
 
     assert factories.reload_row(session, practice).time_zone == "Indian/Reunion"
+
+
+@pytest.mark.parametrize(("delay_min", "expected_min"), [(0, 0), (120, 120), (-1, 30), (1441, 30)])
+def test_export_delay_is_at_most_a_day(
+    session, coordinator_client, practice, delay_min, expected_min
+):
+    coordinator_client.patch("/practices/current", json={"exportDelayMin": delay_min})
+
+    assert factories.reload_row(session, practice).export_delay_min == expected_min

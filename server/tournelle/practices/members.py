@@ -60,8 +60,16 @@ def deactivate_member(
     update_member(writer, practitioner, {"active": False}, author=author)
     cancel_invitation(writer, practitioner)
     remove_join_request(writer, practitioner, author=author)
-    if successor_id is None:
-        return
+    if successor_id:
+        hand_over_member(
+            writer, practitioner, successor_id=successor_id, today=today, author=author
+        )
+
+
+def hand_over_member(
+    writer: Writer, practitioner: Practitioner, *, successor_id: UUID, today: date, author: Author
+) -> None:
+    """Give the member's upcoming visits and series to an active colleague."""
     successor = get_practitioner(writer, successor_id)
     if read_membership_status(writer.session, successor) is not MembershipStatus.ACTIVE:
         message = f"successorId {successor_id} is not active"

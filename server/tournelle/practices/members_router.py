@@ -16,6 +16,7 @@ from tournelle.practices import invitations, member_list, members
 from tournelle.practices.records import PractitionerRecord
 from tournelle.practices.schemas import (
     DeactivateMemberRequest,
+    HandOverMemberRequest,
     InviteMemberRequest,
     MemberList,
     UpdateMemberRequest,
@@ -104,3 +105,22 @@ def deactivate_member(
         )
     session.commit()
     return PractitionerRecord.model_validate(practitioner)
+
+
+@router.post("/members/{practitioner_id}/hand-over", status_code=HTTPStatus.NO_CONTENT)
+def hand_over_member(
+    practitioner_id: UUID,
+    body: HandOverMemberRequest,
+    member: CurrentCoordinator,
+    session: DatabaseSession,
+) -> None:
+    """Reassign a member's upcoming work. Her access, and a locum's grace period, do not change."""
+    with open_writer(session, practice_id=member.practice.id) as writer:
+        members.hand_over_member(
+            writer,
+            members.get_practitioner(writer, practitioner_id),
+            successor_id=body.successor_id,
+            today=get_civil_date(get_current_time(), member.practice.time_zone),
+            author=member.build_author(),
+        )
+    session.commit()

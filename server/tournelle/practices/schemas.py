@@ -12,6 +12,7 @@ from tournelle.practices.records import PracticeRecord, PractitionerRecord
 from tournelle.schemas import ApiModel, CivilDate, Name, PhoneNumber, ShortText
 from tournelle.sync.base import OMITTED, ChangedFields
 
+MAX_EXPORT_DELAY_MIN = 24 * 60
 TIME_ZONES = available_timezones() - {"localtime"}
 
 
@@ -48,6 +49,7 @@ class UpdatePracticeRequest(ChangedFields):
     time_zone: TimeZone = OMITTED
     phone_region: PhoneRegion = OMITTED
     postcode: Postcode = OMITTED
+    export_delay_min: Annotated[int, Field(ge=0, le=MAX_EXPORT_DELAY_MIN)] = OMITTED
     needs_member_review: bool = OMITTED
 
 
@@ -89,6 +91,10 @@ class DeactivateMemberRequest(ApiModel):
     successor_id: UUID | None = Field(
         default=None, description="The practitioner who takes over the upcoming visits and series."
     )
+
+
+class HandOverMemberRequest(ApiModel):
+    successor_id: UUID
 
 
 class MemberStatus(StrEnum):

@@ -1,6 +1,15 @@
 export const settings = {
   addPhone: 'Add your phone number',
   practice: 'Practice',
+  exportDelay: {
+    label: 'Delay before export',
+    hint: 'The time left to correct or delete an item before your practice software gets it.',
+    none: 'None',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+  },
   practiceSaved: 'Practice saved.',
   membersDescription: 'Invitations, rights and join code',
   thisDevice: 'This device',

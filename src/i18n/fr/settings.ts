@@ -3,6 +3,15 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   addPhone: 'Ajouter votre numéro de téléphone',
   practice: 'Cabinet',
+  exportDelay: {
+    label: 'Délai avant export',
+    hint: 'Le temps de corriger ou de supprimer un élément avant son envoi au logiciel du cabinet.',
+    none: 'Aucun',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} heure',
+    hours_other: '{{count}} heures',
+  },
   practiceSaved: 'Cabinet enregistré.',
   membersDescription: 'Invitations, droits et code du cabinet',
   thisDevice: 'Cet appareil',

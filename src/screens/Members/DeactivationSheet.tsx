@@ -2,7 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, BottomSheet, Button, ChoiceChips, Notice } from '../../components/common';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { type MemberSummary, useDeactivateMemberMutation } from '../../store/queries/memberQueries';
+import {
+  type MemberSummary,
+  useDeactivateMemberMutation,
+  useHandOverMemberMutation,
+} from '../../store/queries/memberQueries';
 
 const NO_SUCCESSOR = 'none';
 
@@ -20,7 +24,9 @@ interface Props {
 /** Confirms the end of a member's access, and asks who takes over her upcoming visits. */
 export function DeactivationSheet({ type, member, colleagues, onDone, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [deactivateMember, { isLoading, error }] = useDeactivateMemberMutation();
+  const [deactivateMember, deactivation] = useDeactivateMemberMutation();
+  const [handOverMember, handOver] = useHandOverMemberMutation();
+  const { isLoading, error } = type === 'handOver' ? handOver : deactivation;
   const [choice, setChoice] = useState<string>();
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
   const { practitioner, upcomingVisitCount: count } = member;
@@ -32,13 +38,21 @@ export function DeactivationSheet({ type, member, colleagues, onDone, onClose }:
     options.push({ value: NO_SUCCESSOR, label: t('members.noSuccessor') });
   }
 
+  async function sendRequest(successorId: string | undefined): Promise<{ error?: unknown }> {
+    const practitionerId = practitioner.id;
+    if (type !== 'handOver') {
+      return deactivateMember({ practitionerId, successorId });
+    }
+    // A deactivation would end the grace period in which a locum sends her offline work.
+    return successorId ? handOverMember({ practitionerId, successorId }) : {};
+  }
+
   async function confirmDeactivation(): Promise<void> {
     if (count > 0 && !choice) {
       setIsChoiceMissing(true);
       return;
     }
-    const successorId = choice === NO_SUCCESSOR ? undefined : choice;
-    const result = await deactivateMember({ practitionerId: practitioner.id, successorId });
+    const result = await sendRequest(choice === NO_SUCCESSOR ? undefined : choice);
     if (!result.error) {
       onDone();
     }

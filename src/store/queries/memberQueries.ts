@@ -24,6 +24,7 @@ export const {
   useActivateMemberMutation,
   useDeactivateMemberMutation,
   useGetMembersQuery,
+  useHandOverMemberMutation,
   useInviteMemberMutation,
   useRotateJoinCodeMutation,
   useUpdateMemberMutation,
@@ -61,6 +62,14 @@ export const {
       definePracticeChange(
         ({ practitionerId, ...data }: ForMember<Schemas['DeactivateMemberRequest']>) => ({
           url: `/practices/members/${practitionerId}/deactivate`,
+          data,
+        }),
+      ),
+    ),
+    handOverMember: build.mutation(
+      definePracticeChange(
+        ({ practitionerId, ...data }: ForMember<Schemas['HandOverMemberRequest']>) => ({
+          url: `/practices/members/${practitionerId}/hand-over`,
           data,
         }),
       ),
