@@ -124,3 +124,27 @@ test('patient, care and series forms', async ({ practice, openScreen, capture, s
   await page.getByRole('button', { name: series.stop }).scrollIntoViewIfNeeded();
   await capture(page, 'series-edit-end');
 });
+
+test('repeating visits in the round', async ({ practice, openScreen, capture, strings }) => {
+  const { common, round, series, visit } = strings;
+  await createPatients(practice);
+  const page = await openScreen(practice.coordinator);
+  await pressButton(page, round.reorder.start);
+  await capture(page, 'round-keep-order');
+  await pressButton(page, series.keepOrder);
+
+  await page.getByTestId('visit-row').click();
+  await pressButton(page, common.moreActions);
+  await pressButton(page, visit.actions.changeTime);
+  await page.getByRole('radio', { name: series.scope.following }).click();
+  await capture(page, 'visit-change-following');
+  await pressButton(page, common.save);
+
+  await page.getByRole('heading', { name: 'Odette Marchand' }).last().click();
+  await openTab(page, strings.patients.detail.sections.visits);
+  await capture(page, 'patient-from-visit');
+  await pressButton(page, round.newAppointment);
+  await page.getByRole('switch', { name: series.repeat }).click();
+  await page.getByRole('button', { name: series.addTime }).click();
+  await capture(page, 'new-appointment-repeat');
+});

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });
