@@ -24,7 +24,7 @@ CellValue = str | dt.date | dt.time | None
 SHEET_TITLES = {"en": "Acts", "fr": "Actes"}
 # The English header, the French header and the width of each column.
 COLUMNS = (
-    ("Practitioner", "Praticien", 22),
+    ("Practitioner", "Soignant", 22),
     ("Date", "Date", 12),
     ("Planned time", "Heure prévue", 14),
     ("Completed at", "Terminé à", 14),

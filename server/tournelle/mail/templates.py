@@ -93,7 +93,7 @@ TEMPLATES: dict[TemplateName, dict[Language, Template]] = {
             "{inviter_name} vous invite à rejoindre {practice_name} sur Tournelle.\n\n"
             "1. Installez Tournelle sur votre téléphone.\n"
             "2. Connectez-vous ou créez un compte avec cette adresse : {email}\n"
-            "3. Saisissez ce code de cabinet :\n\n{join_code}",
+            "3. Saisissez le code du cabinet :\n\n{join_code}",
         ),
     },
     "join_request": {

@@ -6,7 +6,7 @@ export const appLock: typeof english = {
   unlock: 'Déverrouiller',
   prompt: 'Déverrouiller Tournelle',
   usePassword: 'Utiliser mon mot de passe',
-  signOutTitle: 'Se déconnecter pour saisir le mot de passe ?',
+  signOutTitle: 'Se déconnecter pour saisir le mot de passe ?',
   signOutMessage:
     'Il faut du réseau pour se reconnecter. Les modifications non envoyées restent sur cet appareil d’ici là.',
   signOut: 'Se déconnecter',

@@ -28,13 +28,13 @@ export const common: typeof english = {
   selfName: '{{name}} (vous)',
   errorTitle: 'Un problème est survenu',
   discard: {
-    title: 'Abandonner la saisie ?',
+    title: 'Abandonner la saisie ?',
     message: 'Ce que vous avez saisi n’est pas enregistré.',
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
   },
   status: {
-    planned: 'Prévu',
+    planned: 'À faire',
     inProgress: 'En cours',
     done: 'Fait',
     missed: 'Manqué',

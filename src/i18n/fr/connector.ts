@@ -83,13 +83,13 @@ export const connector: typeof english = {
     columns: {
       patients: 'Référence patient, Nom, Prénom, Date de naissance, Téléphone, Adresse',
       carePlanItems: 'Référence patient, Soin, Cotation, Consignes, Début, Fin',
-      visits: 'Référence passage, Référence patient, Date, Heure, Praticien, Soins',
+      visits: 'Référence passage, Référence patient, Date, Heure, Soignant, Soins',
     },
     types: {
       patients: 'Patients',
       carePlanItems: 'Plans de soins',
       visits: 'Passages',
-      practitioners: 'Praticiens',
+      practitioners: 'Soignants',
     },
     pick: 'Choisir un fichier',
     pickAnother: 'Choisir un autre fichier',
@@ -125,7 +125,7 @@ export const connector: typeof english = {
     title: 'Actes à facturer',
     settingsHint: 'Partager un tableur des actes réalisés',
     intro: 'Un fichier Excel avec une ligne par acte réalisé : date, patient et cotation.',
-    practitioner: 'Praticien',
+    practitioner: 'Soignant',
     wholeTeam: 'Toute l’équipe',
     period: 'Période',
     periods: { thisWeek: 'Cette semaine', thisMonth: 'Ce mois-ci', lastMonth: 'Mois dernier' },
@@ -139,9 +139,9 @@ export const connector: typeof english = {
     fileName: 'actes',
     empty: 'Aucun acte réalisé sur cette période.',
     offline: 'Vous êtes hors ligne. Le tableur nécessite une connexion.',
-    pending_one: '{{count}} modification de ce téléphone n’est pas encore envoyée et peut manquer.',
+    pending_one: '{{count}} modification de cet appareil n’est pas encore envoyée et peut manquer.',
     pending_other:
-      '{{count}} modifications de ce téléphone ne sont pas encore envoyées et peuvent manquer.',
+      '{{count}} modifications de cet appareil ne sont pas encore envoyées et peuvent manquer.',
     confidential:
       'Ce fichier contient des données de patients. Ne le partagez que par un moyen sécurisé.',
   },

@@ -3,14 +3,14 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   unknown: 'Cela n’a pas fonctionné et rien n’a été modifié. Veuillez réessayer.',
   already_exported:
-    'Cet élément a été transmis au logiciel du cabinet et ne peut plus être supprimé.',
+    'Cet élément a été exporté vers le logiciel du cabinet et ne peut plus être supprimé.',
   date_in_future: 'Cette date est dans le futur.',
   dependency_rejected: 'Elle dépend d’une modification qui a été refusée.',
   duration_out_of_range: 'Choisissez une durée entre 5 et 240 minutes.',
   invalid_date: 'Saisissez une date valide.',
   invalid_phone: 'Saisissez un numéro de téléphone valide.',
   invalid_time: 'Saisissez une heure valide.',
-  invalid_transition: 'Le statut de ce passage a changé entre-temps.',
+  invalid_transition: 'L’état de ce passage a changé entre-temps.',
   keychain_unavailable: 'Déverrouillez cet appareil, puis réessayez.',
   maps_app_unavailable: 'Cet appareil n’a pas d’application de navigation.',
   network_error: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
@@ -40,7 +40,7 @@ export const errors: typeof english = {
   end_before_start: 'Le dernier jour précède le premier.',
   interval_out_of_range: 'Saisissez un nombre de jours entre 1 et 365.',
   not_in_series: 'Ce passage ne suit plus sa récurrence. Modifiez-le seul.',
-  too_many_times: 'Une journée compte 6 passages au plus.',
+  too_many_times: 'Une récurrence compte 6 passages par jour au plus.',
   weekday_required: 'Choisissez au moins un jour.',
 
   // Documents and photos

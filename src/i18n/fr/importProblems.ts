@@ -19,7 +19,7 @@ export const importProblems: typeof english = {
     alerts: 'Alertes',
     status: 'Statut',
     isActive: 'Actif',
-    practitioner: 'Praticien',
+    practitioner: 'Soignant',
     date: 'Date',
     time: 'Heure',
     duration: 'Durée',
@@ -53,24 +53,25 @@ export const importProblems: typeof english = {
     duration_out_of_range: 'La durée, {{value}} min, n’est pas entre 5 et 240 min.',
     contradictory_rows: '« {{value}} » apparaît plusieurs fois, avec des informations différentes.',
     unknown_patient: 'Aucun patient n’a la référence « {{value}} ». Importez d’abord les patients.',
-    inactive_patient: 'Le patient « {{value}} » est décédé, archivé ou en pause à cette date.',
+    inactive_patient:
+      'Le patient « {{value}} » est décédé ou archivé, ou ses soins sont suspendus à cette date.',
     different_patient: 'Cette référence concerne déjà un autre patient. Vérifiez « {{value}} ».',
     unknown_practitioner:
       '« {{value}} » ne fait pas partie de l’équipe. Indiquez le nom complet ou l’adresse e-mail.',
     ambiguous_practitioner:
-      'Plusieurs praticiens s’appellent « {{value}} ». Indiquez l’adresse e-mail.',
-    unconfirmed_visit: 'Ce rendez-vous n’est pas confirmé dans votre logiciel.',
+      'Plusieurs soignants s’appellent « {{value}} ». Indiquez l’adresse e-mail.',
+    unconfirmed_visit: 'Ce passage n’est pas confirmé dans votre logiciel.',
     phone_ignored: '« {{value}} » n’est pas un numéro valide : il n’est pas repris.',
     partial_date_ignored: '{{field}} : « {{value}} » est incomplète et n’est pas reprise.',
     app_edit_kept: '{{field}} : la modification faite dans l’application est conservée.',
-    started_visit_kept: 'Ce passage est déjà commencé ou terminé : il n’est pas déplacé.',
+    started_visit_kept: 'Ce passage est déjà démarré ou terminé : il n’est pas déplacé.',
     possible_duplicate_patient:
       'Un autre patient nommé {{value}} a les mêmes prénom et date de naissance. Une seconde fiche est créée.',
     possible_duplicate_visit:
       'Ce patient a déjà un passage à {{value}} ce jour-là. Annulez-le si celui-ci le remplace.',
     practitioner_name_only:
-      'Ces passages sont attribués au membre nommé {{value}}, dont l’adresse e-mail n’est pas dans le fichier.',
+      'Ces passages sont confiés au membre nommé {{value}}, dont l’adresse e-mail n’est pas dans le fichier.',
     inactive_practitioner:
-      '{{value}} n’a pas accès à l’application. Donnez-lui accès, ou réattribuez ces passages.',
+      '{{value}} n’a pas accès à l’application. Donnez-lui accès, ou confiez ces passages à un collègue.',
   },
 };

@@ -17,6 +17,6 @@ export const newAppointment: typeof english = {
   notePlaceholder: 'Ce que l’équipe doit savoir',
   submit: 'Ajouter à la tournée',
   checkFields: 'Vérifiez les champs signalés ci-dessus.',
-  added: 'Passage ajouté : {{date}}, {{time}}',
-  addedForColleague: 'Passage ajouté pour {{name}} : {{date}}, {{time}}',
+  added: 'Passage ajouté : {{date}}, {{time}}',
+  addedForColleague: 'Passage ajouté pour {{name}} : {{date}}, {{time}}',
 };

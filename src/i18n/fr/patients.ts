@@ -16,7 +16,7 @@ export const patients: typeof english = {
     },
   },
   noMatchHint: 'Vérifiez l’orthographe, ou ajoutez le patient.',
-  showMatches: 'Voir dans « {{filter}} »',
+  showMatches: 'Voir dans « {{filter}} »',
   form: {
     editTitle: 'Modifier le patient',
     alerts: 'Alertes (facultatif)',
@@ -70,14 +70,14 @@ export const patients: typeof english = {
   },
   archive: {
     action: 'Terminer et archiver',
-    title: 'Terminer les soins de {{name}} ?',
+    title: 'Terminer les soins de {{name}} ?',
     message:
       'Les passages prévus sortent des tournées. Le dossier et son historique restent dans Archivés.',
     done: 'Patient archivé',
     tag: 'Soins terminés',
     notice: 'Archivé {{date}}. Aucun passage n’est prévu.',
     restore: 'Réactiver le patient',
-    restoreTitle: 'Réactiver {{name}} ?',
+    restoreTitle: 'Réactiver {{name}} ?',
     restoreMessage:
       'Les passages récurrents non terminés sont replanifiés dès aujourd’hui. Vérifiez-les avec l’ordonnance en cours.',
   },

@@ -16,7 +16,7 @@ export const settings: typeof english = {
   membersDescription: 'Invitations, droits et code du cabinet',
   thisDevice: 'Cet appareil',
   keepScreenOn: 'Garder l’écran allumé',
-  keepScreenOnDescription: 'Tant que Tournelle est ouvert. Consomme plus de batterie.',
+  keepScreenOnDescription: 'Tant que l’application est ouverte. Consomme plus de batterie.',
   account: 'Compte',
   currentPassword: 'Mot de passe actuel',
   profile: {
@@ -36,7 +36,7 @@ export const settings: typeof english = {
     heading: 'Cette action est définitive',
     access: 'Vous perdez l’accès à votre cabinet et à ses patients.',
     devices:
-      'Vos appareils effacent leurs données patients. Synchronisez d’abord les autres : ce qu’ils n’ont pas envoyé sera perdu.',
+      'Vos appareils effacent leurs données patients. Synchronisez d’abord les autres : ce qu’ils n’ont pas envoyé sera perdu.',
     records: 'Vos passages et vos transmissions restent dans les dossiers, à votre nom.',
     submit: 'Supprimer définitivement',
   },

@@ -7,7 +7,7 @@ export const team: typeof english = {
   todayColumn: 'Auj.',
   off: 'Repos',
   inactive: 'Compte inactif',
-  progress: 'Faits : {{doneCount}} sur {{count}}',
+  progress: 'Faits : {{doneCount}} sur {{count}}',
   visitCount_one: '{{count}} passage',
   visitCount_other: '{{count}} passages',
   noVisits: 'Aucun passage',
@@ -23,6 +23,6 @@ export const team: typeof english = {
     button: 'Déplacer {{name}}',
     practitioner: 'Soignant',
     pastDate: 'Choisissez aujourd’hui ou un jour à venir.',
-    done: '{{patient}} : avec {{name}}, {{day}}.',
+    done: '{{patient}} : avec {{name}}, {{day}}.',
   },
 };

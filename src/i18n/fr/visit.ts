@@ -7,10 +7,10 @@ export const visit: typeof english = {
   withYou: 'avec vous',
   withColleague: 'avec {{name}}',
   tags: {
-    unplanned: 'Non prévu',
+    unplanned: 'Imprévu',
     lateEntry: 'Saisie tardive',
     unfinished: 'Non terminé',
-    instruction: 'Consigne à lire',
+    instruction: 'Transmission à lire',
     visitedByColleague: 'Vu par {{name}}, {{time}}',
   },
   actions: {
@@ -30,16 +30,16 @@ export const visit: typeof english = {
     addNote: 'Transmission',
   },
   toasts: {
-    completed: 'Terminé : {{name}}',
-    moved: 'Passage déplacé : {{day}} à {{time}}',
+    completed: 'Terminé : {{name}}',
+    moved: 'Passage déplacé : {{day}} à {{time}}',
     reassigned: 'Passage confié à {{name}}',
     cancelled: 'Passage annulé',
   },
   progress: {
     started: 'Démarré {{time}}',
     completed: 'Terminé {{time}}',
-    exported: 'Transmis au logiciel du cabinet',
-    missed: 'Ce passage n’a pas été validé le jour même.',
+    exported: 'Exporté vers le logiciel du cabinet',
+    missed: 'Ce passage n’a pas été noté fait le jour même.',
     unfinished: 'Ce passage a été démarré {{time}} et jamais terminé.',
   },
   care: {
@@ -51,8 +51,8 @@ export const visit: typeof english = {
   notes: {
     title: 'Transmissions',
     empty: 'Aucune transmission pour ce patient.',
-    count_one: '{{count}} écrite',
-    count_other: '{{count}} écrites',
+    count_one: '{{count}} au dossier',
+    count_other: '{{count}} au dossier',
     forThisVisit: 'Pour ce passage',
     forNextVisit: 'Pour le prochain passage',
     forNextVisitHint: 'Mise en évidence pour la personne qui passe ensuite.',
@@ -63,7 +63,7 @@ export const visit: typeof english = {
     saved: 'Transmission enregistrée',
     exported: 'Exportée',
     delete: 'Supprimer la transmission',
-    deleteTitle: 'Supprimer cette transmission ?',
+    deleteTitle: 'Supprimer cette transmission ?',
     deleteMessage: 'Elle sera retirée pour toute l’équipe.',
   },
   schedule: {
@@ -75,7 +75,7 @@ export const visit: typeof english = {
     assign: 'Confier le passage',
   },
   lateEntry: {
-    message: 'Le passage sera enregistré au {{day}} et marqué « Saisie tardive ».',
+    message: 'Le passage sera enregistré au {{day}} et marqué « Saisie tardive ».',
     time: 'Heure de fin des soins',
   },
   cancellation: {
@@ -88,7 +88,7 @@ export const visit: typeof english = {
       inHospital: 'Hospitalisation',
       other: 'Autre',
     },
-    note: 'Passage annulé : {{reason}}',
+    note: 'Passage annulé : {{reason}}',
   },
   removed: {
     title: 'Ce passage n’est plus au planning',
