@@ -80,4 +80,6 @@ def create_app() -> FastAPI:
         app.include_router(router)
     # A full garbage collection would otherwise scan every imported object during a request.
     gc.freeze()
+    # At the default of 700, collections take a quarter of a large import's time.
+    gc.set_threshold(20_000)
     return app

@@ -3,9 +3,11 @@
 from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
+from functools import cache
 from typing import Any, ClassVar, Self, cast
 from uuid import UUID, uuid4
 
+from pydantic.fields import FieldInfo
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import class_mapper
@@ -40,6 +42,12 @@ class ExportState(StrEnum):
     EXPORTED = "exported"
 
 
+@cache
+def _list_fields(model: type[SQLModel]) -> list[tuple[str, FieldInfo, bool]]:
+    """Return each field's name, its definition and whether it is required."""
+    return [(name, field, field.is_required()) for name, field in model.model_fields.items()]
+
+
 class SyncedRow(SQLModel):
     """A row that devices hold. Write it only through `tournelle.sync.writer`."""
 
@@ -61,14 +69,16 @@ class SyncedRow(SQLModel):
     def build_row(cls, values: Values) -> Self:
         """Like the constructor, without its per-attribute events: use it for many rows."""
         row: Self = class_mapper(cls).class_manager.new_instance()
-        for name, field in cls.model_fields.items():
+        attributes = vars(row)
+        for name, field, is_required in _list_fields(cls):
             if name in values:
-                vars(row)[name] = values[name]
-            elif field.is_required():
+                attributes[name] = values[name]
+            elif is_required:
                 raise ValueError(f"{cls.entity_name} requires a value for {name}")
+            elif field.default_factory:
+                attributes[name] = cast("Callable[[], object]", field.default_factory)()
             else:
-                factory = cast("Callable[[], object] | None", field.default_factory)
-                vars(row)[name] = factory() if factory else field.default
+                attributes[name] = field.default
         return row
 
     @classmethod
