@@ -4,14 +4,17 @@ from datetime import timedelta
 import httpx
 import pytest
 import time_machine
+from pydantic import SecretStr
 
 from tests import factories
 from tests.connector.samples import build_appointment, build_patient, list_rows
 from tests.fixtures.connector import get_resource
 from tournelle.clock import get_current_time
+from tournelle.config import get_settings
 from tournelle.connector import tasks
 from tournelle.connector.access import set_endpoint
 from tournelle.connector.exports.hosted import post_due_items
+from tournelle.connector.models import Connector
 from tournelle.connector.state import load_state
 from tournelle.database import create_session
 from tournelle.visits.models import Visit, VisitStatus
@@ -24,12 +27,12 @@ def run_export(session, software, practice):
     """Return a function that runs one export against `answer`, and returns the requests made."""
     set_endpoint(session, practice_id=practice.id, url=ENDPOINT_URL, token="secret")
 
-    def export_items(answer=lambda: 200, *, after_minutes=0):
+    def export_items(answer=lambda: 200, *, after_minutes=0, body=""):
         requests = []
 
         def handle_request(request):
             requests.append(request)
-            return httpx.Response(answer(), headers={"Location": ENDPOINT_URL})
+            return httpx.Response(answer(), headers={"Location": ENDPOINT_URL}, text=body)
 
         with (
             time_machine.travel(get_current_time() + timedelta(minutes=after_minutes, seconds=1)),
@@ -66,6 +69,24 @@ def test_only_a_success_confirms(session, run_export, note, answer):
     run_export(answer)
 
     assert factories.reload_row(session, note).export_state == "pending"
+
+
+def test_a_web_page_with_the_status_200_confirms_nothing(session, run_export, note):
+    run_export(body="<!DOCTYPE html><title>Maintenance</title>")
+
+    assert factories.reload_row(session, note).export_state == "pending"
+
+
+def test_the_endpoint_token_is_stored_encrypted(session, run_export):
+    assert "secret" not in list_rows(session, Connector)[0].endpoint_token
+
+
+def test_a_token_encrypted_with_another_secret_key_is_not_sent(run_export, note, monkeypatch):
+    monkeypatch.setattr(get_settings(), "secret_key", SecretStr("another" * 5))
+
+    [request] = run_export(lambda: 401)
+
+    assert "Authorization" not in request.headers
 
 
 def test_the_retry_delay_doubles_while_the_software_is_down(run_export, note):

@@ -1,17 +1,24 @@
 """How a practice's software is reached: the practice key, and the hosted endpoint."""
 
+import base64
 import hashlib
+import hmac
+import logging
 import secrets
 from uuid import UUID
 
+from cryptography.fernet import Fernet, InvalidToken
 from sqlmodel import Session, col, update
 
 from tournelle.clock import get_current_time
+from tournelle.config import get_settings
 from tournelle.connector.models import Connector, lock_connector
 from tournelle.errors import ErrorCode, UnauthorizedError
 from tournelle.practices.models import Practice, SoftwareMode
 from tournelle.sync.authorship import Author
 from tournelle.sync.writer import open_writer
+
+logger = logging.getLogger(__name__)
 
 KEY_PREFIX = "trn_"
 
@@ -19,6 +26,24 @@ KEY_PREFIX = "trn_"
 def _hash_key(key: str) -> str:
     """A key is random and long, so a fast hash protects it."""
     return hashlib.sha256(key.encode()).hexdigest()
+
+
+def _create_cipher() -> Fernet:
+    """Derive the key from SECRET_KEY, so that a database dump alone reveals no endpoint token."""
+    secret_key = get_settings().secret_key.get_secret_value().encode()
+    return Fernet(base64.urlsafe_b64encode(hmac.digest(secret_key, b"endpoint token", "sha256")))
+
+
+def decrypt_endpoint_token(connector: Connector) -> str | None:
+    """Return None if SECRET_KEY has changed. The endpoint's 401 then shows in Settings."""
+    if connector.endpoint_token is None:
+        return None
+    try:
+        return _create_cipher().decrypt(connector.endpoint_token).decode()
+    except InvalidToken:
+        message = "SECRET_KEY has changed: run `tournelle connector set-endpoint` for practice %s"
+        logger.error(message, connector.practice_id)
+        return None
 
 
 def _update_software_mode(session: Session, connector: Connector) -> None:
@@ -53,7 +78,7 @@ def set_endpoint(
     """Make the practice hosted, or on-premise with None, and commit."""
     connector = lock_connector(session, practice_id=practice_id)
     connector.endpoint_url = url
-    connector.endpoint_token = token
+    connector.endpoint_token = _create_cipher().encrypt(token.encode()).decode() if token else None
     _update_software_mode(session, connector)
     session.commit()
 

@@ -20,6 +20,7 @@ class Connector(SQLModel, table=True):
     key_created_at: datetime | None = None
     key_used_at: datetime | None = None
     endpoint_url: str | None = None
+    # Encrypted: read it with `access.decrypt_endpoint_token`.
     endpoint_token: str | None = None
     last_import_at: datetime | None = None
     last_import_rejection_count: int = 0
