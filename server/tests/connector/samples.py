@@ -67,6 +67,15 @@ def build_service_request(**elements):
     } | elements
 
 
+def build_care_plan(*labels, **elements):
+    return {
+        "resourceType": "CarePlan",
+        "id": "c1",
+        "subject": {"reference": "Patient/7"},
+        "activity": [{"detail": {"code": {"text": label}}} for label in labels],
+    } | elements
+
+
 def read_content(content, *, time_zone="Europe/Paris", phone_region="FR"):
     if isinstance(content, dict | list):
         content = json.dumps(content)

@@ -4,6 +4,7 @@ import pytest
 
 from tests.connector.samples import (
     build_appointment,
+    build_care_plan,
     build_patient,
     build_service_request,
     list_codes,
@@ -64,8 +65,16 @@ def test_json_that_is_not_fhir_is_refused():
         read_content({"patients": []})
 
 
-def test_a_national_identifier_does_not_identify_a_record():
-    patient = build_patient(identifier=[{"use": "official", "value": "138117511000000"}])
+@pytest.mark.parametrize(
+    "identifier",
+    [
+        {"use": "official"},
+        {"type": {"coding": [{"code": "SS"}]}},
+        {"system": "urn:oid:1.2.250.1.213.1.4.8"},
+    ],
+)
+def test_a_national_identifier_does_not_identify_a_record(identifier):
+    patient = build_patient(identifier=[identifier | {"value": "138117511000000"}])
 
     assert read_content(patient).patients[0].external_ref == "7"
 
@@ -81,12 +90,46 @@ def test_the_usual_name_is_preferred_to_the_birth_name():
     assert (patient.first_name, patient.last_name) == ("Odette", "Marchand")
 
 
-def test_a_national_number_abroad_is_not_taken_for_a_french_one():
+@pytest.mark.parametrize("address", [{"country": "NLD"}, {"postalCode": "3999"}])
+def test_a_national_number_abroad_is_not_taken_for_a_french_one(address):
     telecom = [{"system": "phone", "value": "0670001234"}]
 
-    rows = read_content(build_patient(telecom=telecom, address=[{"country": "NLD"}]))
+    rows = read_content(build_patient(telecom=telecom, address=[address]))
 
     assert (rows.patients[0].phone, list_codes(rows.warnings)) == (None, ["phone_ignored"])
+
+
+def test_a_former_address_is_not_read():
+    addresses = [{"text": "1 rue Haute", "period": {"end": "2026"}}, {"text": "2 rue Basse"}]
+
+    assert read_content(build_patient(address=addresses)).patients[0].address == "2 rue Basse"
+
+
+def test_the_product_and_the_dose_are_in_the_instructions():
+    detail = {
+        "code": {"text": "Injection"},
+        "productReference": {"display": "Lovenox"},
+        "dailyAmount": {"value": 0.4, "unit": "ml"},
+    }
+
+    [item] = read_content(build_care_plan(activity=[{"detail": detail}])).care_items
+
+    assert item.instructions == "Lovenox, 0,4 ml par jour"
+
+
+@pytest.mark.parametrize(
+    ("limit", "expected"),
+    [
+        ({"count": 20}, "20 fois au total"),
+        ({"boundsDuration": {"value": 10, "code": "d"}}, "pendant 10 jours"),
+    ],
+)
+def test_the_frequency_keeps_the_limit_of_a_timing(limit, expected):
+    timing = {"repeat": {"period": 1, "periodUnit": "d"} | limit}
+
+    [item] = read_content(build_service_request(occurrenceTiming=timing)).care_items
+
+    assert item.frequency == f"1 fois par jour, {expected}"
 
 
 def test_a_prohibition_is_never_read_as_care_to_give():
@@ -108,9 +151,7 @@ def test_a_timing_gives_the_frequency_and_the_dates():
 
 def test_care_plan_activities_keep_their_references_when_reordered():
     def read_references(*labels):
-        activities = [{"detail": {"code": {"text": label}}} for label in labels]
-        plan = {"resourceType": "CarePlan", "id": "c1", "subject": {"reference": "Patient/7"}}
-        items = read_content(plan | {"activity": activities}).care_items
+        items = read_content(build_care_plan(*labels)).care_items
         return {item.label: item.external_ref for item in items}
 
     assert read_references("Glycémie", "Insuline") == read_references("Insuline", "Glycémie")

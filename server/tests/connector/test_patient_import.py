@@ -11,7 +11,7 @@ from tests.connector.samples import (
     list_codes,
     list_rows,
 )
-from tournelle.patients.models import CarePlanItem, Patient
+from tournelle.patients.models import Patient
 from tournelle.practices.models import Practitioner
 from tournelle.sync.models import ChangeLogEntry
 from tournelle.visits.models import Visit
@@ -123,19 +123,3 @@ def test_an_imported_practitioner_gets_no_access(session, run_import):
 
     [practitioner] = list_rows(session, Practitioner)
     assert (practitioner.display_name, practitioner.active) == ("Paul Faure", False)
-
-
-def test_revoked_care_ends(session, run_import):
-    run_import(build_patient(), build_service_request())
-
-    run_import(build_service_request(status="revoked"))
-
-    assert list_rows(session, CarePlanItem)[0].end_date < factories.get_today()
-
-
-def test_suspended_care_resumes(session, run_import):
-    run_import(build_patient(), build_service_request(status="on-hold"))
-
-    run_import(build_service_request(status="active"))
-
-    assert list_rows(session, CarePlanItem)[0].end_date is None

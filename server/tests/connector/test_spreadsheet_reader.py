@@ -1,6 +1,8 @@
 import datetime as dt
+import io
 
 import pytest
+from openpyxl import Workbook
 
 from tests.connector.samples import (
     PATIENTS_CSV,
@@ -16,6 +18,12 @@ def read_refusal(content):
     with pytest.raises(FileError) as error:
         read_content(content)
     return error.value.problem
+
+
+def save_workbook(workbook):
+    output = io.BytesIO()
+    workbook.save(output)
+    return output.getvalue()
 
 
 def read_patient_cell(header, cell, **options):
@@ -143,6 +151,17 @@ def test_a_file_that_cannot_be_read_is_refused_with_the_cause(content, code):
     assert read_refusal(content).code == code
 
 
+@pytest.mark.parametrize("cell", ["#NOM?", "#REF!", "########"])
+def test_a_formula_error_is_not_imported_as_text(cell):
+    assert list_codes(read_patient_cell("Alertes", cell).rejections) == ["invalid_value"]
+
+
+def test_a_birth_date_saved_as_an_instant_is_rejected():
+    rows = read_patient_cell("DDN", "1941-04-02T23:00:00.000Z")
+
+    assert list_codes(rows.rejections) == ["invalid_value"]
+
+
 def test_a_workbook_gives_each_sheet_with_typed_cells():
     rows = read_content(
         build_workbook(
@@ -160,3 +179,28 @@ def test_a_workbook_gives_each_sheet_with_typed_cells():
     assert (visit.patient_key, visit.date) == ("42", dt.date(2027, 1, 12))
     assert (visit.time, visit.duration_min) == ("08:30", 20)
     assert rows.ignored_sheets == ["Notes"]
+
+
+def test_a_date_merged_over_several_rows_applies_to_each():
+    workbook = Workbook()
+    for row in [["Date", "Heure", "Dossier"], ["12/01/2027", "8h", "P1"], [None, "9h", "P2"]]:
+        workbook.active.append(row)
+    workbook.active.merge_cells("A2:A3")
+
+    visits = read_content(save_workbook(workbook)).visits
+
+    assert [visit.date for visit in visits] == [dt.date(2027, 1, 12)] * 2
+
+
+def test_a_workbook_formula_error_is_not_read_as_an_empty_cell():
+    content = build_workbook(Patients=[["Réf", "Nom", "Alertes"], ["P1", "Roux", "#REF!"]])
+
+    assert list_codes(read_content(content).rejections) == ["invalid_value"]
+
+
+def test_a_stray_cell_far_from_the_table_is_refused():
+    workbook = Workbook()
+    workbook.active.append(["Réf", "Nom"])
+    workbook.active["ZZ100000"] = "x"
+
+    assert read_refusal(save_workbook(workbook)).code == "too_many_cells"

@@ -69,6 +69,32 @@ def test_a_care_label_links_the_plan_item_of_that_name(session, run_import):
     assert visit.care_plan_item_ids == [item.id]
 
 
+def test_a_plan_item_renamed_in_the_app_stays_linked(session, run_import):
+    run_import("Patient;Soin\nP1;Glycémie")
+    run_import(build_schedule(VISIT_LINE))
+    item = factories.update_row(session, list_rows(session, CarePlanItem)[0], label="Dextro")
+
+    run_import(build_schedule(VISIT_LINE))
+
+    assert list_rows(session, Visit)[0].care_plan_item_ids == [item.id]
+
+
+@pytest.mark.parametrize(
+    ("cell", "expected"),
+    [
+        ("Glycémie, insuline", ["Glycémie", "insuline"]),
+        ("Pansement, ne pas mouiller", ["Pansement, ne pas mouiller"]),
+        ("Glycémie + Insuline 10 UI + 2 UI", ["Glycémie", "Insuline 10 UI + 2 UI"]),
+    ],
+)
+def test_punctuation_separates_acts_only_beside_a_plan_item(session, run_import, cell, expected):
+    run_import("Patient;Soin\nP1;Glycémie")
+
+    run_import(build_schedule(VISIT_LINE.replace("Glycémie", cell)))
+
+    assert list_rows(session, Visit)[0].care_items == expected
+
+
 @pytest.mark.parametrize(
     ("line", "code"),
     [
@@ -125,6 +151,17 @@ def test_a_visit_cancelled_in_the_software_is_cancelled(session, run_import, vis
     run_import(build_schedule(f"{VISIT_LINE};Annulé"))
 
     assert factories.reload_row(session, visit).status == VisitStatus.CANCELLED
+
+
+@pytest.mark.parametrize(("status", "expected"), [("Prévu", "planned"), ("", "cancelled")])
+def test_only_an_open_status_restores_a_visit_cancelled_in_the_software(
+    session, run_import, visit, status, expected
+):
+    run_import(build_schedule(f"{VISIT_LINE};Annulé"))
+
+    run_import(build_schedule(f"{VISIT_LINE};{status}"))
+
+    assert factories.reload_row(session, visit).status == expected
 
 
 def test_a_deceased_patient_loses_her_upcoming_visits(session, run_import, visit):

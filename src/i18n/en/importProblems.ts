@@ -17,9 +17,11 @@ export const importProblems = {
     alerts: 'Alerts',
     status: 'Status',
     isActive: 'Active',
+    isClosed: 'Archived or cancelled',
     practitioner: 'Practitioner',
     date: 'Date',
     time: 'Time',
+    endTime: 'End time',
     duration: 'Duration',
     care: 'Care',
     actCode: 'Act code',
@@ -34,6 +36,8 @@ export const importProblems = {
     unsupported_format:
       'This format cannot be read. Save the file as .xlsx or CSV, without a password.',
     too_many_records: 'The file has more than {{value}} rows. Split it into several files.',
+    too_many_cells:
+      'The workbook is too large, or has a stray cell far from its table. Copy the table into a new workbook.',
     header_not_found: 'No row of column titles was recognised. Name the columns as below.',
     missing_column: 'The column “{{field}}” is missing.',
     duplicate_column: 'Two columns are called “{{value}}”. Rename or delete one.',

@@ -19,9 +19,11 @@ export const importProblems: typeof english = {
     alerts: 'Alertes',
     status: 'Statut',
     isActive: 'Actif',
+    isClosed: 'Archivé ou annulé',
     practitioner: 'Soignant',
     date: 'Date',
     time: 'Heure',
+    endTime: 'Heure de fin',
     duration: 'Durée',
     care: 'Soins',
     actCode: 'Cotation',
@@ -37,6 +39,8 @@ export const importProblems: typeof english = {
     unsupported_format:
       'Ce format n’est pas lisible. Enregistrez le fichier en .xlsx ou en CSV, sans mot de passe.',
     too_many_records: 'Le fichier dépasse {{value}} lignes. Découpez-le en plusieurs fichiers.',
+    too_many_cells:
+      'Le classeur est trop grand, ou une cellule isolée est loin du tableau. Copiez le tableau dans un nouveau classeur.',
     header_not_found:
       'Aucune ligne de titres n’a été reconnue. Nommez les colonnes comme ci-dessous.',
     missing_column: 'Il manque la colonne « {{field}} ».',

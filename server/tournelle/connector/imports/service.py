@@ -37,7 +37,7 @@ def import_file(
     visits = VisitImporter(run, patients, practitioners, care_plans)
     patient_counts = patients.import_rows(rows.patients)
     practitioner_counts = practitioners.import_rows(rows.practitioners)
-    care_counts = care_plans.import_rows(rows.care_items)
+    care_counts = care_plans.import_rows(rows.care_items + care_plans.list_dropped_activities())
     visit_counts = visits.import_rows(rows.visits)
 
     if not is_dry_run:

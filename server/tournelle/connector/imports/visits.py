@@ -23,6 +23,7 @@ from tournelle.sync.base import Values
 from tournelle.sync.writer import Writer
 from tournelle.visits.models import Visit, VisitStatus
 from tournelle.visits.ordering import RoundEntries, insert_by_time
+from tournelle.visits.rules import EARLIEST_TIME, LATEST_TIME
 from tournelle.visits.schemas import VisitFields
 
 DEFAULT_DURATION_MIN = 15
@@ -130,14 +131,15 @@ class VisitImporter(Importer[VisitRow, Visit]):
         if "date" in values or "practitioner_id" in values:
             values["order"] = self._insert_in_round(current_values | values)
         is_rescheduled = visit.status == VisitStatus.MISSED and "date" in values
-        if is_rescheduled or visit.status == VisitStatus.CANCELLED:
+        is_restored = visit.status == VisitStatus.CANCELLED and row.is_closed is False
+        if is_rescheduled or is_restored:
             values["status"] = VisitStatus.PLANNED
         return self.update_record(writer, visit, values)
 
     def _get_file_values(self, row: VisitRow, patient: KnownPatient) -> Values:
         if not patient.accepts_visit(row.date):
             raise RecordError(ProblemCode.INACTIVE_PATIENT, ImportField.PATIENT, row.patient_key)
-        if not "05:00" <= row.time <= "23:00":
+        if not EARLIEST_TIME <= row.time <= LATEST_TIME:
             raise RecordError(ProblemCode.TIME_OUT_OF_RANGE, ImportField.TIME, row.time)
         if row.duration_min is not None and not 5 <= row.duration_min <= 240:
             code = ProblemCode.DURATION_OUT_OF_RANGE

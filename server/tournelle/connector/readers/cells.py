@@ -2,6 +2,7 @@
 
 import datetime as dt
 import re
+from functools import lru_cache
 
 import phonenumbers
 
@@ -38,7 +39,10 @@ _TIME = re.compile(
     r"(?P<hour>\d\d?) ?(?:h ?|:(?=\d))(?P<minute>\d\d)?(?::\d\d(?:\.\d+)?)? ?(?P<period>[ap]m)?",
     re.IGNORECASE,
 )
-_DATE_AND_TIME = re.compile(r"(?P<date>.{6,}?)(?:T|,? (?:à )?)(?P<time>\d\d? ?[hH:].*)")
+# An instant such as 1941-04-02T23:00Z does not match: its civil date is not the one written.
+_DATE_AND_TIME = re.compile(
+    r"(?P<date>.{6,}?)(?:T|,? (?:à )?)(?P<time>\d\d? ?[hH:][\d:. ]*(?:[apAP][mM])?)"
+)
 _MINUTES = re.compile(r"(\d{1,4})(?:[.,]0+)? ?(?:min|mn|minutes?)?", re.IGNORECASE)
 _SCIENTIFIC_NUMBER = re.compile(r"\d[.,]\d+E\+\d+", re.IGNORECASE)
 
@@ -77,6 +81,7 @@ def _split_date(cell: Cell) -> tuple[int, int, int]:
     raise ValueError("cell is not a date")
 
 
+@lru_cache(maxsize=1024)
 def parse_date(cell: Cell) -> dt.date:
     year, month, day = _split_date(cell)
     date = dt.date(year + 2000 if year < 100 else year, month, day)
@@ -99,6 +104,7 @@ def parse_birth_date(cell: Cell, today: dt.date) -> dt.date:
     return plausible_dates[0]
 
 
+@lru_cache(maxsize=1024)
 def parse_time(cell: Cell) -> dt.time:
     _, time_cell = split_date_and_time(cell)
     value = time_cell or cell

@@ -9,20 +9,21 @@ from tournelle.connector.readers.text import fold_text
 
 MAX_TITLE_ROW_COUNT = 30
 
-# Where a table has several headers of one field, the first listed here is read.
+# Where a table has several headers of one field, the first listed here has priority.
 _HEADERS = {
     ImportField.PATIENT: "référence patient, réf patient, n° patient, no patient, numéro patient, "
     "id patient, identifiant patient, code patient, n° dossier, no dossier, numéro dossier, "
     "dossier, ipp, patient reference, patient ref, patient id, patient number, patient",
     ImportField.REFERENCE: "référence passage, réf passage, n° passage, id passage, référence rdv, "
     "n° rdv, id rdv, référence soin, visit reference, visit ref, visit id, appointment id, "
-    "référence externe, external ref, external reference, référence, réf, identifiant, id, numéro",
+    "référence externe, external ref, external reference, référence, réf, identifiant, id",
     ImportField.LAST_NAME: "nom usage, nom usuel, nom, nom patient, nom famille, nom naissance, "
     "last name, surname, family name, name",
     ImportField.FIRST_NAME: "prénom, prénoms, prénom patient, first name, given name",
     ImportField.BIRTH_DATE: "date naissance, naissance, né(e) le, né le, née le, ddn, birth date, "
     "date birth, dob",
-    ImportField.DEATH_DATE: "date décès, décès, décédé(e) le, death date, date death",
+    ImportField.DEATH_DATE: "date décès, décès, décédé(e) le, décédé le, décédé, décédé(e), dcd, "
+    "death date, date death, deceased",
     ImportField.MOBILE_PHONE: "portable, mobile, téléphone portable, tél portable, "
     "téléphone mobile, tél mobile, mobile phone",
     ImportField.PHONE: "téléphone, tél, n° téléphone, numéro téléphone, téléphone fixe, tél fixe, "
@@ -35,12 +36,15 @@ _HEADERS = {
     ImportField.ALERTS: "alertes, alerte, allergies, alerts",
     ImportField.STATUS: "statut, état, status",
     ImportField.IS_ACTIVE: "actif, active",
+    ImportField.IS_CLOSED: "archivé, archivé(e), inactif, annulé, annulé(e), archived, inactive, "
+    "cancelled",
     ImportField.PRACTITIONER: "email praticien, email infirmier, practitioner email, praticien, "
     "infirmier, infirmière, infirmier(e), infirmier(ère), idel, ide, intervenant, soignant, "
     "practitioner, nurse",
     ImportField.DATE: "date passage, date rdv, date soin, date et heure, date, jour, "
     "visit date, day",
     ImportField.TIME: "heure passage, heure rdv, heure début, heure, horaire, start time, time",
+    ImportField.END_TIME: "heure fin, end time",
     ImportField.DURATION: "durée, durée min, durée minutes, durée en minutes, duration, "
     "duration min, duration minutes",
     ImportField.CARE: "soins, soin, libellé, libellé soin, actes, acte, care, care items, label",
@@ -68,9 +72,9 @@ _FIELDS_BY_HEADER = {
 @dataclass(frozen=True)
 class Header:
     row_index: int
-    column_count: int
-    column_indexes: dict[ImportField, int]
-    ignored_columns: list[str]
+    column_names: list[str]
+    # The columns of each field, by priority.
+    column_indexes: dict[ImportField, list[int]]
 
 
 def count_known_headers(cells: Sequence[Cell]) -> int:
@@ -93,10 +97,7 @@ def find_header(rows: Sequence[Sequence[Cell]], sheet: str | None) -> Header | N
                 raise FileError(ProblemCode.DUPLICATE_COLUMN, source, match[0], name)
             matches[match] = column_index
 
-    column_indexes: dict[ImportField, int] = {}
+    column_indexes: dict[ImportField, list[int]] = {}
     for (field, _), column_index in sorted(matches.items()):
-        column_indexes.setdefault(field, column_index)
-    ignored_columns = [
-        name for index, name in enumerate(names) if name and index not in column_indexes.values()
-    ]
-    return Header(row_index, len(names), column_indexes, ignored_columns)
+        column_indexes.setdefault(field, []).append(column_index)
+    return Header(row_index, names, column_indexes)

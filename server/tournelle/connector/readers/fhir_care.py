@@ -12,6 +12,7 @@ from tournelle.connector.readers.fhir_elements import (
     CodeableConcept,
     Element,
     Period,
+    Quantity,
     Reference,
     Resource,
     Text,
@@ -21,7 +22,7 @@ from tournelle.connector.readers.fhir_elements import (
 )
 from tournelle.connector.readers.fhir_people import Entry
 from tournelle.connector.readers.fhir_timing import Timing, format_timing
-from tournelle.connector.readers.rows import CareRow, ImportRows, ReadContext
+from tournelle.connector.readers.rows import CarePlanRow, CareRow, ImportRows, ReadContext
 from tournelle.connector.readers.text import fold_text
 
 PROHIBITION_PREFIX = "NE PAS FAIRE : "
@@ -51,6 +52,21 @@ class _Care(Element):
         None, validation_alias=AliasChoices("occurrencePeriod", "scheduledPeriod")
     )
     scheduled_string: Text = ""
+    product_codeable_concept: CodeableConcept | None = None
+    product_reference: Reference | None = None
+    quantity: Quantity | None = Field(
+        None, validation_alias=AliasChoices("quantityQuantity", "quantity")
+    )
+    daily_amount: Quantity | None = None
+
+    def format_dose(self) -> str:
+        parts = [
+            self.product_codeable_concept.get_label() if self.product_codeable_concept else "",
+            self.product_reference.display if self.product_reference else "",
+            self.quantity.format_text() if self.quantity else "",
+            f"{self.daily_amount.format_text()} par jour" if self.daily_amount else "",
+        ]
+        return ", ".join(filter(None, parts))
 
 
 class _ServiceRequest(Resource, _Care):
@@ -112,6 +128,7 @@ def _build_row(
     repeat = care.timing.repeat if care.timing else None
     period = care.period or (repeat.bounds_period if repeat else None) or Period()
     start, end = period.start or default_period.start, period.end or default_period.end
+    instructions = [care.format_dose(), care.description if code_label else ""]
     return CareRow(
         source=entry.source,
         external_ref=fold_text(label),
@@ -119,7 +136,7 @@ def _build_row(
         label=PROHIBITION_PREFIX + label if care.do_not_perform else label,
         # Act codes are billed, so a clinical code such as SNOMED CT's is not one.
         act_code=next((c.code for c in codings if "ngap" in c.system.lower()), None),
-        instructions=(care.description if code_label else "") or None,
+        instructions="\n".join(filter(None, instructions)) or None,
         frequency=(format_timing(care.timing) if care.timing else care.scheduled_string) or None,
         start_date=_parse_bound(start, ImportField.START_DATE, context),
         end_date=_parse_bound(end, ImportField.END_DATE, context),
@@ -142,6 +159,7 @@ def read_service_request(entry: Entry, context: ReadContext, result: ImportRows)
     row.external_ref = f"ServiceRequest/{request.get_external_ref(entry.full_url)}"
     row.aliases = entry.aliases
     instructions = [
+        row.instructions,
         *(concept.get_label() for concept in [*request.order_detail, *request.body_site]),
         *(note.text for note in request.note),
         request.patient_instruction,
@@ -185,6 +203,15 @@ def read_care_plan(entry: Entry, context: ReadContext, result: ImportRows) -> No
             label_counts[row.external_ref] += 1
             activity_ref = activity.id or f"{row.external_ref}/{label_counts[row.external_ref]}"
             row.external_ref = f"CarePlan/{plan_ref}/{activity_ref}"
+            row.plan_ref = plan_ref
             row.is_ended = row.is_ended or plan.status in _ENDED_STATUSES
             rows.append(row)
     result.care_items += rows
+    result.care_plans.append(
+        CarePlanRow(
+            source=entry.source,
+            external_ref=plan_ref,
+            patient_key=patient_key,
+            activity_refs=[row.external_ref for row in rows],
+        )
+    )

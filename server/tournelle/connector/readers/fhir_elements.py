@@ -15,7 +15,11 @@ Text = Annotated[str, AfterValidator(clean_text)]
 
 _RELATIVE_REFERENCE = re.compile(r"(?:.*/)?([A-Z][A-Za-z]+/[^/]+?)(?:/_history/[^/]+)?")
 _PARTIAL_DATE = re.compile(r"\d{4}(-\d\d)?")
+_FRENCH_POSTCODE = re.compile(r"\d\d ?\d{3}")
 _RECORD_NUMBER_TYPES = {"MR", "PI"}
+_SOCIAL_SECURITY_TYPES = {"SS", "NH", "INS-NIR", "INS-NIA", "INS-C"}
+# The arc of the French national health identifiers, such as the NIR.
+_SOCIAL_SECURITY_SYSTEM_PREFIX = "urn:oid:1.2.250.1.213.1.4."
 
 
 def create_list_field() -> Any:  # noqa: ANN401
@@ -43,10 +47,18 @@ class CodeableConcept(Element):
 class Identifier(Element):
     use: str = ""
     type: CodeableConcept | None = None
+    system: str = ""
     value: Text = ""
 
-    def is_record_number(self) -> bool:
-        return bool(self.type and any(c.code in _RECORD_NUMBER_TYPES for c in self.type.coding))
+    def has_type(self, codes: set[str]) -> bool:
+        return bool(self.type and any(coding.code in codes for coding in self.type.coding))
+
+    def is_local(self) -> bool:
+        return (
+            self.use in ("", "usual")
+            and not self.has_type(_SOCIAL_SECURITY_TYPES)
+            and not self.system.startswith(_SOCIAL_SECURITY_SYSTEM_PREFIX)
+        )
 
 
 class Reference(Element):
@@ -67,6 +79,27 @@ class Period(Element):
     end: str | None = None
 
 
+class Quantity(Element):
+    value: Text = ""
+    comparator: Text = ""
+    unit: Text = ""
+    code: Text = ""
+
+    def format_text(self) -> str:
+        return f"{self.comparator} {self.value.replace('.', ',')} {self.unit or self.code}".strip()
+
+
+class Dated(Element):
+    """An element that a person has for a time, such as an address."""
+
+    use: str = ""
+    period: Period | None = None
+
+    def is_current(self, today: dt.date) -> bool:
+        end = (self.period.end or "")[: len("yyyy-mm-dd")] if self.period else ""
+        return self.use != "old" and end >= today.isoformat()[: len(end)]
+
+
 class HumanName(Element):
     use: str = ""
     text: Text = ""
@@ -77,20 +110,23 @@ class HumanName(Element):
         return " ".join([*self.given, self.family]).strip() if self.family else self.text
 
 
-class ContactPoint(Element):
+class ContactPoint(Dated):
     system: str = ""
     value: Text = ""
-    use: str = ""
     rank: int | None = None
 
 
-class Address(Element):
-    use: str = ""
+class Address(Dated):
     text: Text = ""
     line: list[Text] = create_list_field()
     city: Text = ""
     postal_code: Text = ""
     country: Text = ""
+
+    def is_abroad(self, region: str) -> bool:
+        if self.country:
+            return self.country.upper() not in ("FR", "FRA", "FRANCE", region)
+        return bool(self.postal_code) and not _FRENCH_POSTCODE.fullmatch(self.postal_code)
 
 
 class Annotation(Element):
@@ -104,12 +140,12 @@ class Resource(Element):
     def get_external_ref(self, full_url: str) -> str:
         """Prefer the software's record number, then the id, to a national identifier.
 
-        An `official` identifier such as a social security number can be shared by a family.
+        An identifier such as a social security number can be shared by a family.
         """
         identifiers = [item for item in self.identifier if item.value and item.use != "old"]
         candidates = [
-            *(item.value for item in identifiers if item.is_record_number()),
-            *(item.value for item in identifiers if item.use in ("", "usual")),
+            *(item.value for item in identifiers if item.has_type(_RECORD_NUMBER_TYPES)),
+            *(item.value for item in identifiers if item.is_local()),
             self.id,
             *(item.value for item in identifiers),
             full_url,

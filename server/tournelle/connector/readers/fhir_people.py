@@ -48,9 +48,9 @@ class _Person(Resource):
 
     def get_phone_region(self, context: ReadContext) -> str | None:
         """Return None for someone abroad, whose national numbers could pass for French ones."""
-        countries = {address.country.upper() for address in self.address if address.use != "old"}
-        is_local = countries <= {"", "FR", "FRA", "FRANCE", context.phone_region}
-        return context.phone_region if is_local else None
+        addresses = [address for address in self.address if address.is_current(context.today)]
+        is_abroad = any(address.is_abroad(context.phone_region) for address in addresses)
+        return None if is_abroad else context.phone_region
 
 
 class _Patient(_Person):
@@ -71,10 +71,14 @@ def _select_name(names: list[HumanName]) -> HumanName:
 
 
 def _read_phone(
-    telecom: list[ContactPoint], region: str | None, entry: Entry, result: ImportRows
+    telecom: list[ContactPoint],
+    region: str | None,
+    entry: Entry,
+    context: ReadContext,
+    result: ImportRows,
 ) -> str | None:
     phones = [item for item in telecom if item.system == "phone" and item.value]
-    current_phones = [item for item in phones if item.use != "old"]
+    current_phones = [item for item in phones if item.is_current(context.today)]
     for phone in sorted(current_phones, key=lambda item: (item.rank or 99, item.use != "mobile")):
         try:
             return parse_phone(phone.value, region)
@@ -84,8 +88,10 @@ def _read_phone(
     return None
 
 
-def _read_address(addresses: list[Address]) -> str | None:
-    current_addresses = [address for address in addresses if address.use not in ("old", "billing")]
+def _read_address(addresses: list[Address], context: ReadContext) -> str | None:
+    current_addresses = [
+        item for item in addresses if item.is_current(context.today) and item.use != "billing"
+    ]
     if not current_addresses:
         return None
     address = min(current_addresses, key=lambda item: item.use != "home")
@@ -114,7 +120,7 @@ def read_patient(entry: Entry, context: ReadContext, result: ImportRows) -> None
         ContactRow(
             role=next(filter(None, (role.get_label() for role in contact.relationship)), ""),
             name=contact.name.get_full_name(),
-            phone=_read_phone(contact.telecom, region, entry, result),
+            phone=_read_phone(contact.telecom, region, entry, context, result),
         )
         for contact in patient.contact
         if contact.name and contact.name.get_full_name()
@@ -128,8 +134,8 @@ def read_patient(entry: Entry, context: ReadContext, result: ImportRows) -> None
             last_name=name.family or name.text,
             first_name=(" ".join(given_names) if name.family else "") or None,
             birth_date=birth_date,
-            phone=_read_phone(patient.telecom, region, entry, result),
-            address=_read_address(patient.address),
+            phone=_read_phone(patient.telecom, region, entry, context, result),
+            address=_read_address(patient.address, context),
             contacts=contacts or None,
             is_active=False if is_deceased else patient.active,
         )
@@ -147,7 +153,7 @@ def read_practitioner(entry: Entry, context: ReadContext, result: ImportRows) ->
             display_name=_select_name(practitioner.name).get_full_name(),
             email=next(filter(None, emails), None),
             phone=_read_phone(
-                practitioner.telecom, practitioner.get_phone_region(context), entry, result
+                practitioner.telecom, practitioner.get_phone_region(context), entry, context, result
             ),
         )
     )

@@ -4,6 +4,7 @@ from tournelle.connector.readers.fhir_elements import (
     CodeableConcept,
     Element,
     Period,
+    Quantity,
     create_list_field,
 )
 
@@ -40,6 +41,9 @@ _EVENT_NAMES = {
 
 class _Repeat(Element):
     bounds_period: Period | None = None
+    bounds_duration: Quantity | None = None
+    count: int | None = None
+    count_max: int | None = None
     frequency: int = 1
     frequency_max: int | None = None
     period: float | None = None
@@ -71,15 +75,28 @@ def _format_rate(repeat: _Repeat) -> str:
     return f"{count} fois {determiner} les {period} {plural}"
 
 
+def _format_limit(repeat: _Repeat) -> str:
+    if repeat.count:
+        return f"{_format_range(repeat.count, repeat.count_max)} fois au total"
+    duration = repeat.bounds_duration
+    if duration is None:
+        return ""
+    if duration.code not in _UNIT_NAMES:
+        return f"pendant {duration.format_text()}"
+    singular, plural = _UNIT_NAMES[duration.code]
+    return f"pendant {duration.value} {singular if duration.value == '1' else plural}"
+
+
 def format_timing(timing: Timing) -> str:
     if timing.code and timing.code.text:
         return timing.code.text
     if not timing.repeat:
         return timing.code.get_label() if timing.code else ""
     parts = [
-        _format_rate(timing.repeat),
+        _format_rate(timing.repeat) or (timing.code.get_label() if timing.code else ""),
         *(_DAY_NAMES.get(day, day) for day in timing.repeat.day_of_week),
         *(_EVENT_NAMES.get(event, event) for event in timing.repeat.when),
         *(time[:5] for time in timing.repeat.time_of_day),
+        _format_limit(timing.repeat),
     ]
     return ", ".join(filter(None, parts))

@@ -62,7 +62,17 @@ class CareRow(Row):
     start_date: dt.date | None = None
     end_date: dt.date | None = None
     # The software no longer wants this care given: it is completed, suspended or only a draft.
-    is_ended: bool = False
+    is_ended: bool | None = None
+    # The `external_ref` of the FHIR CarePlan that has this item as an activity.
+    plan_ref: str | None = None
+
+
+@dataclass(slots=True, kw_only=True)
+class CarePlanRow(Row):
+    """A FHIR CarePlan. It lists all its activities, so one that it no longer has is ended."""
+
+    patient_key: str
+    activity_refs: list[str]
 
 
 @dataclass(slots=True, kw_only=True)
@@ -77,7 +87,7 @@ class VisitRow(Row):
     # `external_ref` values or aliases of the care plan items to give.
     care_keys: tuple[str, ...] = ()
     # The software no longer expects this visit: it is cancelled, missed or already given.
-    is_closed: bool = False
+    is_closed: bool | None = None
 
 
 @dataclass(slots=True)
@@ -85,6 +95,7 @@ class ImportRows:
     patients: list[PatientRow] = field(default_factory=list)
     practitioners: list[PractitionerRow] = field(default_factory=list)
     care_items: list[CareRow] = field(default_factory=list)
+    care_plans: list[CarePlanRow] = field(default_factory=list)
     visits: list[VisitRow] = field(default_factory=list)
     rejections: list[Problem] = field(default_factory=list)
     warnings: list[Problem] = field(default_factory=list)

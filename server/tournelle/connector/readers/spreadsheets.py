@@ -7,9 +7,11 @@ import re
 import zipfile
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import islice
 
-import openpyxl
+from openpyxl.utils import column_index_from_string
+from python_calamine import CalamineSheet, CalamineWorkbook, CellError
 
 from tournelle.connector.problems import FileError, ProblemCode, Source
 from tournelle.connector.readers.cells import Cell
@@ -20,10 +22,12 @@ from tournelle.connector.readers.text import clean_text
 MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
 MAX_COLUMN_COUNT = 256
 MAX_WORKSHEET_ROW_COUNT = 1_048_576
+MAX_WORKBOOK_CELL_COUNT = 10_000_000
 
 # Exports write ="0612345678" or '0612345678 to keep a leading zero.
 _TEXT_FORMULA = re.compile(r"""="(.*)"|'([\d+].*)""")
-_NULL_MARKERS = {"-", "null", "NULL", "N/A", "n/a", "#N/A"}
+_FILLED_CELL_TAG = re.compile(rb'<(?:\w+:)?c [^>]*?\br="([A-Z]{1,3})(\d{1,7})"[^>/]*>')
+_NULL_MARKERS = {"-", "null", "NULL", "N/A", "n/a", "#N/A", "00/00/0000", "0000-00-00"}
 
 
 @dataclass(frozen=True)
@@ -33,8 +37,6 @@ class Table:
 
 
 def _convert_cell(value: object) -> Cell:
-    if value is None:
-        return ""
     if isinstance(value, dt.date | dt.time | dt.timedelta):
         return value
     if isinstance(value, float) and value.is_integer():
@@ -49,8 +51,10 @@ def _convert_rows(rows: Iterable[Iterable[object]]) -> list[list[Cell]]:
     """Keep empty rows, as empty lists, so that an index gives the row number that users see."""
     converted_rows: list[list[Cell]] = []
     record_count = 0
+    # Most cells of a schedule repeat. `typed` keeps True apart from 1.
+    convert_cell = lru_cache(maxsize=None, typed=True)(_convert_cell)
     for values in rows:
-        cells = [_convert_cell(value) for value in islice(values, MAX_COLUMN_COUNT)]
+        cells = list(map(convert_cell, islice(values, MAX_COLUMN_COUNT)))
         converted_rows.append(cells if any(cells) else [])
         record_count += any(cells)
         if record_count > MAX_RECORD_COUNT or len(converted_rows) > MAX_WORKSHEET_ROW_COUNT:
@@ -82,21 +86,49 @@ def read_csv_table(text: str) -> Table:
         raise FileError(ProblemCode.UNREADABLE_FILE, Source(row_number=reader.line_num)) from error
 
 
+def _count_grid_cells(xml: bytes) -> int:
+    """Return the area from A1 to the last filled row and column, which calamine allocates."""
+    column_names, row_count = set(), 0
+    for match in _FILLED_CELL_TAG.finditer(xml):
+        column_names.add(match[1].decode())
+        row_count = max(row_count, int(match[2]))
+    return row_count * max(map(column_index_from_string, column_names), default=0)
+
+
+def _check_workbook_size(content: bytes) -> None:
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        names = archive.namelist()
+        if "xl/workbook.xml" not in names:
+            raise FileError(ProblemCode.UNSUPPORTED_FORMAT)
+        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
+            raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))
+        if sum(_count_grid_cells(archive.read(name)) for name in names) > MAX_WORKBOOK_CELL_COUNT:
+            raise FileError(ProblemCode.TOO_MANY_CELLS)
+
+
+def _read_sheet(sheet: CalamineSheet) -> Table:
+    rows = _convert_rows(
+        [value.value if isinstance(value, CellError) else value for value in values]
+        for values in sheet.to_python(skip_empty_area=False, preserve_errors=True)
+    )
+    # A cell merged over several rows, such as the date of a day's visits, applies to each.
+    for (first_row_index, column_index), (last_row_index, _) in sheet.merged_cell_ranges:
+        first_row, *other_rows = rows[first_row_index : last_row_index + 1] or [[]]
+        for row in other_rows:
+            if column_index < min(len(row), len(first_row)):
+                row[column_index] = first_row[column_index]
+    return Table(sheet.name, rows)
+
+
 def read_workbook_tables(content: bytes) -> list[Table]:
     try:
-        with zipfile.ZipFile(io.BytesIO(content)) as archive:
-            if "xl/workbook.xml" not in archive.namelist():
-                raise FileError(ProblemCode.UNSUPPORTED_FORMAT)
-            if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-                raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))
-        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        tables = []
-        for sheet in workbook.worksheets:
-            # Some exports declare a smaller range than they fill.
-            sheet.reset_dimensions()
-            tables.append(Table(sheet.title, _convert_rows(sheet.iter_rows(values_only=True))))
+        _check_workbook_size(content)
+        with CalamineWorkbook.from_filelike(io.BytesIO(content)) as workbook:
+            return [
+                _read_sheet(workbook.get_sheet_by_name(name, load_merged_cells=True))
+                for name in workbook.sheet_names
+            ]
     except FileError:
         raise
-    except Exception as error:  # openpyxl raises many unrelated types for a damaged workbook.
+    except Exception as error:  # A damaged archive raises many unrelated types.
         raise FileError(ProblemCode.UNREADABLE_FILE) from error
-    return tables

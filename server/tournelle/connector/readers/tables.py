@@ -13,9 +13,10 @@ from tournelle.connector.problems import (
     RecordError,
     Source,
 )
-from tournelle.connector.readers import cells
+from tournelle.connector.readers import cells, statuses
 from tournelle.connector.readers.cells import Cell
 from tournelle.connector.readers.columns import Header
+from tournelle.connector.readers.layouts import Layout, TableKind, find_layout
 from tournelle.connector.readers.rows import CareRow, ImportRows, PatientRow, ReadContext, VisitRow
 from tournelle.connector.readers.spreadsheets import Table
 from tournelle.connector.readers.text import fold_text, normalize_key
@@ -28,27 +29,10 @@ _DATE_FIELDS = (
     ImportField.START_DATE,
     ImportField.END_DATE,
 )
-_OPEN_STATUSES = (
-    "actif,active,oui,o,vrai,1,yes,true,en cours,prevu,prevue,planifie,confirme,a faire,"
-    "planned,booked,confirmed"
-)
-_CLOSED_STATUSES = (
-    "inactif,inactive,non,n,faux,0,no,false,archive,archivee,archived,decede,decedee,decede e,dcd,"
-    "deceased,sorti,sortie,annule,annulee,cancelled,canceled,termine,terminee,suspendu,fait,"
-    "realise,effectue,done,completed"
-)
-_IS_OPEN_BY_STATUS = dict.fromkeys(_OPEN_STATUSES.split(","), True) | dict.fromkeys(
-    _CLOSED_STATUSES.split(","), False
-)
-# A comma before a digit is a decimal separator, as in "0,4 ml".
-_CARE_SEPARATOR = re.compile(r"[;|\n]|, (?!\d)| \+ ")
-
-
-def _parse_is_open(cell: Cell) -> bool:
-    is_open = _IS_OPEN_BY_STATUS.get(fold_text(str(cell)))
-    if is_open is None:
-        raise ValueError("cell is not a known status")
-    return is_open
+# A comma can be part of a label, so it separates only the names of care plan items.
+_CARE_SEPARATOR = re.compile(r"[;|\n]")
+# What a spreadsheet saves for a failed formula, such as a text that starts with "-" or "+".
+_FORMULA_ERROR = re.compile(r"#(?:NOM\?|NAME\?|REF!|VALEUR!|VALUE!|DIV/0!|NOMBRE!|NUM!|##+)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -63,6 +47,8 @@ class _Record:
         cell = self.values.get(field)
         if not cell:
             return None
+        if isinstance(cell, str) and _FORMULA_ERROR.fullmatch(cell):
+            raise RecordError(ProblemCode.INVALID_VALUE, field, cell)
         try:
             return parser(cell)
         except cells.AmbiguousYearError as error:
@@ -76,14 +62,18 @@ class _Record:
             raise RecordError(ProblemCode.MISSING_VALUE, field)
         return value
 
-    def get_is_open(self) -> bool | None:
-        is_open = self.parse(ImportField.STATUS, _parse_is_open)
-        return self.parse(ImportField.IS_ACTIVE, _parse_is_open) if is_open is None else is_open
+    def get_is_closed(self) -> bool | None:
+        """Return whether any status column closes the row, or None if they are all empty."""
+        is_closed = self.parse(ImportField.IS_CLOSED, statuses.parse_flag)
+        for field in (ImportField.STATUS, ImportField.IS_ACTIVE):
+            if (is_open := self.parse(field, statuses.parse_is_open)) is not None:
+                is_closed = is_closed or not is_open
+        return is_closed
 
 
 def _read_phone(record: _Record, context: ReadContext, result: ImportRows) -> str | None:
     for field in (ImportField.MOBILE_PHONE, ImportField.PHONE):
-        if text := record.get_text(field):
+        if text := str(record.values.get(field, "")):
             try:
                 return cells.parse_phone(text, context.phone_region)
             except ValueError:
@@ -104,7 +94,9 @@ def _read_address(record: _Record) -> str | None:
 
 
 def _read_patient(record: _Record, context: ReadContext, result: ImportRows) -> PatientRow:
-    is_deceased = record.parse(ImportField.DEATH_DATE, cells.parse_date) is not None
+    is_deceased = record.parse(ImportField.DEATH_DATE, statuses.parse_flag) or record.parse(
+        ImportField.STATUS, statuses.is_deceased_status
+    )
     return PatientRow(
         source=record.source,
         external_ref=record.require(ImportField.PATIENT, cells.parse_reference),
@@ -136,7 +128,7 @@ def _read_care_item(record: _Record) -> CareRow:
         frequency=record.get_text(ImportField.FREQUENCY),
         start_date=start_date,
         end_date=record.parse(ImportField.END_DATE, cells.parse_date),
-        is_ended=record.get_is_open() is False,
+        is_ended=record.get_is_closed(),
     )
 
 
@@ -148,10 +140,18 @@ def _read_time(record: _Record) -> dt.time:
     return record.require(ImportField.DATE, cells.parse_time)
 
 
+def _read_duration_min(record: _Record, start_time: dt.time) -> int | None:
+    duration_min = record.parse(ImportField.DURATION, cells.parse_duration_min)
+    if duration_min is None and (end_time := record.parse(ImportField.END_TIME, cells.parse_time)):
+        return (end_time.hour - start_time.hour) * 60 + end_time.minute - start_time.minute
+    return duration_min
+
+
 def _read_visit(record: _Record) -> VisitRow:
     patient_key = record.require(ImportField.PATIENT, cells.parse_reference)
     date = record.require(ImportField.DATE, cells.parse_date)
-    time = _read_time(record).isoformat("minutes")
+    start_time = _read_time(record)
+    time = start_time.isoformat("minutes")
     reference = record.parse(ImportField.REFERENCE, cells.parse_reference)
     practitioner_key = record.get_text(ImportField.PRACTITIONER)
     labels = _CARE_SEPARATOR.split(record.get_text(ImportField.CARE) or "")
@@ -162,9 +162,9 @@ def _read_visit(record: _Record) -> VisitRow:
         practitioner_keys=(practitioner_key,) if practitioner_key else (),
         date=date,
         time=time,
-        duration_min=record.parse(ImportField.DURATION, cells.parse_duration_min),
+        duration_min=_read_duration_min(record, start_time),
         care_items=[label.strip() for label in labels if label.strip()] or None,
-        is_closed=record.get_is_open() is False,
+        is_closed=record.get_is_closed(),
     )
 
 
@@ -185,7 +185,7 @@ def _check_date_order(records: list[_Record]) -> None:
 
 
 def _read_records(
-    table: Table, header: Header, columns: Mapping[ImportField, int], result: ImportRows
+    table: Table, header: Header, layout: Layout, result: ImportRows
 ) -> list[_Record]:
     records = []
     for index in range(header.row_index + 1, len(table.rows)):
@@ -194,47 +194,37 @@ def _read_records(
             continue
         source = Source(table.sheet, index + 1)
         # In a CSV file, an unquoted delimiter shifts the following values into other columns.
-        if table.sheet is None and any(row[header.column_count :]):
+        if table.sheet is None and any(row[len(header.column_names) :]):
             result.rejections.append(RecordError(ProblemCode.EXTRA_CELLS).to_problem(source))
             continue
-        values = {field: row[column] for field, column in columns.items() if column < len(row)}
-        records.append(_Record(source, values))
+        records.append(_Record(source, layout.read_values(row)))
     return records
 
 
+def _read_record(record: _Record, layout: Layout, context: ReadContext, result: ImportRows) -> None:
+    if layout.kind is TableKind.PATIENTS:
+        is_closed = record.get_is_closed()
+        patient = _read_patient(record, context, result)
+        if patient.is_active is None and is_closed is not None:
+            patient.is_active = not is_closed
+        result.patients.append(patient)
+        return
+    if layout.has_patients and ImportField.LAST_NAME in record.values:
+        result.patients.append(_read_patient(record, context, result))
+    if layout.kind is TableKind.VISITS:
+        result.visits.append(_read_visit(record))
+    else:
+        result.care_items.append(_read_care_item(record))
+
+
 def read_table(table: Table, header: Header, context: ReadContext, result: ImportRows) -> None:
-    """Add the table's rows to `result`. A visit or care row that has a name is also a patient."""
-    columns = dict(header.column_indexes)
-    has_visits = ImportField.DATE in columns or ImportField.TIME in columns
-    has_care_items = ImportField.CARE in columns and not has_visits
-    has_only_patients = not has_visits and not has_care_items
-    if has_only_patients and ImportField.REFERENCE in columns:
-        columns.setdefault(ImportField.PATIENT, columns[ImportField.REFERENCE])
-
-    required_fields = [ImportField.PATIENT]
-    required_fields += [ImportField.DATE] if has_visits else []
-    required_fields += [ImportField.LAST_NAME] if has_only_patients else []
-    for field in required_fields:
-        if field not in columns:
-            source = Source(table.sheet, header.row_index + 1)
-            raise FileError(ProblemCode.MISSING_COLUMN, source, field)
-
-    records = _read_records(table, header, columns, result)
+    """Add the table's rows, and the columns that are not read, to `result`."""
+    layout = find_layout(table, header)
+    records = _read_records(table, header, layout, result)
     _check_date_order(records)
-    result.ignored_columns += header.ignored_columns
+    result.ignored_columns += layout.list_ignored_columns()
     for record in records:
         try:
-            if has_only_patients:
-                is_open = record.get_is_open()
-                patient = _read_patient(record, context, result)
-                patient.is_active = is_open if patient.is_active is None else patient.is_active
-                result.patients.append(patient)
-                continue
-            if record.get_text(ImportField.LAST_NAME) and ImportField.FIRST_NAME in columns:
-                result.patients.append(_read_patient(record, context, result))
-            if has_visits:
-                result.visits.append(_read_visit(record))
-            else:
-                result.care_items.append(_read_care_item(record))
+            _read_record(record, layout, context, result)
         except RecordError as error:
             result.rejections.append(error.to_problem(record.source))

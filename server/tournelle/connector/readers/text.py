@@ -16,6 +16,8 @@ def decode_text(content: bytes) -> str:
 
 def clean_text(text: str) -> str:
     """Compose accents, and remove control characters and repeated or outer spaces."""
+    if text.isascii() and text.isprintable() and "  " not in text:
+        return text.strip()
     visible_text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
     return _SPACES.sub(" ", visible_text).strip()
 
