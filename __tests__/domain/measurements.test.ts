@@ -46,7 +46,10 @@ test.each([
   ['bloodPressure', toValues(170, 140), undefined, 'high'],
   ['insulinDose', toValues(120), undefined, 'high'],
   ['insulinDose', toValues(40), toValues(4), 'farFromPrevious'],
+  ['insulinDose', toValues(20), toValues(2), 'farFromPrevious'],
+  ['insulinDose', toValues(15), toValues(1.5), 'farFromPrevious'],
   ['insulinDose', toValues(8), toValues(2), null],
+  ['insulinDose', toValues(4), toValues(0), null],
   ['weight', toValues(86), toValues(68), 'farFromPrevious'],
 ] as const)('the warning for %s %j after %j is %s', (type, values, previous, expectedWarning) => {
   expect(getMeasurementWarning(type, values, previous)).toBe(expectedWarning);

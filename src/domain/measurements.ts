@@ -29,7 +29,7 @@ export const MEASUREMENT_RULES: Record<MeasurementType, MeasurementRule> = {
     validRange: [0.1, 9],
     plausibleRange: [0.5, 4],
   },
-  insulinDose: { unit: 'IU', fractionDigitCount: 1, validRange: [0, 300], plausibleRange: [0, 60] },
+  insulinDose: { unit: 'IU', fractionDigitCount: 2, validRange: [0, 300], plausibleRange: [0, 60] },
   bloodPressure: {
     unit: 'mmHg',
     fractionDigitCount: 0,
@@ -59,6 +59,8 @@ export const MEASUREMENT_TYPES = Object.keys(MEASUREMENT_RULES) as MeasurementTy
 const MAX_PLAUSIBLE_WEIGHT_CHANGE_RATIO = 0.1;
 /** A dose is questioned when it is both this many times and this many units above the last one. */
 const DOSE_INCREASE = { factor: 3, unitCount: 20 };
+/** An extra zero or a missed decimal separator is questioned however small the last dose was. */
+const DECIMAL_SHIFT_FACTOR = 10;
 
 export type MeasurementError = 'valueOutOfRange' | 'secondaryOutOfRange' | 'secondaryNotLower';
 export type MeasurementWarning = 'low' | 'high' | 'farFromPrevious';
@@ -109,7 +111,10 @@ function getRangeWarning(value: number, { plausibleRange }: ValueRule): Measurem
 function isFarFromPrevious(type: MeasurementType, value: number, previousValue: number): boolean {
   const increase = value - previousValue;
   if (type === 'insulinDose') {
-    return value >= previousValue * DOSE_INCREASE.factor && increase >= DOSE_INCREASE.unitCount;
+    return (
+      (value >= previousValue * DOSE_INCREASE.factor && increase >= DOSE_INCREASE.unitCount) ||
+      (previousValue > 0 && value >= previousValue * DECIMAL_SHIFT_FACTOR)
+    );
   }
   return (
     type === 'weight' && Math.abs(increase) > previousValue * MAX_PLAUSIBLE_WEIGHT_CHANGE_RATIO

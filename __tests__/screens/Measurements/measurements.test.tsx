@@ -58,6 +58,14 @@ test('1,25 is saved offline in g/L and listed on the visit', async () => {
   ]);
 });
 
+test('a dose of 1,25 units keeps its last digit', async () => {
+  await enterValue('Insulin given', '1,25');
+
+  await press('Save');
+
+  expect(await device.list('measurement')).toMatchObject([{ value: 1.25, unit: 'IU' }]);
+});
+
 test('the previous dose is shown and not prefilled', async () => {
   addMeasurement({ type: 'insulinDose', value: 12, unit: 'IU' });
 
@@ -149,4 +157,14 @@ test('the history describes its chart and lists the values', async () => {
   const chartLabel = 'Blood glucose: chart of 2 values, from 1.10 to 2.05 g/L';
   expect(await screen.findByLabelText(chartLabel)).toBeOnTheScreen();
   expect(await screen.findByText('Yesterday 19:20 · Karim Diallo')).toBeOnTheScreen();
+});
+
+test("Patient Detail charts the patient's values", async () => {
+  addMeasurement();
+  await renderApp(await createOfflineDevice(practice));
+  await press('Patients', 'tab');
+
+  await press(/Marchand/);
+
+  expect(await screen.findByRole('img', { name: /^Blood glucose: chart/ })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
 import { toCivilDate } from '../../domain/civilDates';
 import type { Measurement } from '../../domain/entities';
-import { MEASUREMENT_RULES, type MeasurementType } from '../../domain/measurements';
+import type { MeasurementType } from '../../domain/measurements';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useMembership } from '../../store/hooks';
 import { useTheme } from '../../styles/theme';
@@ -38,7 +38,7 @@ export function MeasurementChart({ type, measurements }: Props): ReactNode {
   const times = points.map(point => point.time);
   const [startTime, endTime] = [Math.min(...times), Math.max(...times)];
   const values = points.flatMap(({ value, secondaryValue }) => [value, secondaryValue ?? value]);
-  const ticks = listAxisTicks(values, MEASUREMENT_RULES[type].fractionDigitCount === 2 ? 0.1 : 1);
+  const ticks = listAxisTicks(values, type === 'bloodGlucose' ? 0.1 : 1);
   const [minTick, maxTick] = [Math.min(...ticks), Math.max(...ticks)];
 
   const { left, right, top, bottom } = PLOT_INSETS;
