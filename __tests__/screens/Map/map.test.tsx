@@ -144,3 +144,13 @@ test('without a map, a pin cannot be set from an approximate position', async ()
   expect(await screen.findByText(/only accurate to 2000 m/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Set the pin here' })).toBeDisabled();
 });
+
+test("Patient Detail shows the patient's pin", async () => {
+  addLocatedVisit('Henri', 47.21);
+  await openMap();
+  await press('Patients', 'tab');
+
+  await press(/Marchand Henri/);
+
+  expect(await screen.findByLabelText('Home of Henri Marchand')).toBeOnTheScreen();
+});

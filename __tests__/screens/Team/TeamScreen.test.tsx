@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { flushPromises } from '../../../dev/testing/manualClock';
 import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
-import { createOfflineDevice } from '../../../dev/testing/testDevice';
+import { createOfflineDevice, createSignedInDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
 
 let practice: TestPractice;
@@ -39,6 +39,40 @@ test('a morning is handed over offline in four taps, and the recipient can be ca
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
   expect(screen.getByLabelText('Inès, today, 2 visits, 08:00 to 09:00')).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith('tel:+33639980001');
+});
+
+test('Take back returns a hand-over to its source', async () => {
+  const visit = practice.addVisit();
+  const device = await openTeamTab(practice.nurse);
+  await press('Hand over');
+  await press(/Karim Diallo/);
+
+  await press('Take back');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Take back' }).at(-1)!);
+  await act(flushPromises);
+
+  expect(await device.find('visit', visit.id)).toMatchObject({ practitionerId: practice.nurse.id });
+  expect(screen.queryByTestId('hand-over')).not.toBeOnTheScreen();
+});
+
+test('"See all" lists every visit that was added to the round', async () => {
+  const device = await createSignedInDevice(practice);
+  ['08:00', '09:00', '10:00', '11:00'].forEach(time => practice.addVisit({ time }));
+  await device.sync();
+  await renderApp(device);
+
+  await press('See all');
+
+  expect(screen.getByText('Odette Marchand, today 11:00 · added')).toBeOnTheScreen();
+});
+
+test("a locum's row warns of the visits after her access ends", async () => {
+  const locum = practice.addMember({ displayName: 'Inès Robert', accessEndDate: '2027-01-13' });
+  practice.addVisit({ practitionerId: locum.id, date: '2027-01-14' });
+
+  await openTeamTab();
+
+  expect(await screen.findByText(/^Last day of access: 13 Jan/)).toBeOnTheScreen();
 });
 
 test('the Move button reassigns a visit to another day without a drag', async () => {

@@ -4,6 +4,7 @@ export const team = {
   nextWeek: 'Next week',
   todayColumn: 'Today',
   off: 'Off',
+  visitsAfterAccess: 'Last day of access: {{date}}. Hand over the later visits.',
   inactive: 'Inactive',
   progress: '{{doneCount}} of {{count}} done',
   visitCount_one: '{{count}} visit',

@@ -6,6 +6,7 @@ export const team: typeof english = {
   nextWeek: 'Semaine suivante',
   todayColumn: 'Auj.',
   off: 'Repos',
+  visitsAfterAccess: 'Accès jusqu’au {{date}} inclus. Confiez les passages suivants.',
   inactive: 'Compte inactif',
   progress: 'Faits : {{doneCount}} sur {{count}}',
   visitCount_one: '{{count}} passage',

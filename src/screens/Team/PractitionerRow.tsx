@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common';
 import type { CivilDate } from '../../domain/civilDates';
-import type { ScheduleCell } from '../../domain/teamSchedule';
+import { canReceiveVisits, type ScheduleCell } from '../../domain/teamSchedule';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { ScheduleRow } from '../../store/queries/teamQueries';
 import { useToday } from '../../store/useToday';
 import { sizes, spacing } from '../../styles/tokens';
 import { HandOverButton } from '../HandOver/HandOverButton';
+import { listPlannedVisits } from '../HandOver/handOverScope';
 import { CellVisits } from './CellVisits';
 import { DayCell } from './DayCell';
 import type { DragControls } from './useVisitDrag';
@@ -30,12 +32,18 @@ interface Props {
 export const PractitionerRow = memo(function PractitionerRowContent(props: Props): ReactNode {
   const { row, name, isWide, selectedDate, controls } = props;
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const todayVisits = row.days.find(day => day.date === today)?.visits ?? [];
   const count = todayVisits.filter(visit => visit.status !== 'cancelled').length;
   const doneCount = todayVisits.filter(visit => visit.status === 'done').length;
   const selectedDay = row.days.find(day => day.date === selectedDate);
+  const { active, accessEndDate } = row.practitioner;
+  // A series keeps planning visits for a locum after her access ends, and she never sees them.
+  const hasVisitsAfterAccess = row.days.some(
+    day => !canReceiveVisits(row.practitioner, day.date) && listPlannedVisits(day).length > 0,
+  );
 
   return (
     <View>
@@ -43,7 +51,7 @@ export const PractitionerRow = memo(function PractitionerRowContent(props: Props
         <AppText variant={isWide ? 'heading' : 'bodyStrong'} style={styles.name}>
           {name}
         </AppText>
-        {!row.practitioner.active && (
+        {!active && (
           <AppText variant="captionStrong" color="danger">
             {t('team.inactive')}
           </AppText>
@@ -57,6 +65,15 @@ export const PractitionerRow = memo(function PractitionerRowContent(props: Props
           <HandOverButton practitioner={row.practitioner} day={selectedDay} />
         )}
       </View>
+      {active && accessEndDate && hasVisitsAfterAccess ? (
+        <AppText
+          variant="captionStrong"
+          color="danger"
+          style={[styles.warning, { width: props.headingWidth }]}
+        >
+          {t('team.visitsAfterAccess', { date: formatDate(accessEndDate, 'dayAndMonth') })}
+        </AppText>
+      ) : null}
       <View
         ref={view => controls.surface.setRow(row.id, view)}
         collapsable={false}
@@ -100,6 +117,7 @@ const styles = StyleSheet.create({
   },
   wideHeading: { minHeight: sizes.touchTarget + spacing.md },
   name: { flex: 1 },
+  warning: { paddingBottom: spacing.xs, paddingHorizontal: spacing.xs },
   days: { flexDirection: 'row' },
   day: { flex: 1, minWidth: 0 },
 });
