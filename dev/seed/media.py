@@ -7,11 +7,12 @@ import anyio
 from sqlmodel import Session, col, select
 
 from dev.seed.images import draw_prescription, draw_ulcer
-from dev.seed.rounds import get_patient_id
+from dev.seed.rounds import get_instant, get_patient_id
 from tournelle.media import service
 from tournelle.media.models import Document, DocumentType, MedicalPhoto
 from tournelle.practices.models import Practice
 from tournelle.sync.authorship import Author
+from tournelle.sync.base import Values
 from tournelle.sync.writer import open_writer
 from tournelle.visits.models import Visit, VisitStatus
 
@@ -30,7 +31,7 @@ def seed_media(session: Session, practice: Practice) -> None:
         **build_common_fields(first_visit, "prescription"),
         type=DocumentType.PRESCRIPTION,
         pages=1,
-        created_at=first_visit.completed_at,
+        created_at=get_instant(practice, first_visit.date, first_visit.time),
     )
     store_media(session, prescription, draw_prescription(first_visit.date - timedelta(days=1)))
     for visit, width_mm in ((first_visit, 38), (last_visit, 31)):
@@ -38,12 +39,12 @@ def seed_media(session: Session, practice: Practice) -> None:
             **build_common_fields(visit, f"ulcer/{width_mm}"),
             body_site="Jambe gauche",
             comment=f"Ulcère de {width_mm} mm, berges propres.",
-            taken_at=visit.completed_at,
+            taken_at=get_instant(practice, visit.date, visit.time),
         )
         store_media(session, photo, draw_ulcer(width_mm))
 
 
-def build_common_fields(visit: Visit, name: str) -> dict[str, object]:
+def build_common_fields(visit: Visit, name: str) -> Values:
     media_id = uuid5(visit.patient_id, name)
     return {
         "id": media_id,

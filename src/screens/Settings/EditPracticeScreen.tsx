@@ -39,7 +39,7 @@ export function EditPracticeScreen({ navigation }: RootScreenProps<'EditPractice
       defaultValues={{ name, postcode, timeZone, phoneRegion }}
       sendRequest={sendRequest}
     >
-      <SelectField
+      <SelectField<number>
         label={t('settings.exportDelay.label')}
         hint={t('settings.exportDelay.hint')}
         options={EXPORT_DELAYS_MIN.map(value => ({ value, label: describeDelay(value) }))}
