@@ -18,3 +18,11 @@ console.warn = (message, ...details) => {
     warn(message, ...details);
   }
 };
+
+// A FlatList refreshes its window on a timer of its own, which no test can wrap in act().
+const { error } = console;
+console.error = (message, ...details) => {
+  if (!(String(message).includes('not wrapped in act') && details[0] === 'VirtualizedList')) {
+    error(message, ...details);
+  }
+};
