@@ -37,6 +37,7 @@ export function BackHeader({ title, actions, onBack }: Props): ReactNode {
           variant="heading"
           color="onHeader"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
           {title}

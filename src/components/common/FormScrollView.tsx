@@ -46,6 +46,7 @@ export function FormScrollView({ contentStyle, children }: Props): ReactNode {
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       onLayout={event => revealFocusedInput(event.nativeEvent.layout.height)}

@@ -26,7 +26,7 @@ export const errors: typeof english = {
   too_long: 'Ce texte est trop long. Raccourcissez-le.',
   too_many_care_items: 'Un passage compte au plus 50 soins.',
   visit_in_future:
-    'Ce passage est prévu un autre jour. Déplacez-le à aujourd’hui pour le commencer.',
+    'Ce passage est prévu un autre jour. Déplacez-le à aujourd’hui pour le démarrer.',
   visit_not_movable: 'Un passage fait ou annulé ne peut pas être déplacé.',
   planning_right_required: 'Droit de planification requis',
   required: 'Renseignez ce champ.',

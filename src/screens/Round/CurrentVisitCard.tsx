@@ -13,10 +13,10 @@ import {
   ButtonRow,
   Card,
   IconText,
-  Notice,
   StatusChip,
   Touchable,
 } from '../../components/common';
+import { useMarkNotesRead } from '../../components/Note/useMarkNotesRead';
 import { useExternalLinks } from '../../components/useExternalLinks';
 import { CareChecklist } from '../../components/Visit/CareChecklist';
 import { formatPatientName } from '../../components/Visit/names';
@@ -26,6 +26,9 @@ import { VisitTags } from '../../components/Visit/VisitTags';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { CardNote } from './CardNote';
+
+const NO_NOTES: RoundItem['nextVisitNotes'] = [];
 
 interface Props {
   item: RoundItem;
@@ -53,6 +56,8 @@ export const CurrentVisitCard = memo(function CurrentVisitCardContent({
   const { visit, patient } = item;
   const isStarted = visit.status === 'inProgress';
   const cardRef = useRef<View>(null);
+  // The next visit's card comes up by itself, so only a start shows that it was looked at.
+  useMarkNotesRead(isStarted ? item.nextVisitNotes : NO_NOTES);
 
   useEffect(() => {
     if (progress.isLocked && cardRef.current) {
@@ -100,12 +105,7 @@ export const CurrentVisitCard = memo(function CurrentVisitCardContent({
         <VisitTags item={item} variant="card" />
       </Touchable>
       {item.nextVisitNotes.map(note => (
-        <Notice
-          key={note.id}
-          tone="instruction"
-          title={note.visitId === item.id ? t('visit.notes.forNextVisit') : undefined}
-          message={note.text}
-        />
+        <CardNote key={note.id} note={note} visitId={item.id} />
       ))}
       {isStarted && <CareChecklist item={item} isEditable />}
       {isStarted ? (

@@ -65,7 +65,7 @@ function Figure({
       <AppText variant="title" color={color}>
         {count}
       </AppText>
-      <AppText variant="captionStrong" color={color} isCentered>
+      <AppText variant="captionStrong" color={color} isCentered maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </View>
