@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addCivilDays } from '../../src/domain/civilDates';
-import { goOffline } from '../support/device';
+import { goOffline, signIn } from '../support/device';
 import { createPatient, createRecords, createVisits } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
@@ -33,6 +33,75 @@ test('My Round', async ({ seededPractice, openScreen, capture, strings }) => {
   await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, -100));
   await page.getByText(round.unavailable.title).waitFor();
   await capture(page, 'round-not-on-device');
+});
+
+test('My Round before and during a server failure', async ({
+  practice,
+  openScreen,
+  capture,
+  strings,
+}) => {
+  const { round, syncPill, visit } = strings;
+  await createVisits(practice, [{ patientId: await createPatient(practice), time: '08:15' }]);
+  const page = await openScreen();
+  // A route without an answer keeps its request pending.
+  await page.route(/\/sync\?/, () => {});
+  await signIn(page, practice.coordinator);
+  await page.getByText(round.firstSync).waitFor();
+  await capture(page, 'round-first-sync');
+
+  await page.unroute(/\/sync\?/);
+  await page.route(/\/sync\/changes/, route => route.fulfill({ status: 503 }));
+  await page.reload();
+  await pressButton(page, visit.actions.start);
+  await page.getByRole('button', { name: new RegExp(`^${syncPill.error}`) }).waitFor();
+  await capture(page, 'round-sync-error');
+
+  await page.route(/\/visits\b.*\?/, () => {});
+  await chooseDate(
+    page,
+    { chooseDate: round.chooseDate, done: strings.common.done },
+    addCivilDays(practice.today, -100),
+  );
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'round-loading');
+});
+
+test('My Round with long text', async ({ practice, openScreen, capture, strings }) => {
+  const patientId = await createPatient(practice, {
+    firstName: 'Éléonore-Marie-Bernadette',
+    lastName: 'de La Villemarqué-Kerouartz',
+    address: 'Résidence des Hauts de Saint-Félix, bâtiment C, 148 boulevard Michelet, 44300 Nantes',
+    accessInfo: 'Portail 2580B, puis la clé dans la boîte sous l’escalier, 4e étage sans ascenseur',
+    alerts: 'Allergique à l’iode et au latex, sous anticoagulant, risque de chute',
+  });
+  const careItems = [
+    'Pansement lourd et complexe d’ulcère avec pose de compression',
+    'Préparation du pilulier hebdomadaire',
+  ];
+  await createVisits(
+    practice,
+    ['08:15', '09:00'].map(time => ({ patientId, time, careItems })),
+  );
+  await createRecords(practice.practitioners[0], 'note', [
+    {
+      patientId,
+      createdAt: new Date().toISOString(),
+      text: 'Surveiller la rougeur du mollet gauche et appeler le Dr Morel si elle s’étend. '.repeat(
+        3,
+      ),
+      forNextVisit: true,
+    },
+  ]);
+  const page = await openScreen(practice.coordinator);
+  await capture(page, 'round-long-text');
+
+  await page
+    .getByTestId('current-visit')
+    .getByRole('button', { name: strings.visit.actions.start })
+    .click();
+  await page.getByRole('checkbox').first().waitFor();
+  await capture(page, 'round-long-text-started');
 });
 
 test('Visit Detail', async ({ practice, openScreen, capture, strings, screenSize }) => {

@@ -99,4 +99,9 @@ test('sync status', async ({ practice, openScreen, capture, strings }) => {
 
   await pressButton(page, syncStatus.refused.correct);
   await capture(page, 'sync-status-correction');
+
+  await pressButton(page, common.close);
+  await pressButton(page, common.back);
+  await expect(page.getByText(strings.round.alerts.doubleCareTitle)).toBeVisible();
+  await capture(page, 'round-double-care');
 });
