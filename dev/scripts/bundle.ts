@@ -21,6 +21,8 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--dev=false',
       // As in the Gradle and Xcode builds, hermesc does the minification.
       '--minify=false',
+      // Metro's cache does not notice a change to babel.config.js.
+      '--reset-cache',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,

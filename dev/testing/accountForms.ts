@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '../../src/domain/entities';
+import type { Platform } from '../../src/services/platform/platform';
 import { HttpError } from '../memoryServer/http';
 import { press, renderApp } from './renderApp';
 import { createSignedInDevice, type TestDevice } from './testDevice';
@@ -15,8 +16,9 @@ export async function fillFields(textsByLabel: Record<string, string>): Promise<
 export async function openSettings(
   practice: TestPractice,
   member?: TestMember,
+  overrides?: Partial<Platform>,
 ): Promise<TestDevice> {
-  const device = await createSignedInDevice(practice, member);
+  const device = await createSignedInDevice(practice, member, overrides);
   await renderApp(device);
   await press('Settings', 'tab');
   return device;

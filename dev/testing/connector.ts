@@ -1,8 +1,4 @@
 import type { ConnectorState, ImportReport } from '../../src/services/api/connectorApi';
-import type { Platform } from '../../src/services/platform/platform';
-import { press, renderApp } from './renderApp';
-import { createSignedInDevice, type TestDevice } from './testDevice';
-import type { TestMember, TestPractice } from './testPractice';
 
 export function buildConnectorState(fields: Partial<ConnectorState> = {}): ConnectorState {
   return {
@@ -36,15 +32,4 @@ export function buildImportReport(fields: Partial<ImportReport> = {}): ImportRep
     ignoredSheets: [],
     ...fields,
   };
-}
-
-export async function openSettings(
-  practice: TestPractice,
-  member: TestMember,
-  overrides: Partial<Platform> = {},
-): Promise<TestDevice> {
-  const device = await createSignedInDevice(practice, member, overrides);
-  await renderApp(device);
-  await press('Settings', 'tab');
-  return device;
 }

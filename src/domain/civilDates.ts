@@ -61,6 +61,12 @@ export function countDaysBetween(startDate: CivilDate, endDate: CivilDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** Returns the dates from `firstDate` to `lastDate`, inclusive. */
+export function listDates(firstDate: CivilDate, lastDate: CivilDate): CivilDate[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, dayOffset) => addCivilDays(firstDate, dayOffset));
+}
+
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: CivilDate): number {
   return new Date(date).getUTCDay() || 7;

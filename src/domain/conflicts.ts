@@ -4,7 +4,7 @@ import { getVisitPermissionError } from './visitPermissions';
 
 export type ConflictSubject = 'deleted' | 'status' | 'practitioner' | 'date' | 'time' | 'other';
 
-/** Returns the most significant thing on which the two sides of an edit conflict differ. */
+/** Returns the most significant aspect on which the two sides of an edit conflict differ. */
 export function getConflictSubject({
   entity,
   losingValues,

@@ -5,6 +5,7 @@ import {
   type CivilTime,
   countDaysBetween,
   getIsoWeekday,
+  listDates,
   toMinutesOfDay,
 } from './civilDates';
 import type { Patient, Schemas, VisitSeries } from './entities';
@@ -73,12 +74,6 @@ export function isRuleDate(rule: Frequency & { startDate: CivilDate }, date: Civ
   return rule.weekdays
     ? rule.weekdays.includes(getIsoWeekday(date))
     : countDaysBetween(rule.startDate, date) % (rule.intervalDays ?? 1) === 0;
-}
-
-/** Returns the dates from `firstDate` to `lastDate`, inclusive. */
-export function listDates(firstDate: CivilDate, lastDate: CivilDate): CivilDate[] {
-  const length = countDaysBetween(firstDate, lastDate) + 1;
-  return Array.from({ length }, (_, dayOffset) => addCivilDays(firstDate, dayOffset));
 }
 
 /** Returns the occurrences between both dates, inclusive, whether or not care is suspended. */

@@ -1,4 +1,4 @@
-import { addCivilDays, type CivilDate } from './civilDates';
+import type { CivilDate } from './civilDates';
 import type { Practitioner } from './entities';
 
 export const WEEK_DAY_COUNT = 7;
@@ -11,10 +11,6 @@ export interface ScheduleCell {
 
 export function isSameCell(first: ScheduleCell | null, second: ScheduleCell | null): boolean {
   return first?.practitionerId === second?.practitionerId && first?.date === second?.date;
-}
-
-export function listDates(startDate: CivilDate, dayCount: number): CivilDate[] {
-  return Array.from({ length: dayCount }, (_, index) => addCivilDays(startDate, index));
 }
 
 /** A locum whose access ends before `date` would never see a visit of that day. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryPlatform } from '../../../dev/platform/createMemoryPlatform';
-import { openSettings } from '../../../dev/testing/connector';
+import { openSettings } from '../../../dev/testing/accountForms';
 import { pickDateTime, press } from '../../../dev/testing/renderApp';
 import { type TestMember, TestPractice } from '../../../dev/testing/testPractice';
 import { getPeriod } from '../../../src/screens/Connector/billingPeriods';

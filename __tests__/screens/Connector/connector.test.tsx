@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildConnectorState, openSettings } from '../../../dev/testing/connector';
+import { openSettings } from '../../../dev/testing/accountForms';
+import { buildConnectorState } from '../../../dev/testing/connector';
 import { TEST_NOW } from '../../../dev/testing/factories';
 import { press } from '../../../dev/testing/renderApp';
 import { TestPractice } from '../../../dev/testing/testPractice';

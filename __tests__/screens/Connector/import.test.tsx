@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildConnectorState,
-  buildImportReport,
-  openSettings,
-} from '../../../dev/testing/connector';
+import { openSettings } from '../../../dev/testing/accountForms';
+import { buildConnectorState, buildImportReport } from '../../../dev/testing/connector';
 import { press } from '../../../dev/testing/renderApp';
 import type { TestDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';

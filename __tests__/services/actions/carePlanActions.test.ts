@@ -33,13 +33,13 @@ async function countPatientsToRenew() {
   return (await device.query(readPatientLists, { text: '', today: TEST_TODAY })).toRenew.length;
 }
 
-async function giveCare(visitId: string) {
+async function startAndCompleteVisit(visitId: string) {
   await device.run(startVisit, { visitId });
   await device.run(completeVisit, { visitId });
 }
 
 test('changed instructions are marked on the open visits only', async () => {
-  await giveCare(getVisitId(0));
+  await startAndCompleteVisit(getVisitId(0));
 
   await editItem({ instructions: '14 IU' });
 
@@ -50,7 +50,7 @@ test('changed instructions are marked on the open visits only', async () => {
 test('the mark goes once the nurse has given the changed care', async () => {
   await editItem({ instructions: '14 IU' });
 
-  await giveCare(getVisitId(0));
+  await startAndCompleteVisit(getVisitId(0));
 
   expect(await readVisit(getVisitId(1))).toMatchObject({ changedCareIndexes: [] });
 });

@@ -1,5 +1,5 @@
 from tests import factories
-from tests.media.uploads import get_error
+from tests.responses import get_error
 
 
 def test_author_deletes_before_export(nurse_client, session, medical_photo):

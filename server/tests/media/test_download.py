@@ -5,7 +5,8 @@ from PIL import Image
 
 from tests import factories
 from tests.media.sample_pages import draw_text_page, encode_jpeg
-from tests.media.uploads import JPEG, get_error, upload_page
+from tests.media.uploads import JPEG, upload_page
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -10,7 +10,8 @@ from PIL import Image
 
 from tests import factories
 from tests.media.sample_pages import encode_jpeg
-from tests.media.uploads import JPEG, get_error, upload_document, upload_page
+from tests.media.uploads import JPEG, upload_document, upload_page
+from tests.responses import get_error
 from tournelle.media.service import locate_files
 
 pytestmark = pytest.mark.usefixtures("enqueued_job_ids")

@@ -17,7 +17,3 @@ def upload_document(client, document):
     for page_number in range(1, document.pages + 1):
         response = upload_page(client, document, page_number)
     return response
-
-
-def get_error(response):
-    return response.status_code, response.json()["errorCode"]

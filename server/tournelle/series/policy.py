@@ -34,12 +34,12 @@ class VisitSeriesPolicy(Policy[VisitSeries]):
 
     def check_create(self, context: PushContext, edit: Edit, row: VisitSeries) -> None:
         for rule in list_rules(row):
-            check_planning_right(context, row, rule)
+            check_series_permission(context, row, rule)
         check_rules(context, row)
         check_new_values(context, row, {"practitioner_id": row.practitioner_id})
 
     def check_update(self, context: PushContext, edit: Edit, row: VisitSeries) -> None:
-        check_planning_right(context, row, list_rules(row)[-1])
+        check_series_permission(context, row, list_rules(row)[-1])
         edited_series = VisitSeries.build_row(get_column_values(row) | edit.values)
         check_rules(context, edited_series)
         if edited_series.practitioner_id != row.practitioner_id:
@@ -66,7 +66,7 @@ class VisitSeriesPolicy(Policy[VisitSeries]):
                 planner.apply_kept_orders(row)
 
 
-def check_planning_right(context: PushContext, series: VisitSeries, rule: SeriesRule) -> None:
+def check_series_permission(context: PushContext, series: VisitSeries, rule: SeriesRule) -> None:
     practitioner = context.practitioner
     if not practitioner.can_plan and rule.practitioner_id != practitioner.id:
         message = f"Practitioner {practitioner.id} cannot plan series {series.id}"

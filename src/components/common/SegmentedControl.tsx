@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { borderRadius: radii.pill, flexDirection: 'row' },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   thumb: {
     borderRadius: radii.pill,
     flexGrow: 1,

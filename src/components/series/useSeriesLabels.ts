@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { EndingItem } from '../../domain/carePlan';
 import type { DateRange } from '../../domain/careSchemas';
-import { addCivilDays } from '../../domain/civilDates';
-import {
-  type Frequency,
-  isRuleDate,
-  listDates,
-  listTimes,
-  type SeriesRule,
-} from '../../domain/recurrence';
+import { addCivilDays, listDates } from '../../domain/civilDates';
+import { type Frequency, isRuleDate, listTimes, type SeriesRule } from '../../domain/recurrence';
 import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';

@@ -41,7 +41,7 @@ export const patients: typeof english = {
     missing: 'Ce patient n’est pas sur cet appareil',
     missingHint:
       'Le dossier est peut-être en cours de téléchargement. Synchronisez, puis réessayez.',
-    sections: { care: 'Soins', notes: 'Notes', files: 'Pièces', visits: 'Passages' },
+    sections: { care: 'Soins', notes: 'Transmissions', files: 'Pièces', visits: 'Passages' },
     showMore: 'Afficher la suite',
   },
   visits: {

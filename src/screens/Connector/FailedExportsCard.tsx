@@ -2,6 +2,7 @@ import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleE
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Icon, ListRow } from '../../components/common';
+import { getPatientName } from '../../domain/entities';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ConnectorState, FailedExport } from '../../services/api/connectorApi';
 import { useGetPatientQuery } from '../../store/queries/patientQueries';
@@ -28,7 +29,7 @@ function FailedExportRow({ item }: { item: FailedExport }): ReactNode {
   return (
     <ListRow
       leading={<Icon icon={faCircleExclamation} color="danger" size={20} />}
-      title={patient ? `${entityName} · ${patient.firstName} ${patient.lastName}` : entityName}
+      title={patient ? `${entityName} · ${getPatientName(patient)}` : entityName}
       subtitle={lines.filter(Boolean).join('\n')}
     />
   );

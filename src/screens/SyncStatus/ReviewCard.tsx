@@ -10,7 +10,7 @@ interface ReviewCardProps {
   children: ReactNode;
 }
 
-/** The frame of one thing that awaits the user's decision. */
+/** The frame of one item that awaits the user's decision. */
 export function ReviewCard({ title, subtitle, children }: ReviewCardProps): ReactNode {
   return (
     <Card style={styles.card}>

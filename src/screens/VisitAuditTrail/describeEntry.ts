@@ -21,7 +21,7 @@ function describeStatus({ oldValues, newValues }: AuditEntry): string | null {
   return newValues.status ? i18n.t(`auditTrail.status.${newValues.status}`) : null;
 }
 
-/** Returns one sentence for each thing that `entry` changed. */
+/** Returns one sentence for each change that `entry` records. */
 export function describeEntry(
   entry: AuditEntry,
   { formatters, getName }: DescriptionContext,

@@ -27,7 +27,7 @@ export async function uploadPage(
   data.append('entityId', entityId);
   data.append('pageNumber', String(pageNumber));
   data.append('file', file as Blob);
-  const result = await transfer<{ id?: string } | null>(options, {
+  const result = await runTransfer<{ id?: string } | null>(options, {
     method: 'POST',
     url: '/media',
     data,
@@ -45,7 +45,7 @@ export async function downloadImage(
   { entityId, pageNumber, variant }: ImageKey,
 ): Promise<Uint8Array> {
   const pageUrl = `/media/${entityId}/pages/${pageNumber}`;
-  const content = await transfer<Uint8Array | null>(options, {
+  const content = await runTransfer<Uint8Array | null>(options, {
     url: variant === 'original' ? pageUrl : `${pageUrl}/${variant}`,
     responseType: 'arraybuffer',
     transformResponse: decodeImageResponse,
@@ -66,7 +66,7 @@ function decodeImageResponse(body: ArrayBuffer, headers: AxiosResponseHeaders): 
   return contentType.startsWith('image/') ? bytes : null;
 }
 
-async function transfer<Body>(
+async function runTransfer<Body>(
   { api, clock, signal, onUploadProgress }: TransferOptions,
   config: AxiosRequestConfig,
 ): Promise<Body> {

@@ -1,7 +1,7 @@
-import type { CivilDate } from '../../domain/civilDates';
+import { addCivilDays, type CivilDate, listDates } from '../../domain/civilDates';
 import { groupBy, indexById } from '../../domain/collections';
 import type { Patient, Practitioner, Visit } from '../../domain/entities';
-import { canReceiveVisits, listDates, type ScheduleCell } from '../../domain/teamSchedule';
+import { canReceiveVisits, type ScheduleCell } from '../../domain/teamSchedule';
 import { compareVisitOrder } from '../../domain/visitOrder';
 import { parseRecords } from '../../services/database/json';
 import { listRecords } from '../../services/database/repositories/records';
@@ -43,7 +43,7 @@ export async function readSchedule(
   { startDate, dayCount }: { startDate: CivilDate; dayCount: number },
 ): Promise<Schedule> {
   const { reader, member } = context;
-  const dates = listDates(startDate, dayCount);
+  const dates = listDates(startDate, addCivilDays(startDate, dayCount - 1));
   const visits = parseRecords(
     await reader.query.selectFrom('visits').select('record').where('date', 'in', dates).execute(),
   );

@@ -50,7 +50,7 @@ def _describe_practitioner(practitioner: Practitioner) -> JsonObject:
     }
 
 
-def _refer_to_person(
+def _build_person_reference(
     session: Session, person: Patient | Practitioner, contained: list[JsonObject]
 ) -> JsonObject:
     """Refer to the software's own resource if it sent one, else describe her in `contained`."""
@@ -99,8 +99,8 @@ def build_bundle(session: Session, item: ExportItem, record: ExportedRecord) -> 
     practitioner = session.get_one(Practitioner, (record.practice_id, author_id))
     contained: list[JsonObject] = []
     context = ResourceContext(
-        subject=_refer_to_person(session, patient, contained),
-        practitioner=_refer_to_person(session, practitioner, contained),
+        subject=_build_person_reference(session, patient, contained),
+        practitioner=_build_person_reference(session, practitioner, contained),
         is_amendment=item.version > 1,
         is_retraction=item.content_hash is None,
     )

@@ -75,7 +75,7 @@ def _build_concept(text: str | None, system: str, code: str | None) -> JsonObjec
     return {"coding": [coding], "text": text}
 
 
-def _refer_to_visit(visit_id: UUID | None) -> JsonObject | None:
+def _build_visit_reference(visit_id: UUID | None) -> JsonObject | None:
     """Refer by identifier, because a visit that is not done is never exported."""
     return {"type": "Encounter", "identifier": build_identifier(visit_id)} if visit_id else None
 
@@ -132,7 +132,7 @@ def _build_document_reference(
             {"attachment": attachment}
             for attachment in ([{"title": kind["text"]}] if context.is_retraction else attachments)
         ],
-        "context": {"encounter": [_refer_to_visit(record.visit_id)]},
+        "context": {"encounter": [_build_visit_reference(record.visit_id)]},
     }
 
 
@@ -161,7 +161,7 @@ def build_media(photo: MedicalPhoto, jpeg: bytes, context: ResourceContext) -> J
         "status": context.get_status("completed"),
         "type": _build_concept(None, f"{HL7}/media-type", "image"),
         "subject": context.subject,
-        "encounter": _refer_to_visit(photo.visit_id),
+        "encounter": _build_visit_reference(photo.visit_id),
         "createdDateTime": format_instant(photo.taken_at),
         "operator": context.practitioner,
         "content": {"contentType": "image/jpeg"},
@@ -189,7 +189,7 @@ def build_observation(measurement: Measurement, context: ResourceContext) -> Jso
         "category": [_build_concept(None, f"{HL7}/observation-category", category)],
         "code": _build_concept(name, LOINC, code),
         "subject": context.subject,
-        "encounter": _refer_to_visit(measurement.visit_id),
+        "encounter": _build_visit_reference(measurement.visit_id),
         "effectiveDateTime": format_instant(measurement.measured_at),
         "performer": [context.practitioner],
     }

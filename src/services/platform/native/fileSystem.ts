@@ -33,7 +33,7 @@ async function deleteFile(fileName: string): Promise<void> {
 }
 
 /** Returns the path of `fileName` once it is free: on iOS, a copy fails if its target exists. */
-async function prepareTarget(fileName: string): Promise<string> {
+async function prepareOutputPath(fileName: string): Promise<string> {
   await RNFS.mkdir(getMediaDirectory(), { NSURLIsExcludedFromBackupKey: true });
   await deleteFile(fileName);
   return getPath(fileName);
@@ -48,11 +48,11 @@ export const fileSystem: FileSystem = {
   findUri,
 
   async importFile(sourceUri, fileName) {
-    await RNFS.copyFile(sourceUri, await prepareTarget(fileName));
+    await RNFS.copyFile(sourceUri, await prepareOutputPath(fileName));
   },
 
   async writeFile(fileName, content) {
-    await RNFS.writeFile(await prepareTarget(fileName), fromByteArray(content), 'base64');
+    await RNFS.writeFile(await prepareOutputPath(fileName), fromByteArray(content), 'base64');
   },
 
   async findFormDataFile(fileName) {
