@@ -67,3 +67,9 @@ def test_a_care_plan_ends_no_activity_of_another(session, run_import):
     run_import(build_care_plan("Glycémie", id="c2"))
 
     assert list_current_labels(session) == ["Glycémie", "Insuline"]
+
+
+def test_a_care_plan_of_an_unknown_patient_is_rejected_once(run_import):
+    report = run_import(build_care_plan("Glycémie", "Insuline"))
+
+    assert [rejection.resource for rejection in report.rejections] == ["CarePlan/c1"]

@@ -122,6 +122,14 @@ def test_rows_that_disagree_on_one_reference_are_all_rejected():
     assert (rows.patients, list_codes(rows.rejections)) == ([], ["contradictory_rows"] * 2)
 
 
+def test_the_visits_of_two_patients_with_one_reference_are_not_read():
+    rows = read_content(
+        "Dossier;Nom;Prénom;Date;Heure\nP1;Roux;Marcel;12/01/2027;8h\nP1;Petit;Anne;12/01/2027;9h"
+    )
+
+    assert (rows.visits, list_codes(rows.rejections)) == ([], ["contradictory_rows"] * 2)
+
+
 def test_one_row_for_each_act_makes_one_visit():
     rows = read_content(
         build_schedule(";P1;12/01/2027;8h;;Glycémie", ";P1;12/01/2027;8h;;Lovenox 0,4 ml")

@@ -78,7 +78,7 @@ class CarePlanImporter(Importer[CareRow, CarePlanItem]):
         for item, imported in run.session.exec(statement):
             self._register_item(item, imported["label"] if imported else item.label)
             if imported and imported.get("plan_ref") and not imported["is_ended"]:
-                self._activities_by_plan_ref[imported["plan_ref"]].append(imported)
+                self._activities_by_plan_ref[imported["plan_ref"]].append(dict(imported))
 
     def list_dropped_activities(self) -> list[CareRow]:
         """Return an ended row for each imported activity that its CarePlan no longer has."""

@@ -36,6 +36,10 @@ def read_file(content: bytes, context: ReadContext) -> ImportRows:
         _read_tables([read_csv_table(text)], context, result)
 
     result.patients = merge_duplicates(result.patients, result.rejections)
+    # A row whose patient is contradicted may be someone else's visit or care.
+    rejected_sources = {rejection.source for rejection in result.rejections}
+    result.care_items = [row for row in result.care_items if row.source not in rejected_sources]
+    result.visits = [row for row in result.visits if row.source not in rejected_sources]
     result.practitioners = merge_duplicates(result.practitioners, result.rejections)
     result.care_items = merge_duplicates(result.care_items, result.rejections)
     result.visits = merge_duplicates(result.visits, result.rejections)
