@@ -202,3 +202,17 @@ def test_export_delay_is_at_most_a_day(
     coordinator_client.patch("/practices/current", json={"exportDelayMin": delay_min})
 
     assert factories.reload_row(session, practice).export_delay_min == expected_min
+
+
+def test_coordinator_who_moved_away_does_not_replace_the_last_one(
+    session, sign_in_as, practice, coordinator, coordinator_client
+):
+    former = factories.create_practitioner(session, practice, can_plan=True, active=False)
+    sign_in_as(former).post("/practices", json={"name": "Cabinet du Port"}).raise_for_status()
+    coordinator_client.post(f"/practices/members/{former.id}/activate").raise_for_status()
+
+    response = coordinator_client.patch(
+        f"/practices/members/{coordinator.id}", json={"canPlan": False}
+    )
+
+    assert get_error(response) == (409, "last_coordinator")

@@ -31,7 +31,8 @@ def update_member(
     was_permanent_coordinator = _is_permanent_coordinator(practitioner)
     writer.update_row(practitioner, values, author=author)
     if was_permanent_coordinator and not any(
-        _is_permanent_coordinator(other) for other in writer.find_rows(Practitioner)
+        _is_permanent_coordinator(other) and _is_current_membership(writer.session, other)
+        for other in writer.find_rows(Practitioner)
     ):
         raise ConflictError(
             ErrorCode.LAST_COORDINATOR,
@@ -103,6 +104,12 @@ def remove_account_from_practices(session: Session, *, account: Account) -> None
 def _has_access(session: Session, practitioner: Practitioner) -> bool:
     status = read_membership_status(session, practitioner)
     return practitioner.auth_subject is not None and status is MembershipStatus.ACTIVE
+
+
+def _is_current_membership(session: Session, practitioner: Practitioner) -> bool:
+    """False for a reactivated member whose account has moved to another practice."""
+    statement = select(Account.id).where(Account.practitioner_id == practitioner.id)
+    return session.exec(statement).first() is not None
 
 
 def _is_permanent_coordinator(practitioner: Practitioner) -> bool:
