@@ -1,0 +1,35 @@
+import pytest
+
+from tests import factories
+from tests.access.target import create_target
+from tournelle.config import get_settings
+
+
+@pytest.fixture
+def target(session, practice, software, sign_in_as, enqueued_job_ids, inbox):
+    return create_target(session, practice, software, sign_in_as, enqueued_job_ids)
+
+
+@pytest.fixture
+def known_ids(session, target, sign_in_as):
+    """The id of a real row for each name, so that generated requests get past the lookups."""
+    colleague = factories.create_practitioner(session, target.practice)
+    care_plan_item = factories.create_care_plan_item(session, target.patient)
+    ids = {
+        "carePlanItemIds": care_plan_item.id,
+        "deviceId": sign_in_as(colleague).device_id,
+        "entityId": target.document.id,
+        "exportId": target.export_id,
+        "patientId": target.patient.id,
+        "practitionerId": colleague.id,
+        "visitId": target.visit.id,
+    }
+    return {name: str(row_id) for name, row_id in ids.items()}
+
+
+@pytest.fixture(autouse=True)
+def lift_rate_limits(monkeypatch):
+    """A 429 would hide the code behind it."""
+    for name in type(get_settings()).model_fields:
+        if name.startswith("rate_limit_"):
+            monkeypatch.setattr(get_settings(), name, "1000000/second")

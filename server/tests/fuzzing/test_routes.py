@@ -1,0 +1,50 @@
+"""Sends valid and invalid requests, generated from the OpenAPI file, to every route."""
+
+import threading
+from pathlib import Path
+
+import pytest
+import schemathesis
+import uvicorn
+from hypothesis import given
+from hypothesis import strategies as st
+from schemathesis import GenerationMode
+
+from tests.fuzzing.generation import FUZZ_SETTINGS, insert_known_ids
+from tournelle.main import create_app
+
+SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
+# The event stream never ends, and has no input.
+OPERATIONS = [result.ok() for result in SCHEMA.exclude(path="/events").get_all_operations()]
+
+
+@pytest.fixture(scope="module")
+def api_url(migrated_engine):
+    """A real server, since the HTTP parser decides which bytes can reach a route."""
+    server = uvicorn.Server(uvicorn.Config(create_app(), port=0, log_config=None))
+    with server.config.bind_socket() as socket:
+        socket.listen()
+        thread = threading.Thread(target=server.run, args=([socket],))
+        thread.start()
+        yield f"http://127.0.0.1:{socket.getsockname()[1]}"
+        server.should_exit = True
+        thread.join()
+
+
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+def test_route_never_answers_5xx(operation, api_url, target, known_ids):
+    is_software_route = operation.path.startswith("/software/")
+    token = target.software.key if is_software_route else target.client.tokens.access_token
+
+    @FUZZ_SETTINGS
+    @given(st.one_of(operation.as_strategy(mode) for mode in GenerationMode))
+    def send_request(case):
+        case.path_parameters = insert_known_ids(case.path_parameters, known_ids)
+        case.query = insert_known_ids(case.query, known_ids)
+        case.body = insert_known_ids(case.body, known_ids)
+
+        response = case.call(api_url, headers={"Authorization": f"Bearer {token}"})
+
+        assert response.status_code < 500, case.as_curl_command()
+
+    send_request()
