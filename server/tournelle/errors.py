@@ -13,6 +13,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from tournelle.log_redaction import describe_exception
 from tournelle.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -173,7 +174,7 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
             code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
             return build_error_response(error.status_code, code, error.detail, error.headers)
         case OperationalError() | PoolTimeoutError():
-            logger.error("Database unavailable: %s", error)
+            logger.error("Database unavailable: %s", describe_exception(error))
             return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, "Database unavailable")
         case _:
             return build_error_response(500, ErrorCode.INTERNAL_ERROR, "Internal server error")

@@ -6,6 +6,7 @@ from celery import Celery
 from celery.schedules import crontab
 
 from tournelle.config import get_settings
+from tournelle.log_redaction import install_log_redaction
 
 TASK_MODULES: list[str] = [
     "tournelle.accounts.tasks",
@@ -44,6 +45,7 @@ def build_celery_config() -> dict[str, Any]:
     }
 
 
+install_log_redaction()
 app = Celery("tournelle", include=TASK_MODULES)
 # Celery calls the function on first use, so that importing a task needs no settings.
 app.add_defaults(build_celery_config)
