@@ -6,7 +6,8 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-MAX_BODY_BYTES = 10 * 1024 * 1024
+# FastAPI parses a body on the event loop, before it authenticates the caller.
+MAX_BODY_BYTES = 64 * 1024
 
 
 class BodyLimitMiddleware:

@@ -21,16 +21,20 @@ from tournelle.connector.router import router as connector_router
 from tournelle.connector.software_router import router as software_router
 from tournelle.errors import ErrorBody, register_error_handlers
 from tournelle.geocoding.router import router as geocoding_router
+from tournelle.log_redaction import install_log_redaction
 from tournelle.media.jpeg import MAX_UPLOAD_BODY_SIZE
 from tournelle.media.router import router as media_router
 from tournelle.practices.members_router import router as members_router
 from tournelle.practices.router import router as practices_router
 from tournelle.sync.notifications import run_listener
 from tournelle.sync.router import router as sync_router
+from tournelle.sync.schemas import MAX_PUSH_BYTES
 from tournelle.visits.audit_trail import router as audit_trail_router
 from tournelle.visits.router import router as visits_router
 
+# Routes are matched in order, so the busiest come first.
 ROUTERS = [
+    sync_router,
     health.router,
     accounts_router,
     credentials_router,
@@ -38,7 +42,6 @@ ROUTERS = [
     practices_router,
     members_router,
     media_router,
-    sync_router,
     audit_trail_router,
     visits_router,
     geocoding_router,
@@ -47,6 +50,7 @@ ROUTERS = [
 ]
 
 BODY_LIMITS_BY_PATH = {
+    "/sync/changes": MAX_PUSH_BYTES,
     "/media": MAX_UPLOAD_BODY_SIZE,
     "/connector/imports": MAX_IMPORT_BYTES,
     "/software/imports": MAX_IMPORT_BYTES,
@@ -62,6 +66,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app() -> FastAPI:
     """Build the application. Settings are read at startup, so OpenAPI export needs none."""
+    install_log_redaction()
     app = FastAPI(
         title="Tournelle API",
         version=version("tournelle"),

@@ -23,9 +23,8 @@ from tests.changes import (
     push_change,
     push_changes,
 )
-from tournelle.body_limit import MAX_BODY_BYTES
 from tournelle.sync.models import ChangeLogEntry
-from tournelle.sync.schemas import PushResponse
+from tournelle.sync.schemas import MAX_PUSH_BYTES, PushResponse
 
 PATIENT_FIELDS = {"lastName": "Cœur", "firstName": "Jeanne", "birthDate": "1938-05-02"}
 
@@ -203,7 +202,7 @@ def test_batch_of_501_changes_is_refused(visit, nurse_client):
 
 @pytest.mark.parametrize("wrap_body", [bytes, lambda body: iter([body])], ids=["sized", "chunked"])
 def test_oversized_body_is_refused(nurse_client, wrap_body):
-    response = nurse_client.post("/sync/changes", content=wrap_body(b" " * (MAX_BODY_BYTES + 1)))
+    response = nurse_client.post("/sync/changes", content=wrap_body(b" " * (MAX_PUSH_BYTES + 1)))
 
     assert (response.status_code, response.json()["errorCode"]) == (413, "payload_too_large")
 

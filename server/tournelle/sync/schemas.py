@@ -29,6 +29,7 @@ from tournelle.sync.models import ConflictType, Operation
 from tournelle.visits.schemas import VisitFields, VisitRecord, VisitSeriesFields, VisitSeriesRecord
 
 MAX_CHANGE_COUNT = 500
+MAX_PUSH_BYTES = 10 * 1024 * 1024
 
 
 class ConflictRecord(SyncedRecord):

@@ -18,6 +18,8 @@ CareItems = Annotated[list[LongText], Field(max_length=MAX_CARE_ITEM_COUNT)]
 CarePlanItemIds = Annotated[list[UUID], Field(max_length=MAX_CARE_ITEM_COUNT)]
 Order = Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 SeriesTimes = Annotated[list[CivilTime | None], Field(min_length=1, max_length=MAX_TIME_COUNT)]
+# Unlike a list's, a dictionary's length is checked after all of its items.
+KeptOrders = Annotated[dict[CivilTime, Order], Field(max_length=MAX_TIME_COUNT, fail_fast=True)]
 IntervalDays = Annotated[int, Field(ge=1, le=365)]
 Weekdays = Annotated[list[Annotated[int, Field(ge=1, le=7)]], Field(min_length=1, max_length=7)]
 
@@ -114,4 +116,4 @@ class VisitSeriesFields(ChangedFields):
     start_date: CivilDate = OMITTED
     end_date: CivilDate | None = OMITTED
     earlier_rules: Annotated[list[SeriesRule], Field(max_length=MAX_EARLIER_RULE_COUNT)] = OMITTED
-    kept_orders: Annotated[dict[CivilTime, Order], Field(max_length=MAX_TIME_COUNT)] = OMITTED
+    kept_orders: KeptOrders = OMITTED
