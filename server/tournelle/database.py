@@ -64,8 +64,12 @@ async def provide_session(request: Request) -> AsyncIterator[Session]:
         try:
             yield session
         finally:
-            with anyio.CancelScope(shield=True):
-                await anyio.to_thread.run_sync(session.close)
+            if session.in_transaction():
+                with anyio.CancelScope(shield=True):
+                    await anyio.to_thread.run_sync(session.close)
+            else:
+                # A commit has returned the connection, so this does no I/O.
+                session.close()
 
 
 # The "function" scope releases the connection before the response is sent or streamed.

@@ -14,6 +14,7 @@ from tests.changes import (
     push_change,
     push_changes,
 )
+from tournelle.accounts.devices import record_device_sync
 from tournelle.database import create_session
 from tournelle.sync import pull
 from tournelle.sync.authorship import Author
@@ -96,6 +97,24 @@ def test_page_is_one_snapshot(monkeypatch, visit, nurse_client):
     monkeypatch.setattr(pull, "add_records", write_then_add_records)
 
     assert pull_record(nurse_client, "visits", visit)["time"] == "08:00"
+
+
+def test_progress_is_recorded_despite_a_concurrent_write_of_the_device(
+    monkeypatch, visit, nurse_client
+):
+    add_records = pull.add_records
+
+    def write_device_then_add_records(*arguments):
+        with create_session() as other_session:
+            record_device_sync(other_session, device_id=nurse_client.device_id, rev=0)
+            other_session.commit()
+        add_records(*arguments)
+
+    monkeypatch.setattr(pull, "add_records", write_device_then_add_records)
+
+    pull_page(nurse_client, since=1)
+
+    assert nurse_client.get("/sync/progress").json()[0]["lastSyncedRev"] == "1"
 
 
 @pytest.mark.parametrize(("age_in_days", "expected_count"), [(60, 1), (61, 0)])

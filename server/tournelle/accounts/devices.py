@@ -18,6 +18,8 @@ UPDATE_LAST_SYNC = (
     update(Device)
     .where(col(Device.id) == bindparam("device_id"))
     .values(last_synced_rev=bindparam("rev"), last_synced_at=bindparam("synced_at"))
+    # Every pull reports its progress again, so its commit need not wait for the disk.
+    .returning(func.set_config("synchronous_commit", "off", True))
 )
 
 

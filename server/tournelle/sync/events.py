@@ -16,7 +16,7 @@ from tournelle.accounts.tokens import Claims
 from tournelle.database import create_session
 from tournelle.errors import TournelleError
 from tournelle.sync.notifications import NotificationListener
-from tournelle.sync.revisions import get_latest_revision
+from tournelle.sync.revisions import check_cursor
 from tournelle.sync.schemas import ChangeEvent
 
 HEARTBEAT_INTERVAL_SECONDS = 15.0
@@ -28,7 +28,9 @@ def read_revision(claims: Claims, practice_id: UUID) -> int | None:
         with create_session() as session:
             if load_member(session, claims).practice.id != practice_id:
                 return None
-            rev, _checkpoint = get_latest_revision(session, practice_id=practice_id)
+            rev, _checkpoint = check_cursor(session, practice_id=practice_id)
+            # A rollback would make psycopg discard the connection's prepared statements.
+            session.commit()
             return rev
     except (TournelleError, OperationalError):
         return None

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import text
+from psycopg.errors import SerializationFailure
+from sqlalchemy.exc import OperationalError
 from sqlmodel import Session, col, func, select
 
 from tournelle.accounts.devices import record_device_sync
@@ -10,13 +11,17 @@ from tournelle.accounts.models import Account, Device
 from tournelle.practices.models import Practitioner
 from tournelle.sync.schemas import SyncProgress
 
-# Every pull reports its progress again, so that commit need not wait for the disk.
-DISABLE_SYNCHRONOUS_COMMIT = text("SET LOCAL synchronous_commit = off")
-
 
 def commit_progress(session: Session, *, device_id: UUID, rev: int) -> None:
-    session.connection().execute(DISABLE_SYNCHRONOUS_COMMIT)
-    record_device_sync(session, device_id=device_id, rev=rev)
+    """Record the device's `rev`, and end the snapshot of its pull."""
+    try:
+        record_device_sync(session, device_id=device_id, rev=rev)
+    except OperationalError as error:
+        if not isinstance(error.orig, SerializationFailure):
+            raise
+        # Another request has written the device since the snapshot began.
+        session.rollback()
+        record_device_sync(session, device_id=device_id, rev=rev)
     session.commit()
 
 

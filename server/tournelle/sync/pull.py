@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from functools import cache
+from uuid import UUID
 
 from orjson import Fragment
 from sqlalchemy import (
@@ -30,7 +31,7 @@ from tournelle.sync.records import (
     build_record_json,
     build_visibility_conditions,
 )
-from tournelle.sync.revisions import get_latest_revision
+from tournelle.sync.revisions import check_cursor
 from tournelle.visits.models import Visit
 
 VISIT_WINDOW = timedelta(days=60)
@@ -88,11 +89,14 @@ def build_records_statement(entity: Entity) -> Executable:
     )
 
 
-def pull_records(session: Session, *, member: Member, since: int, limit: int) -> JsonObject:
-    """Return a `PullResponse` body. `session` must have no transaction in progress."""
-    practice_id = member.practice.id
-    connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    latest_rev, latest_checkpoint = get_latest_revision(session, practice_id=practice_id)
+def pull_records(
+    session: Session, *, member: Member, since: int, limit: int, checkpoint: UUID | None
+) -> JsonObject:
+    """Return a `PullResponse` body. `session` has read `member` in a REPEATABLE READ snapshot."""
+    connection = session.connection()
+    latest_rev, latest_checkpoint = check_cursor(
+        session, practice_id=member.practice.id, since=since, checkpoint=checkpoint
+    )
 
     now = get_current_time()
     parameters = build_member_parameters(member) | {
@@ -119,7 +123,7 @@ def pull_records(session: Session, *, member: Member, since: int, limit: int) ->
         add_records(session, page, ENTITIES_BY_NAME[entity_name], parameters, last_rev)
     # A change of the member's planning right changes her record of the practice.
     if entity_names & {EntityName.PRACTICE, EntityName.PRACTITIONER}:
-        page["practices"] = [build_practice_record(session, member)]
+        page["practices"] = [build_practice_record(member)]
     return page
 
 
@@ -135,10 +139,7 @@ def add_records(
     ]
 
 
-def build_practice_record(session: Session, member: Member) -> JsonObject:
-    # Both rows were read before the snapshot began.
-    session.refresh(member.practice)
-    session.refresh(member.practitioner)
+def build_practice_record(member: Member) -> JsonObject:
     record = PracticeRecord.model_validate(member.practice)
     if not member.practitioner.can_plan:
         record.join_code = None

@@ -5,12 +5,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 from sse_starlette import EventSourceResponse
 
+from tournelle.accounts.access import load_member
 from tournelle.accounts.dependencies import AccessClaims, CurrentMember, PushingMember
 from tournelle.database import DatabaseSession
 from tournelle.errors import ErrorBody
 from tournelle.schemas import Revision
 from tournelle.sync import events, progress, pull, push
-from tournelle.sync.revisions import check_cursor
 from tournelle.sync.schemas import (
     ChangeEvent,
     PullResponse,
@@ -31,17 +31,20 @@ SEND_TIMEOUT_SECONDS = 30
 @router.get("/sync", response_model=PullResponse)
 def pull_records(
     session: DatabaseSession,
-    member: CurrentMember,
+    claims: AccessClaims,
     since: Annotated[Revision, Query()],
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
     checkpoint: UUID | None = None,
 ) -> Response:
     """Return the records that changed after `since`. 410 means that the server was restored."""
-    check_cursor(session, practice_id=member.practice.id, since=since, checkpoint=checkpoint)
+    # Each commit prompts a pull from every device of the practice. Reading the member here, not
+    # in a dependency, lets the whole request run in one transaction and one thread.
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    member = load_member(session, claims)
+    page = pull.pull_records(
+        session, member=member, since=since, limit=limit, checkpoint=checkpoint
+    )
     progress.commit_progress(session, device_id=member.device_id, rev=since)
-    page = pull.pull_records(session, member=member, since=since, limit=limit)
-    # A rollback would make psycopg discard the connection's prepared statements.
-    session.commit()
     return build_json_response(page)
 
 
