@@ -126,6 +126,18 @@ export function isCareSuspended(patient: Suspension, date: CivilDate): boolean {
   );
 }
 
+/** Tells whether an edit has paused `date`, or has archived the patient. */
+export function isNewlySuspended(
+  patient: Suspension,
+  previousPatient: Suspension,
+  date: CivilDate,
+): boolean {
+  return (
+    (!!patient.archivedAt && !previousPatient.archivedAt) ||
+    (isCareSuspended(patient, date) && !isCareSuspended(previousPatient, date))
+  );
+}
+
 /** Tells whether a pause is under way or still to come. */
 export function hasCurrentPause(patient: Suspension, today: CivilDate): boolean {
   return patient.pauseStartDate !== null && today <= (patient.pauseEndDate ?? today);

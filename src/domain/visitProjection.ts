@@ -4,6 +4,7 @@ import { indexById } from './collections';
 import type { Visit, VisitSeries } from './entities';
 import {
   isCareSuspended,
+  isNewlySuspended,
   listCurrentOccurrences,
   type Occurrence,
   type Suspension,
@@ -72,10 +73,11 @@ export function projectVisits(request: ProjectionRequest): Projection {
     }
 
     const isSuspended = isCareSuspended(after.patient, visit.date);
-    const isNewlySuspended = isSuspended && !isCareSuspended(before.patient, visit.date);
     const endDate = seriesById.get(visit.seriesId ?? '')?.endDate ?? visit.date;
     const isWithdrawn = isPlacedByUser
-      ? isNewlySuspended || (isSuspended && wasWithdrawn) || (!occurrence && visit.date > endDate)
+      ? isNewlySuspended(after.patient, before.patient, visit.date) ||
+        (isSuspended && wasWithdrawn) ||
+        (!occurrence && visit.date > endDate)
       : isSuspended || !occurrence;
     if (isWithdrawn) {
       projection.withdrawnIds.push(visit.id);

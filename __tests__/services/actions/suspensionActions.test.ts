@@ -85,6 +85,15 @@ test('archiving leaves only the visit that is under way', async () => {
   expect(await device.list('visit')).toMatchObject([{ status: 'inProgress' }]);
 });
 
+test('archiving removes a visit that was moved into a pause', async () => {
+  await pauseForAWeek();
+  await device.run(changeVisitTime, { visitId: getVisitId(0), date: getDate(3), time: '10:00' });
+
+  await device.run(archivePatient, { patientId });
+
+  expect(await device.list('visit')).toEqual([]);
+});
+
 test('restoring a patient brings her visits back', async () => {
   await device.run(archivePatient, { patientId });
 

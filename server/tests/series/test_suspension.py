@@ -70,6 +70,23 @@ def test_appointment_added_during_a_pause_stays(nurse_client, series, patient, n
     assert list_values(nurse_client, 2, "origin") == ["unplanned"]
 
 
+def test_appointment_added_during_a_pause_survives_its_extension(nurse_client, patient, nurse):
+    appointment = build_visit_create(patient, nurse, date=get_date(2))
+
+    push_changes(nurse_client, build_pause(patient, 1, 3), appointment, build_pause(patient, 1, 7))
+
+    assert list_values(nurse_client, 2, "origin") == ["unplanned"]
+
+
+def test_archiving_removes_an_appointment_added_during_a_pause(nurse_client, patient, nurse):
+    appointment = build_visit_create(patient, nurse, date=get_date(2))
+    archiving = build_update(patient, get_now(), archivedAt=get_now())
+
+    push_changes(nurse_client, build_pause(patient, 1), appointment, archiving)
+
+    assert list_visits(nurse_client) == []
+
+
 def test_hand_over_made_offline_does_not_undo_a_pause(
     nurse_client, coordinator_client, series, patient, colleague, push_in_either_order
 ):

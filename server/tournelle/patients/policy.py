@@ -13,6 +13,7 @@ from tournelle.sync.base import ExportState
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.models import Operation
 from tournelle.sync.policy import Policy, check_date_range
+from tournelle.sync.writer import get_column_values
 
 
 class PatientPolicy(Policy[Patient]):
@@ -34,13 +35,14 @@ class PatientPolicy(Policy[Patient]):
             raise InvalidInputError(ErrorCode.INVALID_INPUT, "lat and lng must be set together")
 
     def update_row(self, context: PushContext, edit: Edit, row: Patient) -> None:
-        previous_suspension = get_suspension(row)
+        previous_patient = Patient.build_row(get_column_values(row))
         try:
             super().update_row(context, edit, row)
         finally:
             # An edit that lost one merge group may have applied another.
-            if get_suspension(row) != previous_suspension:
-                Planner.from_edit(context, edit).plan_patient(row.id, is_new_suspension=True)
+            if get_suspension(row) != get_suspension(previous_patient):
+                planner = Planner.from_edit(context, edit)
+                planner.plan_patient(row.id, previous_patient=previous_patient)
 
 
 def get_suspension(patient: Patient) -> list[object]:

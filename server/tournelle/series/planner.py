@@ -14,6 +14,7 @@ from tournelle.series.recurrence import (
     Occurrence,
     get_horizon_date,
     is_care_suspended,
+    is_newly_suspended,
     list_occurrences,
 )
 from tournelle.series.rounds import Rounds
@@ -80,11 +81,11 @@ class Planner:
         )
         return cls(context.writer, today=today, first_date=first_date, author=author)
 
-    def plan_patient(self, patient_id: UUID, *, is_new_suspension: bool = False) -> None:
+    def plan_patient(self, patient_id: UUID, *, previous_patient: Patient | None = None) -> None:
         """Create, update, withdraw and restore the patient's visits.
 
-        Only `is_new_suspension` withdraws a visit that a user placed on a suspended date. One
-        that she places there afterwards is deliberate.
+        `previous_patient` is a copy from before an edit of her pause or archiving. A visit that
+        a user placed on a date that was already paused is deliberate, and stays.
         """
         writer = self._writer
         patient = writer.get_row(Patient, patient_id)
@@ -97,7 +98,7 @@ class Planner:
         }
         for visit in self._find_visits(patient_id):
             occurrence = occurrences.get(visit.id)
-            if not self._is_due(visit, occurrence, patient, is_new_suspension):
+            if not self._is_due(visit, occurrence, patient, previous_patient or patient):
                 writer.delete_row(visit, author=self._author)
                 continue
             values = self._get_followed_values(visit, occurrence) if occurrence else {}
@@ -146,7 +147,11 @@ class Planner:
         return [visit for visit in visits if is_plannable(visit)]
 
     def _is_due(
-        self, visit: Visit, occurrence: Occurrence | None, patient: Patient, is_new_suspension: bool
+        self,
+        visit: Visit,
+        occurrence: Occurrence | None,
+        patient: Patient,
+        previous_patient: Patient,
     ) -> bool:
         is_suspended = is_care_suspended(patient, visit.date)
         series = self._writer.get_row(VisitSeries, visit.series_id) if visit.series_id else None
@@ -154,7 +159,9 @@ class Planner:
             return occurrence is not None and not is_suspended
         if series and occurrence is None and visit.date > (series.end_date or visit.date):
             return False
-        return not (is_suspended and (is_new_suspension or is_withdrawn(visit)))
+        if is_withdrawn(visit):
+            return not is_suspended
+        return not is_newly_suspended(patient, previous_patient, visit.date)
 
     def _get_followed_values(self, visit: Visit, occurrence: Occurrence) -> Values:
         values = {

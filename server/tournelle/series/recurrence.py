@@ -62,3 +62,10 @@ def is_care_suspended(patient: Patient, date: dt.date) -> bool:
     if patient.archived_at:
         return True
     return (patient.pause_start_date or dt.date.max) <= date <= (patient.pause_end_date or date)
+
+
+def is_newly_suspended(patient: Patient, previous_patient: Patient, date: dt.date) -> bool:
+    """Return whether an edit has paused `date`, or has archived the patient."""
+    if patient.archived_at and not previous_patient.archived_at:
+        return True
+    return is_care_suspended(patient, date) and not is_care_suspended(previous_patient, date)

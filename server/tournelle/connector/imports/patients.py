@@ -19,7 +19,7 @@ from tournelle.patients.schemas import PatientFields
 from tournelle.series.planner import Planner
 from tournelle.sync.authorship import Author
 from tournelle.sync.base import Values
-from tournelle.sync.writer import Writer
+from tournelle.sync.writer import Writer, get_column_values
 
 MAX_REFERENCE_LENGTH = 200
 IMPORTED_COLUMNS = (
@@ -122,9 +122,11 @@ class PatientImporter(Importer[PatientRow, Patient]):
         if "is_active" in new_values:
             is_active = new_values.pop("is_active")
             new_values["archived_at"] = None if is_active else writer.received_at
+        is_replanned = "archived_at" in new_values
+        previous_patient = Patient.build_row(get_column_values(patient)) if is_replanned else None
         outcome = self.update_record(writer, patient, new_values)
-        if "archived_at" in new_values:
-            self._replan_visits(writer, patient)
+        if previous_patient:
+            self._replan_visits(writer, previous_patient)
         self._register_patient(patient, is_active_in_file=row.is_active is not False)
         return outcome
 
@@ -147,11 +149,11 @@ class PatientImporter(Importer[PatientRow, Patient]):
             self._mismatched_ids.add(patient.id)
             raise RecordError(ProblemCode.DIFFERENT_PATIENT, ImportField.PATIENT, row.external_ref)
 
-    def _replan_visits(self, writer: Writer, patient: Patient) -> None:
+    def _replan_visits(self, writer: Writer, previous_patient: Patient) -> None:
         """Withdraw or restore the upcoming visits, as archiving the patient in the app does."""
         today = self.run.context.today
         planner = Planner(writer, today=today, first_date=today, author=Author(is_generated=True))
-        planner.plan_patient(patient.id, is_new_suspension=True)
+        planner.plan_patient(previous_patient.id, previous_patient=previous_patient)
 
     def _register_patient(self, patient: Patient, *, is_active_in_file: bool = True) -> None:
         if patient.external_ref:
