@@ -86,6 +86,16 @@ describe('reassigning', () => {
     expect(Object.keys(change!.changedFields)).toEqual(['practitionerId', 'order']);
   });
 
+  test('to a locum whose access ends before the visit is refused', async () => {
+    const { id: visitId } = practice.addVisit({ date: '2027-01-14' });
+    const practitionerId = practice.addMember({ accessEndDate: '2027-01-13' }).id;
+    const device = await createOfflineDevice(practice);
+
+    await expect(device.run(reassignVisit, { visitId, practitionerId })).rejects.toMatchObject({
+      code: 'practitioner_access_ends',
+    });
+  });
+
   test('to an inactive practitioner is refused', async () => {
     const { id: visitId } = practice.addVisit();
     const practitionerId = practice.addMember({ active: false }).id;

@@ -16,6 +16,7 @@ export const errors = {
   not_author: 'Only its author can delete it.',
   not_found: 'This item no longer exists.',
   phone_app_unavailable: 'This device cannot make calls.',
+  practitioner_access_ends: 'This practitioner’s access ends before that day.',
   practitioner_inactive: 'This practitioner is no longer active in the practice.',
   reopen_expired: 'A visit can be reopened only on the day it was completed.',
   server_error: 'The server has a problem. Please try again in a moment.',

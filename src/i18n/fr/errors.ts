@@ -18,6 +18,7 @@ export const errors: typeof english = {
   not_author: 'Seule la personne qui l’a créé peut le supprimer.',
   not_found: 'Cet élément n’existe plus.',
   phone_app_unavailable: 'Cet appareil ne peut pas passer d’appel.',
+  practitioner_access_ends: 'L’accès de ce soignant se termine avant ce jour.',
   practitioner_inactive: 'Ce soignant n’est plus actif dans le cabinet.',
   reopen_expired: 'Un passage ne peut être rouvert que le jour où il a été terminé.',
   server_error: 'Le serveur rencontre un problème. Réessayez dans un instant.',

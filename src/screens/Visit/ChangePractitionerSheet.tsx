@@ -6,6 +6,7 @@ import { Avatar, FormSheet, Icon, ListRow, Notice, useToast } from '../../compon
 import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
 import { OverlapWarning } from '../../components/Visit/OverlapWarning';
 import type { Practitioner } from '../../domain/entities';
+import { canReceiveVisits } from '../../domain/teamSchedule';
 import { moveFollowingVisits } from '../../services/actions/seriesActions';
 import { placeVisits, reassignVisit } from '../../services/actions/visitScheduleActions';
 import { useMembership, useRunAction } from '../../store/hooks';
@@ -21,7 +22,9 @@ export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactN
   const [assignee, setAssignee] = useState<Practitioner | null>(null);
   const [scope, setScope] = useState<SeriesScope>('visit');
   const { id: visitId, practitionerId, date, time, durationMin } = detail.visit;
-  const candidates = practitioners?.filter(({ id, active }) => active && id !== practitionerId);
+  const candidates = practitioners?.filter(
+    candidate => candidate.id !== practitionerId && canReceiveVisits(candidate, date),
+  );
 
   async function assignVisit(): Promise<void> {
     if (!assignee) {

@@ -37,3 +37,15 @@ export async function assertActivePractitioner(
     throw new AppError('practitioner_inactive', `Practitioner ${practitionerId} is inactive.`);
   }
 }
+
+/** A locum would never see a visit that is dated after her access ends. */
+export async function assertAccessOnDate(
+  { transaction }: ActionContext,
+  { practitionerId, date }: Pick<Visit, 'date' | 'practitionerId'>,
+): Promise<void> {
+  const { accessEndDate } = await getRecord(transaction, 'practitioner', practitionerId);
+  if (accessEndDate && accessEndDate < date) {
+    const message = `The access of practitioner ${practitionerId} ends before ${date}.`;
+    throw new AppError('practitioner_access_ends', message);
+  }
+}

@@ -9,7 +9,12 @@ import { getRecord } from '../database/repositories/records';
 import { listRoundVisits } from '../database/repositories/visits';
 import type { ActionContext } from './action';
 import { updateRecord } from './edits';
-import { assertActivePractitioner, assertVisitPermission, getPermittedVisit } from './visitGuards';
+import {
+  assertAccessOnDate,
+  assertActivePractitioner,
+  assertVisitPermission,
+  getPermittedVisit,
+} from './visitGuards';
 
 /** How long a practitioner without the planning right can take back a visit that she handed over. */
 export const HANDOVER_UNDO_WINDOW_MS = 10 * MINUTE_MS;
@@ -52,6 +57,7 @@ export async function moveVisits(context: ActionContext, input: MoveInput): Prom
   const movedIds = new Set(targets.map(target => target.id));
   for (const [practitionerId, ownTargets] of groupBy(targets, target => target.practitionerId)) {
     for (const [roundDate, arrivals] of groupBy(ownTargets, target => target.date)) {
+      await assertAccessOnDate(context, { practitionerId, date: roundDate });
       const round = await listRoundVisits(context.transaction, practitionerId, roundDate);
       const orders = getInsertionOrders(
         round.filter(visit => !movedIds.has(visit.id)),
