@@ -139,6 +139,29 @@ describe('an edit of this and the following visits', () => {
     expect(await listDayTimes(device, 9)).toEqual(['07:30', '18:00']);
   });
 
+  test('keeps a visit that was added from a later day', async () => {
+    await edit(5, { times: ['08:00', '12:00', '18:00'] });
+
+    await device.run(moveFollowingVisits, { visitId: getVisitId(2), time: '07:30' });
+
+    expect(await listDayTimes(device, 4)).toEqual(['07:30', '18:00']);
+    expect(await listDayTimes(device, 5)).toEqual(['07:30', '12:00', '18:00']);
+  });
+
+  test('does not bring back a visit that was removed from a later day', async () => {
+    await edit(5, { times: ['18:00'] });
+
+    await device.run(moveFollowingVisits, { visitId: getVisitId(2), time: '07:30' });
+
+    expect(await listDayTimes(device, 5)).toEqual(['18:00']);
+  });
+
+  test('to the time of another visit of the series is refused', async () => {
+    await expect(
+      device.run(moveFollowingVisits, { visitId: getVisitId(2), time: '18:00' }),
+    ).rejects.toMatchObject({ code: 'duplicate_time' });
+  });
+
   test('that removes the done morning time keeps the evening visit', async () => {
     await device.run(startVisit, { visitId: getVisitId(0) });
     await device.run(completeVisit, { visitId: getVisitId(0) });

@@ -27,6 +27,7 @@ export const series = {
   openSummary: 'From {{startDate}}, always planned 8 weeks ahead.',
   emptySummary: 'No visit falls on these days.',
   duplicate: '{{label}} already has repeating visits. Check that it is not planned twice.',
+  replacesLaterRule: 'Saving replaces the change already planned from {{date}}.',
   suspended: 'Care is paused or ended. No visit is planned on those days.',
   inactivePractitioner: '{{name}} has left: choose a practitioner',
   planned: 'Repeating visits planned',

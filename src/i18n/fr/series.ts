@@ -29,6 +29,7 @@ export const series: typeof english = {
   openSummary: 'À partir du {{startDate}}, toujours planifiés 8 semaines à l’avance.',
   emptySummary: 'Aucun passage ne tombe ces jours-là.',
   duplicate: '{{label}} a déjà des passages récurrents. Vérifiez qu’il n’y a pas de doublon.',
+  replacesLaterRule: 'Enregistrer remplace la modification déjà prévue à partir du {{date}}',
   suspended: 'Les soins sont suspendus ou terminés. Aucun passage n’est planifié ces jours-là.',
   inactivePractitioner: '{{name}} n’est plus là : passages à confier',
   planned: 'Passages planifiés',

@@ -10,7 +10,7 @@ import { CareFields, listFreeTextCare } from '../../components/Visit/CareFields'
 import { hasEnded } from '../../domain/carePlan';
 import { addCivilDays } from '../../domain/civilDates';
 import { getPatientName, type VisitSeries } from '../../domain/entities';
-import { findNextDate, isCareSuspended } from '../../domain/recurrence';
+import { findNextDate, isCareSuspended, listRules } from '../../domain/recurrence';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/types';
 import { createSeries, setSeriesEndDate, updateSeries } from '../../services/actions/seriesActions';
@@ -55,6 +55,10 @@ function SeriesEditor({ navigation, route, care }: Props & { care: PatientCare }
     item => isSelected(item) && otherSeries.some(other => other.carePlanItemIds.includes(item.id)),
   );
 
+  // The first rule is the series itself. Each of the others is a change that someone has planned.
+  const replacedRule =
+    series && listRules(series).find((rule, index) => index > 0 && rule.startDate > stopDate);
+
   async function saveSeries(savedValues: SeriesValues): Promise<() => void> {
     const input = {
       ...savedValues,
@@ -89,7 +93,17 @@ function SeriesEditor({ navigation, route, care }: Props & { care: PatientCare }
       submitLabel={t(series ? 'common.save' : 'series.planVisits')}
       form={form}
       onSave={saveSeries}
-      renderNotices={() => <Notice tone="primary" message={formatSummary(values)} />}
+      renderNotices={() => (
+        <>
+          {replacedRule && (
+            <Notice
+              tone="warning"
+              message={t('series.replacesLaterRule', { date: formatDate(replacedRule.startDate) })}
+            />
+          )}
+          <Notice tone="primary" message={formatSummary(values)} />
+        </>
+      )}
       renderRemoval={saveAndLeave =>
         series && (
           <RemovalButton

@@ -1,5 +1,5 @@
 import { canPlanSeries } from '../../domain/carePlan';
-import { createSeriesSchema, type SeriesInput } from '../../domain/careSchemas';
+import { createSeriesSchema, type SeriesInput, seriesSchema } from '../../domain/careSchemas';
 import { getChangedFields } from '../../domain/changedFields';
 import { addCivilDays, type CivilDate, type CivilTime } from '../../domain/civilDates';
 import type { VisitSeries } from '../../domain/entities';
@@ -86,7 +86,10 @@ export interface FollowingVisitsMove {
   practitionerId?: string;
 }
 
-/** Gives a repeating visit and the following ones another time or practitioner. */
+/**
+ * Gives a repeating visit and the following ones another time or practitioner. A rule that starts
+ * later takes the same change, and keeps its own care, days and other times.
+ */
 export async function moveFollowingVisits(
   context: ActionContext,
   { visitId, time, practitionerId }: FollowingVisitsMove,
@@ -98,13 +101,21 @@ export async function moveFollowingVisits(
   if (!occurrence || occurrence.date < today) {
     throw new AppError('not_in_series', `Visit ${visitId} is not an upcoming occurrence.`);
   }
-  const input = toSeriesInput(occurrence.rule, occurrence.date, series.endDate);
-  await updateSeries(context, {
-    ...input,
-    seriesId: series.id,
-    practitionerId: practitionerId ?? input.practitionerId,
-    times: input.times.map(other => (other === occurrence.time ? (time ?? other) : other)),
-  });
+  if (practitionerId) {
+    await assertActivePractitioner(context, practitionerId);
+  }
+  const firstRule = { ...occurrence.rule, startDate: occurrence.date };
+  const laterRules = listRules(series).filter(rule => rule.startDate > occurrence.date);
+  const timeIndex = firstRule.times.indexOf(occurrence.time);
+  const rules = [firstRule, ...laterRules].map(rule =>
+    moveRule(rule, timeIndex, { time, practitionerId }),
+  );
+  await editWithProjection(context, series.patientId, () =>
+    updateRecord(context, 'visitSeries', series.id, {
+      ...rules.at(-1),
+      earlierRules: [...getEarlierRules(context, series, firstRule), ...rules.slice(0, -1)],
+    }),
+  );
   // The series leaves this visit alone if someone had already moved or started it.
   const current = await getRecord(transaction, 'visit', visitId);
   if (
@@ -182,6 +193,16 @@ async function parseSeriesInput(
     careItems: await getCareLabels(context, fields),
   });
   return { rule, endDate: fields.endDate };
+}
+
+function moveRule(
+  rule: SeriesRule,
+  timeIndex: number,
+  { time, practitionerId = rule.practitionerId }: Omit<FollowingVisitsMove, 'visitId'>,
+): SeriesRule {
+  const times = rule.times.map((other, index) => (index === timeIndex && other && time) || other);
+  parseInput(seriesSchema.shape.times, listTimes({ times }));
+  return { ...rule, practitionerId, times };
 }
 
 /** Tells whether starting `rule` would plan the same visits as the newest rule of `series`. */
