@@ -1,11 +1,13 @@
+import { hasEnded } from './carePlan';
 import type { CareItem, CarePlanItem, Visit } from './entities';
 
 /**
  * Returns what a completed visit froze, or else the visit's items with the plan's current
- * instructions. `careItems` begins with the labels of `carePlanItemIds`; free text follows.
+ * instructions. `careItems` begins with the labels of `carePlanItemIds`; free text follows. Care
+ * that ended before the visit counts as performed only once the user ticks it.
  */
 export function getCareItems(
-  visit: Pick<Visit, 'careItems' | 'carePlanItemIds' | 'performedCare'>,
+  visit: Pick<Visit, 'careItems' | 'carePlanItemIds' | 'date' | 'performedCare'>,
   carePlanItems: ReadonlyMap<string, CarePlanItem>,
 ): CareItem[] {
   return (
@@ -16,7 +18,7 @@ export function getCareItems(
         label: planItem?.label ?? label,
         actCode: planItem?.actCode || null,
         instructions: planItem?.instructions || null,
-        isPerformed: true,
+        isPerformed: !planItem || !hasEnded(planItem, visit.date),
       };
     })
   );

@@ -3,6 +3,7 @@ import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
 import { addSeries, getDate, listDayTimes, listDayVisits } from '../../../dev/testing/series';
 import { createOfflineDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
+import { toRule } from '../../../src/domain/recurrence';
 
 let practice: TestPractice;
 
@@ -120,4 +121,57 @@ test('older visits load on demand, and say when they cannot', async () => {
   await press('Load older visits');
 
   expect(await screen.findByText(/15 Jun 2026/)).toBeOnTheScreen();
+});
+
+describe('care that ended before its visit', () => {
+  async function startVisitWithEndedCare() {
+    const item = practice.addCarePlanItem({
+      label: 'Anticoagulant',
+      startDate: getDate(-9),
+      endDate: getDate(-1),
+    });
+    const visit = practice.addVisit({
+      status: 'inProgress',
+      careItems: [item.label],
+      carePlanItemIds: [item.id],
+    });
+    const device = await createOfflineDevice(practice);
+    await renderApp(device);
+    return async () => (await device.find('visit', visit.id))?.performedCare;
+  }
+
+  test('is not recorded as performed', async () => {
+    const getPerformedCare = await startVisitWithEndedCare();
+    await screen.findByText('Ended');
+
+    await press('Complete');
+
+    expect(await getPerformedCare()).toMatchObject([{ isPerformed: false }]);
+  });
+
+  test('is recorded once it is ticked', async () => {
+    const getPerformedCare = await startVisitWithEndedCare();
+
+    await press(/Anticoagulant/, 'checkbox');
+    await press('Complete');
+
+    expect(await getPerformedCare()).toMatchObject([{ isPerformed: true }]);
+  });
+});
+
+test('the series form warns before it replaces a change planned for a later day', async () => {
+  const series = addSeries(practice);
+  practice.server.records.save('visitSeries', {
+    ...series,
+    startDate: getDate(5),
+    times: ['08:00', null],
+    earlierRules: [toRule(series)],
+  });
+  await openPatientsTab();
+  await press(/Marchand/);
+  await press(/Every day/);
+
+  await pickDateTime('Apply from', getDate(2));
+
+  expect(screen.getByText(/^Saving replaces the change already planned/)).toBeOnTheScreen();
 });

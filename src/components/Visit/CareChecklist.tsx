@@ -5,8 +5,9 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCareItemKey } from '../../domain/careItems';
+import { hasEnded } from '../../domain/carePlan';
 import type { CareItem } from '../../domain/entities';
-import { toggleCareItem } from '../../services/actions/careChecklistActions';
+import { setCarePerformed } from '../../services/actions/careChecklistActions';
 import { useRunAction } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { AppText, Checkbox, Divider, Icon, ListRow, Tag, useToast } from '../common';
@@ -23,12 +24,20 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
   const runAction = useRunAction();
   const { showError } = useToast();
   const careItems = useCareChecklist(item);
-  const renderTrailing = (careItem: CareItem, index: number): ReactNode =>
-    item.changedCareIndexes.includes(index) ? (
+
+  function renderTrailing(careItem: CareItem, index: number): ReactNode {
+    const { carePlanItemIds, date } = item.visit;
+    const endingItem = item.endingCareItems.find(({ id }) => id === carePlanItemIds[index]);
+    if (endingItem && hasEnded(endingItem, date)) {
+      return <Tag tone="danger" label={t('carePlan.endedTag')} />;
+    }
+    return item.changedCareIndexes.includes(index) ? (
       <Tag tone="instruction" label={t('carePlan.changed')} />
     ) : (
       <ActCode careItem={careItem} />
     );
+  }
+
   return (
     <View>
       {careItems.map((careItem, index) => (
@@ -40,10 +49,11 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
               description={careItem.instructions ?? undefined}
               trailing={renderTrailing(careItem, index)}
               isChecked={careItem.isPerformed}
-              onChange={() =>
-                runAction(toggleCareItem, {
+              onChange={isPerformed =>
+                runAction(setCarePerformed, {
                   visitId: item.id,
                   key: getCareItemKey(item.visit, index),
+                  isPerformed,
                 }).catch(showError)
               }
             />

@@ -35,6 +35,7 @@ export const carePlan = {
   extendBy: 'Extend by',
   ends: '{{label}} ends {{date}}',
   ended: '{{label}}: last day was {{date}}',
+  endedTag: 'Ended',
   changed: 'Changed',
   changedInstructions: 'Instructions changed',
   suggestions: {

@@ -38,6 +38,7 @@ export const carePlan: typeof english = {
   extendBy: 'Prolonger de',
   ends: '{{label}} : fin {{date}}',
   ended: '{{label}} : terminé {{date}}',
+  endedTag: 'Terminé',
   changed: 'Modifié',
   changedInstructions: 'Consignes modifiées',
   suggestions: {

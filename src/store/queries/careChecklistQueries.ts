@@ -1,12 +1,12 @@
-import { storedSkippedCare } from '../../services/database/repositories/skippedCare';
+import { storedCareChoices } from '../../services/database/repositories/careChoices';
 import { databaseApi, defineQuery } from '../databaseApi';
 
-export const { useGetSkippedCareQuery } = databaseApi.injectEndpoints({
+export const { useGetCareChoicesQuery } = databaseApi.injectEndpoints({
   endpoints: build => ({
-    getSkippedCare: build.query(
+    getCareChoices: build.query(
       defineQuery(
         ['keyValues'],
-        async ({ reader }) => (await storedSkippedCare.read(reader)).keysByVisitId,
+        async ({ reader }) => (await storedCareChoices.read(reader)).choicesByVisitId,
       ),
     ),
   }),
