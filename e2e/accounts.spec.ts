@@ -6,6 +6,7 @@ import { readMailedCode, readMailedJoinCode } from './support/mail';
 import { pickDateTime } from './support/pickDateTime';
 import { createPatient, createVisits, type Login } from './support/practice';
 import { pressButton } from './support/pressButton';
+import { completeNextVisit } from './support/team';
 
 const EMPTY_DAY_MESSAGE = 'No visits planned for this day.';
 
@@ -27,11 +28,6 @@ async function enterJoinCode(page: Page, joinCode: string): Promise<void> {
 async function openSetting(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(page, name);
-}
-
-async function completeNextVisit(page: Page): Promise<void> {
-  await pressButton(page, /^Start/);
-  await pressButton(page, /^Complete/);
 }
 
 async function openPatientPicker(page: Page): Promise<void> {

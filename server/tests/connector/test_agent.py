@@ -3,36 +3,25 @@
 import json
 import os
 import socket
-import threading
 
 import pytest
-import uvicorn
 
 from tests import factories
 from tests.connector.samples import PATIENTS_CSV, build_schedule, list_rows
 from tests.fixtures.connector import get_resource
+from tests.live_server import get_url, serve_app
 from tournelle.clock import get_current_time
 from tournelle.connector import agent
 from tournelle.connector.access import set_key
 from tournelle.connector.state import load_state
-from tournelle.main import create_app
 from tournelle.patients.models import Patient
 from tournelle.visits.models import Visit, VisitStatus
 
 
-def get_url(listener):
-    return f"http://127.0.0.1:{listener.getsockname()[1]}"
-
-
 @pytest.fixture(scope="module")
 def server_url(migrated_engine):
-    server = uvicorn.Server(uvicorn.Config(create_app(), log_level="warning"))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        thread = threading.Thread(target=server.run, args=([listener],))
-        thread.start()
-        yield get_url(listener)
-        server.should_exit = True
-        thread.join()
+    with serve_app() as url:
+        yield url
 
 
 @pytest.fixture

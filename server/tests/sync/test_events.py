@@ -1,33 +1,25 @@
 """The stream needs a real server: the test client buffers whole responses."""
 
 import json
-import socket
 from contextlib import ExitStack
-from threading import Thread
 
 import httpx
 import pytest
-import uvicorn
 from sqlalchemy import text
 
 from tests import factories
 from tests.changes import build_start, pull_page, push_change
 from tests.fixtures.accounts import PASSWORD
+from tests.live_server import serve_app
 from tournelle.config import get_settings
-from tournelle.main import create_app
 from tournelle.sync import events
 
 
 @pytest.fixture
 def server_url(engine):
     """A second application, which shares only PostgreSQL with the one behind `client`."""
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        server = uvicorn.Server(uvicorn.Config(create_app(), log_level="warning"))
-        thread = Thread(target=server.run, args=([listening_socket],))
-        thread.start()
-        yield f"http://127.0.0.1:{listening_socket.getsockname()[1]}"
-        server.should_exit = True
-        thread.join()
+    with serve_app() as url:
+        yield url
 
 
 @pytest.fixture
