@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createSignedInDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
-import * as tagsModule from '../../../src/components/Visit/VisitTags';
+import * as tagsModule from '../../../src/components/visits/VisitTags';
 
 afterEach(() => {
   jest.restoreAllMocks();

@@ -16,7 +16,7 @@ import {
   useToast,
 } from '../../components/common';
 import { useExternalLinks } from '../../components/useExternalLinks';
-import { formatColleagueName } from '../../components/Visit/names';
+import { formatColleagueName } from '../../components/visits/names';
 import type { Instant } from '../../domain/civilDates';
 import { useFormatters } from '../../i18n/useFormatters';
 import { dismissHandOver, undoHandOver } from '../../services/actions/handOverActions';

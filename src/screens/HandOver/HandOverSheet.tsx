@@ -13,7 +13,7 @@ import {
   useToast,
 } from '../../components/common';
 import { useSubmission } from '../../components/useSubmission';
-import { formatColleagueName, formatPatientName } from '../../components/Visit/names';
+import { formatColleagueName, formatPatientName } from '../../components/visits/names';
 import type { Practitioner } from '../../domain/entities';
 import { WEEK_DAY_COUNT } from '../../domain/teamSchedule';
 import { useFormatters } from '../../i18n/useFormatters';

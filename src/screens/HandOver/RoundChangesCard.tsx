@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, BottomSheet, Button, Card, IconText, useToast } from '../../components/common';
-import { formatColleagueName, formatPatientName } from '../../components/Visit/names';
+import { formatColleagueName, formatPatientName } from '../../components/visits/names';
 import { groupBy } from '../../domain/collections';
 import type { RoundSlot } from '../../domain/roundChanges';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -13,7 +13,7 @@ import {
 } from '../../components/common';
 import { RepeatCard, type Repetition } from '../../components/series/RepeatCard';
 import { useSubmission } from '../../components/useSubmission';
-import { CareFields, listFreeTextCare } from '../../components/Visit/CareFields';
+import { CareFields, listFreeTextCare } from '../../components/visits/CareFields';
 import type { Visit } from '../../domain/entities';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/types';

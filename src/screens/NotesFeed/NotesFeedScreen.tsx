@@ -14,7 +14,7 @@ import {
   SegmentedControl,
   useToast,
 } from '../../components/common';
-import { formatPatientName } from '../../components/Visit/names';
+import { formatPatientName } from '../../components/visits/names';
 import type { RootScreenProps } from '../../routes/types';
 import { markNotesRead } from '../../services/actions/noteActions';
 import { useAppSelector, useRunAction } from '../../store/hooks';

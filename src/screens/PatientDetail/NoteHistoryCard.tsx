@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, ErrorState, LoadingState } from '../../components/common';
-import { NoteItem } from '../../components/Note/NoteItem';
-import { useMarkNotesRead } from '../../components/Note/useMarkNotesRead';
+import { NoteItem } from '../../components/notes/NoteItem';
+import { useMarkNotesRead } from '../../components/notes/useMarkNotesRead';
 import { useGetPatientNoteHistoryQuery } from '../../store/queries/patientCareQueries';
 import type { AuthoredNote } from '../../store/queries/visitQueries';
 

@@ -9,7 +9,7 @@ import { PatientPinCard } from '../../components/map/PatientPinCard';
 import { PatientMeasurementsCard } from '../../components/measurements/PatientMeasurementsCard';
 import { DocumentList } from '../../components/media/DocumentList';
 import { PhotoGallery } from '../../components/media/PhotoGallery';
-import { AddNoteSheet } from '../../components/Note/AddNoteSheet';
+import { AddNoteSheet } from '../../components/notes/AddNoteSheet';
 import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
 import { getPatientName } from '../../domain/entities';
 import type { PatientCare } from '../../store/queries/patientCareQueries';

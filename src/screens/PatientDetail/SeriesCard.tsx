@@ -5,7 +5,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Divider, ListRow, useToast } from '../../components/common';
 import { useSeriesLabels } from '../../components/series/useSeriesLabels';
-import { formatColleagueName } from '../../components/Visit/names';
+import { formatColleagueName } from '../../components/visits/names';
 import { canPlanSeries } from '../../domain/carePlan';
 import type { VisitSeries } from '../../domain/entities';
 import { findNextDate } from '../../domain/recurrence';

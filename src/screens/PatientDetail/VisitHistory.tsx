@@ -13,7 +13,7 @@ import {
   Notice,
   StatusChip,
 } from '../../components/common';
-import { formatColleagueName } from '../../components/Visit/names';
+import { formatColleagueName } from '../../components/visits/names';
 import { addCivilDays } from '../../domain/civilDates';
 import type { Visit } from '../../domain/entities';
 import { getOldestSyncedDate } from '../../domain/visitSchedule';

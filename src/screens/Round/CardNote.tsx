@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common';
-import { useNoteByline } from '../../components/Note/useNoteByline';
+import { useNoteByline } from '../../components/notes/useNoteByline';
 import type { AuthoredNote } from '../../store/queries/visitQueries';
 
 /** A highlighted note on a visit's card. Its date tells an old instruction from a new one. */

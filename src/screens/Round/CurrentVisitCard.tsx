@@ -16,13 +16,13 @@ import {
   StatusChip,
   Touchable,
 } from '../../components/common';
-import { useMarkNotesRead } from '../../components/Note/useMarkNotesRead';
+import { useMarkNotesRead } from '../../components/notes/useMarkNotesRead';
 import { useExternalLinks } from '../../components/useExternalLinks';
-import { CareChecklist } from '../../components/Visit/CareChecklist';
-import { formatPatientName } from '../../components/Visit/names';
-import { useCareChecklist } from '../../components/Visit/useCareChecklist';
-import type { VisitProgress } from '../../components/Visit/useVisitProgress';
-import { VisitTags } from '../../components/Visit/VisitTags';
+import { CareChecklist } from '../../components/visits/CareChecklist';
+import { formatPatientName } from '../../components/visits/names';
+import { useCareChecklist } from '../../components/visits/useCareChecklist';
+import type { VisitProgress } from '../../components/visits/useVisitProgress';
+import { VisitTags } from '../../components/visits/VisitTags';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';

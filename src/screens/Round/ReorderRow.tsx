@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, IconButton } from '../../components/common';
-import { formatPatientName } from '../../components/Visit/names';
+import { formatPatientName } from '../../components/visits/names';
 import type { RoundItem } from '../../store/queries/roundQueries';
 import { spacing } from '../../styles/tokens';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common';
-import { formatPatientName } from '../../components/Visit/names';
+import { formatPatientName } from '../../components/visits/names';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector, useSyncBanner } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ButtonRow } from '../../components/common';
-import { formatColleagueName } from '../../components/Visit/names';
+import { formatColleagueName } from '../../components/visits/names';
 import type { Fields } from '../../domain/changes';
 import { getConflictSubject, getReapplyError } from '../../domain/conflicts';
 import { getErrorMessage } from '../../i18n/errorMessages';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField, FormSheet, Notice, TextField, TimeField } from '../../components/common';
 import type { TextFieldProps } from '../../components/common/TextField';
 import { BirthDateField } from '../../components/patients/BirthDateField';
-import { PractitionerField } from '../../components/Visit/PractitionerField';
+import { PractitionerField } from '../../components/visits/PractitionerField';
 import type { Fields } from '../../domain/changes';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { resendChange } from '../../services/actions/syncReviewActions';

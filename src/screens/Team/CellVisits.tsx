@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, STATUS_TONES, Touchable } from '../../components/common';
-import { formatPatientName } from '../../components/Visit/names';
+import { formatPatientName } from '../../components/visits/names';
 import { getDisplayedStatus, isOpenStatus } from '../../domain/visitStatus';
 import type { ScheduleVisit } from '../../store/queries/teamQueries';
 import { useToday } from '../../store/useToday';

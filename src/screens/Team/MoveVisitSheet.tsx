@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, ChoiceChips, DateField, FormSheet } from '../../components/common';
-import { formatPatientName } from '../../components/Visit/names';
-import { OverlapWarning } from '../../components/Visit/OverlapWarning';
+import { formatPatientName } from '../../components/visits/names';
+import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import { canReceiveVisits, isSameCell } from '../../domain/teamSchedule';
 import type { Schedule, ScheduleVisit } from '../../store/queries/teamQueries';
 import { useToday } from '../../store/useToday';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/common';
-import { formatColleagueName, formatPatientName } from '../../components/Visit/names';
+import { formatColleagueName, formatPatientName } from '../../components/visits/names';
 import { addCivilMinutes } from '../../domain/civilDates';
 import type { ScheduleCell } from '../../domain/teamSchedule';
 import { useFormatters } from '../../i18n/useFormatters';

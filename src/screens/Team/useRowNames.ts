@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatColleagueName } from '../../components/Visit/names';
+import { formatColleagueName } from '../../components/visits/names';
 import type { Practitioner } from '../../domain/entities';
 import { useMembership } from '../../store/hooks';
 import type { Schedule } from '../../store/queries/teamQueries';

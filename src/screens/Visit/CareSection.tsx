@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card } from '../../components/common';
-import { CareChecklist } from '../../components/Visit/CareChecklist';
+import { CareChecklist } from '../../components/visits/CareChecklist';
 import type { SectionProps } from './sectionProps';
 
 export function CareSection({

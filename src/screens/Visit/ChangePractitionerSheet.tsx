@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, FormSheet, Icon, ListRow, Notice, useToast } from '../../components/common';
 import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
-import { OverlapWarning } from '../../components/Visit/OverlapWarning';
+import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import type { Practitioner } from '../../domain/entities';
 import { canReceiveVisits } from '../../domain/teamSchedule';
 import { moveFollowingVisits } from '../../services/actions/seriesActions';

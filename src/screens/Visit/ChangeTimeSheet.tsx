@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, DateField, FormSheet, TimeField, useToast } from '../../components/common';
 import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
-import { OverlapWarning } from '../../components/Visit/OverlapWarning';
+import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import { visitSlotSchema } from '../../domain/inputSchemas';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, FormSheet, TimeField } from '../../components/common';
-import { useCareChecklist } from '../../components/Visit/useCareChecklist';
-import { getCompletionInput } from '../../components/Visit/useVisitProgress';
+import { useCareChecklist } from '../../components/visits/useCareChecklist';
+import { getCompletionInput } from '../../components/visits/useVisitProgress';
 import { addCivilMinutes } from '../../domain/civilDates';
 import { useFormatters } from '../../i18n/useFormatters';
 import { recordLateEntry } from '../../services/actions/visitStatusActions';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card } from '../../components/common';
-import { HighlightedNote } from '../../components/Note/HighlightedNote';
-import { NoteItem } from '../../components/Note/NoteItem';
-import { useMarkNotesRead } from '../../components/Note/useMarkNotesRead';
+import { HighlightedNote } from '../../components/notes/HighlightedNote';
+import { NoteItem } from '../../components/notes/NoteItem';
+import { useMarkNotesRead } from '../../components/notes/useMarkNotesRead';
 import { isOpenStatus } from '../../domain/visitStatus';
 import type { SectionProps } from './sectionProps';
 

@@ -16,8 +16,8 @@ import {
   Touchable,
 } from '../../components/common';
 import { useExternalLinks } from '../../components/useExternalLinks';
-import { formatColleagueName, formatPatientName } from '../../components/Visit/names';
-import { VisitTags } from '../../components/Visit/VisitTags';
+import { formatColleagueName, formatPatientName } from '../../components/visits/names';
+import { VisitTags } from '../../components/visits/VisitTags';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useMembership } from '../../store/hooks';
 import { sizes, spacing } from '../../styles/tokens';

@@ -5,8 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/common';
-import { AddNoteSheet } from '../../components/Note/AddNoteSheet';
-import { formatPatientName } from '../../components/Visit/names';
+import { AddNoteSheet } from '../../components/notes/AddNoteSheet';
+import { formatPatientName } from '../../components/visits/names';
 import type { SectionProps } from './sectionProps';
 import { ShortcutTile } from './ShortcutTile';
 

@@ -5,7 +5,7 @@ import { BackHeader, EmptyState, ErrorState, LoadingState, Screen } from '../../
 import { VisitMeasurementsCard } from '../../components/measurements/VisitMeasurementsCard';
 import { DocumentList } from '../../components/media/DocumentList';
 import { PhotoGallery } from '../../components/media/PhotoGallery';
-import { useVisitProgress } from '../../components/Visit/useVisitProgress';
+import { useVisitProgress } from '../../components/visits/useVisitProgress';
 import { useMembership } from '../../store/hooks';
 import { useGetVisitDetailQuery } from '../../store/queries/visitQueries';
 import { useToday } from '../../store/useToday';

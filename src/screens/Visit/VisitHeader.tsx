@@ -18,7 +18,7 @@ import {
   useToast,
 } from '../../components/common';
 import { useCanEditSeries } from '../../components/series/SeriesScopeControl';
-import { formatPatientName } from '../../components/Visit/names';
+import { formatPatientName } from '../../components/visits/names';
 import { getVisitPermissionError, type VisitAction } from '../../domain/visitPermissions';
 import { isTransitionAllowed } from '../../domain/visitStatus';
 import { getErrorMessage } from '../../i18n/errorMessages';

@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../../components/common';
-import { formatColleagueName } from '../../components/Visit/names';
+import { formatColleagueName } from '../../components/visits/names';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { AuditEntry } from '../../store/queries/auditTrailQueries';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';

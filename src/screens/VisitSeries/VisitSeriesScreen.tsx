@@ -6,7 +6,7 @@ import { CareFormScreen } from '../../components/patients/CareFormScreen';
 import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
 import { RemovalButton } from '../../components/patients/RemovalButton';
 import { useSeriesLabels } from '../../components/series/useSeriesLabels';
-import { CareFields, listFreeTextCare } from '../../components/Visit/CareFields';
+import { CareFields, listFreeTextCare } from '../../components/visits/CareFields';
 import { hasEnded } from '../../domain/carePlan';
 import { addCivilDays } from '../../domain/civilDates';
 import { getPatientName, type VisitSeries } from '../../domain/entities';
