@@ -33,9 +33,9 @@ export function mergeChange(records: RecordStore, change: SyncChange, author: Au
   }
 
   const fields = Object.keys(changedFields).filter(field => field !== 'undoneCompletedAt');
-  const rival = findConcurrentWrite(records, change, author);
-  if (rival && isLosingChange(change, rival.record)) {
-    saveConflict(records, change, author, rival.record);
+  const concurrentWrite = findConcurrentWrite(records, change, author);
+  if (concurrentWrite && isLosingChange(change, concurrentWrite.record)) {
+    saveConflict(records, change, author, concurrentWrite.record);
     return { statusCode: 409, errorCode: 'edit_conflict' };
   }
   const values = pickFields(changedFields, fields);
@@ -60,11 +60,14 @@ function findConcurrentWrite(
     );
 }
 
-function isLosingChange({ changedFields, updatedAt }: SyncChange, rival: Fields): boolean {
-  if (rival.status === 'done' || changedFields.status === 'done') {
-    return rival.status === 'done';
+function isLosingChange(
+  { changedFields, updatedAt }: SyncChange,
+  concurrentWrite: Fields,
+): boolean {
+  if (concurrentWrite.status === 'done' || changedFields.status === 'done') {
+    return concurrentWrite.status === 'done';
   }
-  return updatedAt <= String(rival.updatedAt);
+  return updatedAt <= String(concurrentWrite.updatedAt);
 }
 
 function saveConflict(

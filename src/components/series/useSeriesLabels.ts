@@ -16,7 +16,7 @@ interface SeriesLabels {
   /** "Every 2 days · 08:00", "Mon, Thu · 08:00, 18:00" */
   formatSchedule(rule: SeriesRule): string;
   /** "from 14 Jan", "until 10 Feb", both or neither. */
-  listPeriodFacts(range: DateRange): string[];
+  listPeriodLabels(range: DateRange): string[];
   /** "Insulin ends tomorrow" */
   formatEnding(item: EndingItem): string;
   /** "60 visits, from Tue 12 Jan to Wed 10 Feb." */
@@ -44,7 +44,7 @@ export function useSeriesLabels(): SeriesLabels {
   return {
     formatWeekday,
     formatSchedule: rule => `${formatFrequency(rule)} · ${listTimes(rule).join(', ')}`,
-    listPeriodFacts: ({ startDate, endDate }) => [
+    listPeriodLabels: ({ startDate, endDate }) => [
       ...(startDate > today ? [t('carePlan.since', { date: formatDay(startDate) })] : []),
       ...(endDate ? [t('carePlan.until', { date: formatDay(endDate) })] : []),
     ],

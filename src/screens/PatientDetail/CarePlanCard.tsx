@@ -37,7 +37,7 @@ export function RenewalNotices({ carePlan }: Props): ReactNode {
 
 export function CarePlanCard({ carePlan }: Props): ReactNode {
   const { t } = useTranslation();
-  const { listPeriodFacts } = useSeriesLabels();
+  const { listPeriodLabels } = useSeriesLabels();
   const openItem = useOpenItem();
   const today = useToday();
   const [areEndedShown, setAreEndedShown] = useState(false);
@@ -53,8 +53,8 @@ export function CarePlanCard({ carePlan }: Props): ReactNode {
   }
 
   function describeItem(item: CarePlanItem): string {
-    const facts = [item.actCode, item.frequency, ...listPeriodFacts(item)].filter(Boolean);
-    return [item.instructions, capitalize(facts.join(' · '))].filter(Boolean).join('\n');
+    const labels = [item.actCode, item.frequency, ...listPeriodLabels(item)].filter(Boolean);
+    return [item.instructions, capitalize(labels.join(' · '))].filter(Boolean).join('\n');
   }
 
   return (

@@ -49,7 +49,7 @@ function SeriesRow({ series }: { series: VisitSeries }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError } = useToast();
-  const { formatSchedule, listPeriodFacts } = useSeriesLabels();
+  const { formatSchedule, listPeriodLabels } = useSeriesLabels();
   const member = useMembership();
   const today = useToday();
   const { id: seriesId, patientId, practitionerId } = series;
@@ -61,15 +61,15 @@ function SeriesRow({ series }: { series: VisitSeries }): ReactNode {
     practitionerId === member.practitioner.id
       ? t('visit.withYou')
       : t('visit.withColleague', { name });
-  const facts = [
+  const labels = [
     hasLeft ? t('series.inactivePractitioner', { name }) : assignee,
-    ...listPeriodFacts(series),
+    ...listPeriodLabels(series),
   ];
   return (
     <ListRow
       icon={faRepeat}
       title={formatSchedule(series)}
-      subtitle={[series.careItems.join(', '), capitalize(facts.join(' · '))]
+      subtitle={[series.careItems.join(', '), capitalize(labels.join(' · '))]
         .filter(Boolean)
         .join('\n')}
       isDestructive={hasLeft}

@@ -21,11 +21,11 @@ function getPeriod(item: RoundItem): DayPeriod {
  */
 export function getCurrentPeriod(items: readonly RoundItem[]): DayPeriod {
   const eveningItems = items.filter(item => getPeriod(item) === 'evening');
-  const hasEveningBegun = eveningItems.some(item => item.displayedStatus === 'done');
+  const hasEveningStarted = eveningItems.some(item => item.displayedStatus === 'done');
   const isPlanned = (item: RoundItem): boolean => item.displayedStatus === 'planned';
   const currentItem =
     items.find(item => item.displayedStatus === 'inProgress') ??
-    (hasEveningBegun ? eveningItems.find(isPlanned) : undefined) ??
+    (hasEveningStarted ? eveningItems.find(isPlanned) : undefined) ??
     items.find(isPlanned) ??
     items[0];
   return currentItem ? getPeriod(currentItem) : 'morning';

@@ -31,7 +31,7 @@ export function PatientSection({ detail }: SectionProps): ReactNode {
   const { openDirections } = useExternalLinks();
   const { visit, patient } = detail;
   const isOwnVisit = visit.practitionerId === useMembership().practitioner.id;
-  const facts = [
+  const labels = [
     patient && formatAge(patient.birthDate),
     isOwnVisit
       ? t('visit.withYou')
@@ -53,7 +53,7 @@ export function PatientSection({ detail }: SectionProps): ReactNode {
             <Icon icon={faChevronRight} size={13} />
           </View>
           <AppText variant="caption" color="textMuted">
-            {facts.filter(Boolean).join(' · ')}
+            {labels.filter(Boolean).join(' · ')}
           </AppText>
         </Touchable>
         {patient && <CallButton patient={patient} />}

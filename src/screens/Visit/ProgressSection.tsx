@@ -24,10 +24,10 @@ export function ProgressSection({ detail }: SectionProps): ReactNode {
   if (detail.displayedStatus !== 'done') {
     return null;
   }
-  const facts = [
+  const labels = [
     startedAt && t('visit.progress.started', { time: formatRecentTime(startedAt) }),
     completedAt && t('visit.progress.completed', { time: formatRecentTime(completedAt) }),
     exportState === 'exported' && t('visit.progress.exported'),
   ];
-  return <Notice tone="success" message={facts.filter(Boolean).join(' · ')} />;
+  return <Notice tone="success" message={labels.filter(Boolean).join(' · ')} />;
 }
