@@ -156,6 +156,23 @@ test('uploaded images are sent again after a server restore', async () => {
   expect(getPhotoState(id)).toBe('uploaded');
 });
 
+test('an image is sent again when its upload is all that a restored server lost', async () => {
+  device.network.interceptOnce(UPLOAD_ROUTE, () => 'disconnect');
+  const id = await capturePhoto(device);
+  const backupRevision = practice.server.records.revision;
+  // No pull follows this upload, so the backup has the device's checkpoint.
+  await device.sync();
+  practice.server.restoreBackup(backupRevision);
+  practice.server.media.pages.clear();
+  await practice.clock.advance(60_000);
+  await device.sync();
+
+  await device.signIn();
+  await device.sync();
+
+  expect(await readServerPages(practice, id)).toEqual(['photo']);
+});
+
 test('another account does not send a pending image', async () => {
   device.network.goOffline();
   await capturePhoto(device);

@@ -100,11 +100,31 @@ export async function updateFile(
   changedTables.add('mediaFiles');
 }
 
-export async function requeueUploadedFiles({ query, changedTables }: Transaction): Promise<void> {
+/** Returns the ids of the records whose pages were all uploaded before `timeMs`. */
+export async function listEntitiesUploadedBefore(
+  { query }: Reader,
+  timeMs: number,
+): Promise<string[]> {
+  const rows = await query
+    .selectFrom('mediaFiles')
+    .select('entityId')
+    .where('state', 'in', ['pending', 'uploaded'])
+    .groupBy('entityId')
+    .having(sql<boolean>`min(state = 'uploaded' and transferredAtMs < ${timeMs})`)
+    .execute();
+  return rows.map(row => row.entityId);
+}
+
+/** Without `entityIds`, it applies to every record. */
+export async function requeueUploadedFiles(
+  { query, changedTables }: Transaction,
+  entityIds?: readonly string[],
+): Promise<void> {
   await query
     .updateTable('mediaFiles')
     .set({ state: 'pending', transferredAtMs: null })
     .where('state', '=', 'uploaded')
+    .$if(entityIds !== undefined, update => update.where('entityId', 'in', toSqlList(entityIds!)))
     .execute();
   changedTables.add('mediaFiles');
 }

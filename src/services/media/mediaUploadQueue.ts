@@ -6,11 +6,13 @@ import { uploadPage } from './mediaApi';
 import {
   countUploadableEntities,
   deleteEntityFiles,
+  listEntitiesUploadedBefore,
   listUploadableFiles,
   type MediaFile,
   requeueUploadedFiles,
   updateFile,
 } from './mediaFiles';
+import { listMediaRecords } from './mediaRecords';
 import type { MediaDependencies, MediaStorage } from './mediaStorage';
 
 export interface UploadProgress {
@@ -37,6 +39,7 @@ export class MediaUploadQueue implements UploadQueue {
   }
 
   async uploadPending(signal: AbortSignal): Promise<boolean> {
+    await this.requeueLostUploads();
     let isComplete = true;
     for (const file of await this.dependencies.database.read(listUploadableFiles)) {
       try {
@@ -64,6 +67,22 @@ export class MediaUploadQueue implements UploadQueue {
 
   /** Captured images stay with the change queue. */
   async eraseCache(): Promise<void> {}
+
+  /**
+   * An upload does not advance the checkpoint, so a restore that loses nothing else gives no 410.
+   * Such a record is still `local` after a pull that followed its last page.
+   */
+  private async requeueLostUploads(): Promise<void> {
+    const { database } = this.dependencies;
+    const records = await database.read(async reader => {
+      const lastPullTimeMs = await this.storage.readServerTime(reader);
+      return listMediaRecords(reader, await listEntitiesUploadedBefore(reader, lastPullTimeMs));
+    });
+    const lostIds = records.filter(record => record.uploadState === 'local').map(({ id }) => id);
+    if (lostIds.length > 0) {
+      await database.write(transaction => requeueUploadedFiles(transaction, lostIds));
+    }
+  }
 
   private async uploadFile(file: MediaFile, signal: AbortSignal): Promise<void> {
     const { entityId, pageNumber, byteCount } = file;
