@@ -5,8 +5,13 @@ const HALF_DAY_MS = 43_200_000;
 const GLUCOSE_VALUES = [1.42, 1.18, 1.65, 1.09, 1.88, 1.21, 1.54, 0.94, 2.1, 1.32, 1.47, 1.12];
 
 test('measurements', async ({ practice, openScreen, capture, strings }) => {
-  const { common, measurements } = strings;
-  const patientId = await createPatient(practice);
+  const { common, map, measurements, patients } = strings;
+  const patientId = await createPatient(practice, {
+    lat: 47.21,
+    lng: -1.55,
+    locationSource: 'manual',
+    locatedAddress: '14 rue des Lilas, 44000 Nantes',
+  });
   await createVisits(practice, [{ patientId }]);
   await createRecords(
     practice.practitioners[0],
@@ -62,4 +67,14 @@ test('measurements', async ({ practice, openScreen, capture, strings }) => {
 
   await page.getByRole('radio', { name: measurements.types.bloodPressure }).click();
   await capture(page, 'measurement-history-blood-pressure');
+
+  await pressButtons(common.back, common.moreActions, patients.detail.open);
+  await page
+    .getByRole('button', { name: measurements.history })
+    .last()
+    .evaluate(button => button.scrollIntoView());
+  await capture(page, 'patient-chart');
+
+  await page.getByRole('button', { name: map.card.movePin }).scrollIntoViewIfNeeded();
+  await capture(page, 'patient-pin');
 });
