@@ -47,7 +47,7 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
             <Checkbox
               label={careItem.label}
               description={careItem.instructions ?? undefined}
-              trailing={renderTrailing(careItem, index)}
+              trailing={<View>{renderTrailing(careItem, index)}</View>}
               isChecked={careItem.isPerformed}
               onChange={isPerformed =>
                 runAction(setCarePerformed, {

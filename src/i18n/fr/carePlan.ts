@@ -38,7 +38,7 @@ export const carePlan: typeof english = {
   extendBy: 'Prolonger de',
   ends: '{{label}} : fin {{date}}',
   ended: '{{label}} : terminé {{date}}',
-  endedTag: 'Terminé',
+  endedTag: 'Arrêté',
   changed: 'Modifié',
   changedInstructions: 'Consignes modifiées',
   suggestions: {
