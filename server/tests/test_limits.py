@@ -1,11 +1,18 @@
 """The limits of docs/limits.md that no feature's own tests reach."""
 
+import io
+import json
+import zipfile
+
+import httpx
 import pytest
 from pydantic import ValidationError
 
 from tests.changes import build_create, push_change
 from tournelle.body_limit import MAX_BODY_BYTES
 from tournelle.config import get_settings
+from tournelle.connector.readers.rows import MAX_RECORD_COUNT
+from tournelle.connector.readers.spreadsheets import MAX_UNCOMPRESSED_BYTES
 from tournelle.visits.schemas import VisitSeriesFields
 
 CONTACT = {"role": "Fille", "name": "Anne", "phone": None}
@@ -67,3 +74,39 @@ def test_mail_caused_by_one_address_is_limited(client, monkeypatch):
     ]
 
     assert [response.status_code for response in responses] == [204, 204, 429]
+
+
+def get_import_refusal(client, content):
+    return client.post("/connector/imports", content=content).json()["problem"]["code"]
+
+
+def test_too_many_fhir_resources_are_refused(coordinator_client):
+    content = json.dumps([{"resourceType": "Patient"}] * (MAX_RECORD_COUNT + 1))
+
+    assert get_import_refusal(coordinator_client, content) == "too_many_records"
+
+
+def test_workbook_that_expands_past_the_limit_is_refused(coordinator_client):
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as archive:
+        archive.writestr("xl/workbook.xml", bytes(MAX_UNCOMPRESSED_BYTES + 1))
+
+    assert get_import_refusal(coordinator_client, output.getvalue()) == "too_many_records"
+
+
+def test_import_holds_no_database_slot_while_its_file_arrives(app, coordinator_client):
+    free_slot_counts = []
+
+    async def stream_file():
+        free_slot_counts.append(app.state.session_semaphore.value)
+        yield b"[]"
+
+    async def send_import():
+        transport = httpx.ASGITransport(app)
+        async with httpx.AsyncClient(
+            transport=transport, headers=coordinator_client.headers
+        ) as api:
+            return await api.post("http://testserver/connector/imports", content=stream_file())
+
+    assert coordinator_client.portal.call(send_import).status_code == 200
+    assert free_slot_counts == [get_settings().database_pool_size]

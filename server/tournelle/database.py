@@ -1,6 +1,7 @@
 """The PostgreSQL engine and its sessions."""
 
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from enum import StrEnum
 from functools import cache
 from typing import Annotated, Any
@@ -70,6 +71,18 @@ async def provide_session(request: Request) -> AsyncIterator[Session]:
             else:
                 # A commit has returned the connection, so this does no I/O.
                 session.close()
+
+
+@asynccontextmanager
+async def suspend_session(request: Request, session: Session) -> AsyncIterator[None]:
+    """Commit, and let other requests use the connection while this one waits for its client."""
+    await anyio.to_thread.run_sync(session.commit)
+    request.app.state.session_semaphore.release()
+    try:
+        yield
+    finally:
+        with anyio.CancelScope(shield=True):
+            await request.app.state.session_semaphore.acquire()
 
 
 # The "function" scope releases the connection before the response is sent or streamed.

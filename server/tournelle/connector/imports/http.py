@@ -9,6 +9,7 @@ from sqlmodel import Session
 from tournelle.connector.imports.report import ImportReport, RefusedFileBody, describe_problem
 from tournelle.connector.imports.service import import_file
 from tournelle.connector.problems import FileError
+from tournelle.database import DatabaseSession, suspend_session
 from tournelle.errors import ErrorCode
 from tournelle.sync.serialization import build_json_response
 
@@ -27,8 +28,9 @@ IMPORT_ROUTE_OPTIONS: dict[str, Any] = {
 }
 
 
-async def read_body(request: Request) -> bytes:
-    return await request.body()
+async def read_body(request: Request, session: DatabaseSession) -> bytes:
+    async with suspend_session(request, session):
+        return await request.body()
 
 
 # Unlike a `Body` parameter, a dependency reads the file after the caller is authenticated.
