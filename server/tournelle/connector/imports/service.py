@@ -39,7 +39,7 @@ def import_file(
     practitioner_counts = practitioners.import_rows(rows.practitioners)
     care_counts = care_plans.import_rows(rows.care_items + care_plans.list_dropped_activities())
     visit_counts = visits.import_rows(rows.visits)
-    # The activities of one CarePlan have the same source, and often the same problem.
+    # A CarePlan's activities, like a row's patient and visit, can share one problem.
     rows.rejections = list(dict.fromkeys(rows.rejections))
 
     if not is_dry_run:
