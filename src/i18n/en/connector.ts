@@ -114,6 +114,7 @@ export const connector = {
     rejections: 'Left out',
     warnings: 'To check',
     ignored: 'Not read',
+    done: 'Done',
     confirm_one: 'Import {{count}} item',
     confirm_other: 'Import {{count}} items',
   },

@@ -118,6 +118,7 @@ export const connector: typeof english = {
     rejections: 'Non repris',
     warnings: 'À vérifier',
     ignored: 'Non lu',
+    done: 'Terminer',
     confirm_one: 'Importer {{count}} élément',
     confirm_other: 'Importer {{count}} éléments',
   },

@@ -48,7 +48,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'ConnectorImport'>)
       return <Button label={t('common.retry')} onPress={sendFile} />;
     }
     if (report && !report.isDryRun) {
-      return <Button label={t('common.done')} onPress={navigation.goBack} />;
+      return <Button label={t('connector.import.done')} onPress={navigation.goBack} />;
     }
     if (report && countChanges(report) > 0) {
       const label = t('connector.import.confirm', { count: countChanges(report) });
