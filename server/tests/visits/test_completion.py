@@ -215,6 +215,14 @@ def test_completion_keeps_the_conflict_of_a_cancellation_on_a_second_device(
     assert conflict["losingValues"]["status"] == "cancelled"
 
 
+def test_start_that_arrives_after_its_completion_does_not_reopen_the_visit(visit, nurse_client):
+    push_change(nurse_client, build_completion(visit))
+
+    result = push_change(nurse_client, build_start(visit))
+
+    assert result["record"]["status"] == "done"
+
+
 def test_reopen_returns_the_visit_to_in_progress(visit, nurse_client):
     completion = build_completion(visit)
 

@@ -107,9 +107,12 @@ class VisitPolicy(Policy[Visit]):
 def is_reopen(edit: Edit, visit: Visit) -> bool:
     if edit.values.get("status") != VisitStatus.IN_PROGRESS:
         return False
-    return "undone_completed_at" in edit.values or (
-        visit.status == VisitStatus.DONE and edit.get_concurrent_write(visit, "status") is None
-    )
+    if "undone_completed_at" in edit.values:
+        return True
+    # A start can follow its own completion: it is retried after a 424, or resent after a restore.
+    if "started_at" in edit.values and "completed_at" not in edit.values:
+        return False
+    return visit.status == VisitStatus.DONE and edit.get_concurrent_write(visit, "status") is None
 
 
 def build_whole_groups(context: PushContext, edit: Edit, visit: Visit) -> Values:
