@@ -94,7 +94,7 @@ export class SimulatedNetwork {
     for (let count = 0; count < maxCount; count++) {
       await flushPromises();
       const exchanges = this.exchanges.filter(exchange => !link || exchange.link === link);
-      const exchange = this.options.random.pickItem(exchanges);
+      const exchange = this.options.random.findItem(exchanges);
       if (!exchange) {
         return;
       }

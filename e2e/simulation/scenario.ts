@@ -93,7 +93,7 @@ export async function runScenario(world: World): Promise<void> {
   network.hasFaults = true;
   const midnightIndex = random.drawInteger(STEP_COUNT / 3, STEP_COUNT - 1);
   for (let index = 0; index < STEP_COUNT; index++) {
-    const device = random.pickItem(devices)!;
+    const device = random.pickItem(devices);
     const stepName = index === midnightIndex ? 'crossMidnight' : random.pickKey(STEP_WEIGHTS);
     await world.skipTime(random.drawInteger(1, 10_000));
     world.log(`${device.name} ${stepName}`);
@@ -108,7 +108,9 @@ export async function runScenario(world: World): Promise<void> {
   await sendPendingItems(world);
   await network.deliverLateRequests();
   await world.server.runJobs(world.getInstant());
-  devices.forEach(device => void device.workspace.engine.sync());
+  for (const device of devices) {
+    void device.workspace.engine.sync();
+  }
   await network.deliverMessages();
 }
 

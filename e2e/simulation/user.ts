@@ -28,7 +28,7 @@ export class User {
     const records = (await this.device.listRecords(entity)).filter(predicate);
     // Ids differ between two runs of a seed, so they must not decide the choice.
     records.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
-    const record = this.world.random.pickItem(records);
+    const record = this.world.random.findItem(records);
     if (!record) {
       throw new AppError('not_found', `No ${entity} is eligible.`);
     }
@@ -59,7 +59,7 @@ export class User {
   pickPractitionerId(): string {
     const { devices, random } = this.world;
     const nurseDevices = devices.slice(1);
-    return random.pickItem([...devices, ...nurseDevices, ...nurseDevices])!.member.practitionerId;
+    return random.pickItem([...devices, ...nurseDevices, ...nurseDevices]).member.practitionerId;
   }
 
   /** Returns a practitioner for whom this user may plan. */

@@ -199,10 +199,7 @@ export const USER_ACTIONS = {
     user.world.capturedPages.set(id, pages);
   },
   async deleteMedia(user) {
-    const entity = user.world.random.pickItem<'document' | 'medicalPhoto'>([
-      'document',
-      'medicalPhoto',
-    ]);
+    const entity = user.world.random.pickItem(['document', 'medicalPhoto']);
     const { id } = await user.pickRecord(entity, record => record.authorId === user.practitionerId);
     await deleteMedia(user.device.workspace, id);
   },
@@ -212,7 +209,7 @@ export const USER_ACTIONS = {
     await user.runAction(action, { conflictId: id });
   },
   async resendChange(user) {
-    const change = user.world.random.pickItem(await user.device.listChanges('rejected'));
+    const change = user.world.random.findItem(await user.device.listChanges('rejected'));
     if (!change) {
       throw new AppError('not_found', 'No change is rejected.');
     }
