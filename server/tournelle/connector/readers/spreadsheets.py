@@ -10,7 +10,6 @@ from dataclasses import dataclass
 from functools import lru_cache
 from itertools import islice
 
-from openpyxl.utils import column_index_from_string
 from python_calamine import CalamineSheet, CalamineWorkbook, CellError
 
 from tournelle.connector.problems import FileError, ProblemCode, Source
@@ -18,6 +17,7 @@ from tournelle.connector.readers.cells import Cell
 from tournelle.connector.readers.columns import MAX_TITLE_ROW_COUNT, count_known_headers
 from tournelle.connector.readers.rows import MAX_RECORD_COUNT
 from tournelle.connector.readers.text import clean_text
+from tournelle.connector.readers.worksheet_size import count_grid_cells
 
 MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
 MAX_COLUMN_COUNT = 256
@@ -26,7 +26,6 @@ MAX_WORKBOOK_CELL_COUNT = 10_000_000
 
 # Exports write ="0612345678" or '0612345678 to keep a leading zero.
 _TEXT_FORMULA = re.compile(r"""="(.*)"|'([\d+].*)""")
-_FILLED_CELL_TAG = re.compile(rb'<(?:\w+:)?c [^>]*?\br="([A-Z]{1,3})(\d{1,7})"[^>/]*>')
 _NULL_MARKERS = {"-", "null", "NULL", "N/A", "n/a", "#N/A", "00/00/0000", "0000-00-00"}
 
 
@@ -86,15 +85,6 @@ def read_csv_table(text: str) -> Table:
         raise FileError(ProblemCode.UNREADABLE_FILE, Source(row_number=reader.line_num)) from error
 
 
-def _count_grid_cells(xml: bytes) -> int:
-    """Return the area from A1 to the last filled row and column, which calamine allocates."""
-    column_names, row_count = set(), 0
-    for match in _FILLED_CELL_TAG.finditer(xml):
-        column_names.add(match[1].decode())
-        row_count = max(row_count, int(match[2]))
-    return row_count * max(map(column_index_from_string, column_names), default=0)
-
-
 def _check_workbook_size(content: bytes) -> None:
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
         names = archive.namelist()
@@ -102,7 +92,7 @@ def _check_workbook_size(content: bytes) -> None:
             raise FileError(ProblemCode.UNSUPPORTED_FORMAT)
         if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
             raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))
-        if sum(_count_grid_cells(archive.read(name)) for name in names) > MAX_WORKBOOK_CELL_COUNT:
+        if sum(count_grid_cells(archive.read(name)) for name in names) > MAX_WORKBOOK_CELL_COUNT:
             raise FileError(ProblemCode.TOO_MANY_CELLS)
 
 
