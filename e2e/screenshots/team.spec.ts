@@ -21,7 +21,7 @@ test('team schedule', async ({ seededPractice, openScreen, capture, strings, scr
   await expect(page.getByTestId('drag-preview')).toBeVisible();
   await expect(getCell(page, 'Camille', 1)).toBeInViewport({ ratio: 1 });
   await touch.moveTo(getCell(page, 'Karim', 1));
-  await page.screenshot({ path: `build/screenshots/${screenSize}-team-drag.png` });
+  await capture(page, 'team-drag');
   await touch.release();
 
   if (screenSize !== 'tablet') {

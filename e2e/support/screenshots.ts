@@ -31,10 +31,16 @@ interface ScreenshotFixtures {
   capture(page: Page, name: string): Promise<void>;
 }
 
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+type ColorScheme = (typeof COLOR_SCHEMES)[number];
+
+async function findSeriousViolations(page: Page, colorScheme: ColorScheme): Promise<string[]> {
+  // The default mode opens a second page for each scan, which only cross-origin frames need.
+  const scan = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  if (colorScheme === 'dark') {
+    // The markup is that of the light scheme, which gets every rule.
+    scan.withRules('color-contrast');
+  }
+  const { violations } = await scan.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
@@ -65,7 +71,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         const fileName = `${screenSize}-${language}-${colorScheme}/${name}.png`;
         await page.screenshot({ path: join(ROOT_DIRECTORY, 'build/screenshots', fileName) });
-        expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
+        expect.soft(await findSeriousViolations(page, colorScheme), fileName).toEqual([]);
       }
       await page.emulateMedia({ colorScheme: 'light' });
     }),
