@@ -41,7 +41,7 @@ test('exports', async ({ seededPractice, openScreen, capture, strings: { common,
 
   await goOffline(page);
   await page.getByRole('button', { name: connector.key.revoke.confirm }).click();
-  await expect(page.getByText(common.errorTitle)).toBeVisible();
+  await expect(page.getByText(common.offlineTitle)).toBeVisible();
   await capture(page, 'connector-offline');
 });
 

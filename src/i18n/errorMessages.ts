@@ -7,9 +7,14 @@ function isKnownErrorCode(value: unknown): value is ErrorCode {
   return typeof value === 'string' && Object.hasOwn(errors, value);
 }
 
-/** Returns the user's words for an error code, or for any error that has a `code`. */
-export function getErrorMessage(error: unknown): string {
+/** Accepts an error code, or any error that has a `code`. Returns `unknown` for other values. */
+export function toKnownErrorCode(error: unknown): ErrorCode {
   const errorCode =
     typeof error === 'object' && error !== null && 'code' in error ? error.code : error;
-  return i18n.t(`errors.${isKnownErrorCode(errorCode) ? errorCode : 'unknown'}`);
+  return isKnownErrorCode(errorCode) ? errorCode : 'unknown';
+}
+
+/** Returns the user's words for an error code, or for any error that has a `code`. */
+export function getErrorMessage(error: unknown): string {
+  return i18n.t(`errors.${toKnownErrorCode(error)}`);
 }

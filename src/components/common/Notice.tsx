@@ -14,6 +14,9 @@ import { IconText } from './IconText';
 import { Touchable } from './Touchable';
 import { useAlertAnnouncement } from './useAlertAnnouncement';
 
+/** The border separates a pale fill from the screen's background. */
+const BORDER_ALPHA_HEX = '26';
+
 const TONE_ICONS: Record<Tone, IconDefinition> = {
   primary: faCircleInfo,
   neutral: faCircleInfo,
@@ -44,7 +47,12 @@ export function Notice({
   const isAlert = tone === 'warning' || tone === 'danger';
   useAlertAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] + BORDER_ALPHA_HEX },
+      ]}
+    >
       <View
         accessible
         role={isAlert ? 'alert' : undefined}
@@ -66,7 +74,12 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', borderRadius: radii.control, flexDirection: 'row' },
+  notice: {
+    alignItems: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    flexDirection: 'row',
+  },
   text: { flex: 1, gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   action: {
     justifyContent: 'center',

@@ -1,8 +1,9 @@
+import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../i18n/errorMessages';
+import { getErrorMessage, toKnownErrorCode } from '../../i18n/errorMessages';
 import { useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -24,11 +25,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <View style={[styles.disc, { backgroundColor: colors.surface }]}>
         <Icon icon={icon} color="accent" size={48} />
       </View>
-      <AppText role="heading" variant="heading" isCentered>
+      <AppText role="heading" variant="heading" isCentered style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textMuted" isCentered style={styles.message}>
+        <AppText color="textMuted" isCentered style={styles.text}>
           {message}
         </AppText>
       ) : null}
@@ -44,7 +45,7 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
     <View style={styles.container}>
       <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
       {message ? (
-        <AppText color="textMuted" isCentered style={styles.message}>
+        <AppText color="textMuted" isCentered style={styles.text}>
           {message}
         </AppText>
       ) : null}
@@ -54,10 +55,11 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const { t } = useTranslation();
+  const isOffline = toKnownErrorCode(error) === 'network_error';
   return (
     <EmptyState
-      icon={faTriangleExclamation}
-      title={t('common.errorTitle')}
+      icon={isOffline ? faTowerBroadcast : faTriangleExclamation}
+      title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
       message={getErrorMessage(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     width: 112,
   },
-  message: { maxWidth: 360 },
+  text: { maxWidth: 360 },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

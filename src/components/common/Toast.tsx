@@ -7,10 +7,13 @@ import { useTheme } from '../../styles/theme';
 import { radii, shadows, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsTwoPane } from './TwoPaneLayout';
 
 const DISPLAY_DURATION_MS = 6000;
-/** Clears the tab bar and a screen's footer. */
+/** Clears the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 84;
+/** Clears both at once, since a detail pane's footer is above the tab bar. */
+const TWO_PANE_BOTTOM_OFFSET = 148;
 
 export interface ToastOptions {
   message: string;
@@ -92,8 +95,9 @@ function Toast({ toast, onUndo }: { toast: ToastContent; onUndo(): void }): Reac
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const offset = useIsTwoPane() ? TWO_PANE_BOTTOM_OFFSET : BOTTOM_OFFSET;
   return (
-    <View style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.layer, { bottom: bottom + offset }]}>
       <View
         role="status"
         style={[

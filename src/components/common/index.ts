@@ -13,6 +13,7 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { DateField, TimeField } from './DateTimeFields';
 export { DateTimePrompt } from './DateTimePrompt';
 export { useDiscardGuard } from './DiscardGuard';
+export { DetailPlaceholder } from './DetailPlaceholder';
 export { Divider } from './Divider';
 export { Field } from './Field';
 export { FloatingButton } from './FloatingButton';

@@ -24,6 +24,7 @@ export const common = {
   age_other: '{{count}} years',
   minutes: '{{count}} min',
   selfName: '{{name}} (you)',
+  offlineTitle: 'Connection needed',
   errorTitle: 'Something went wrong',
   discard: {
     title: 'Discard your changes?',

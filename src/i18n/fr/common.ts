@@ -26,6 +26,7 @@ export const common: typeof english = {
   age_other: '{{count}} ans',
   minutes: '{{count}} min',
   selfName: '{{name}} (vous)',
+  offlineTitle: 'Connexion nécessaire',
   errorTitle: 'Un problème est survenu',
   discard: {
     title: 'Abandonner la saisie ?',

@@ -5,6 +5,7 @@ import {
   AppText,
   BackHeader,
   Button,
+  ButtonRow,
   Card,
   ChoiceChips,
   DateField,
@@ -82,17 +83,19 @@ export function BillingScreen(): ReactNode {
           value={periodName}
           onChange={setPeriodName}
         />
-        <DateField
-          label={t('connector.billing.startDate')}
-          value={period.startDate}
-          onChange={date => changeDate('startDate', date)}
-        />
-        <DateField
-          label={t('connector.billing.endDate')}
-          value={period.endDate}
-          error={periodError ? t(`connector.billing.errors.${periodError}`) : undefined}
-          onChange={date => changeDate('endDate', date)}
-        />
+        <ButtonRow>
+          <DateField
+            label={t('connector.billing.startDate')}
+            value={period.startDate}
+            onChange={date => changeDate('startDate', date)}
+          />
+          <DateField
+            label={t('connector.billing.endDate')}
+            value={period.endDate}
+            error={periodError ? t(`connector.billing.errors.${periodError}`) : undefined}
+            onChange={date => changeDate('endDate', date)}
+          />
+        </ButtonRow>
       </Card>
       <Notice message={t('connector.billing.confidential')} />
     </Screen>

@@ -1,6 +1,7 @@
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, Button, ButtonRow, Card, ConfirmDialog } from '../../components/common';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ConnectorState } from '../../services/api/connectorApi';
@@ -55,6 +56,7 @@ export function PracticeKeyCard({ state, practiceKey }: Props): ReactNode {
         <Button
           label={t('connector.key.revoke.label')}
           variant="dangerText"
+          style={styles.revokeButton}
           isDisabled={practiceKey.isSaving}
           onPress={() => setPendingAction('revoke')}
         />
@@ -72,3 +74,8 @@ export function PracticeKeyCard({ state, practiceKey }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // A text button is shorter than the outlined button beside it.
+  revokeButton: { flexGrow: 1 },
+});

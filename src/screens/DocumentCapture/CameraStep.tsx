@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, BackHeader, Screen } from '../../components/common';
 import { Viewfinder } from '../../components/media/Viewfinder';
 import { darkColors } from '../../styles/theme';
@@ -14,6 +14,7 @@ interface Props {
 
 export function CameraStep({ draft, index }: Props): ReactNode {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
   return (
     <Screen
       isScrollable={false}
@@ -30,7 +31,9 @@ export function CameraStep({ draft, index }: Props): ReactNode {
         onShutter={takePicture => draft.photographPage(index, takePicture)}
       >
         <View style={styles.overlay}>
-          <View style={styles.guide} />
+          <View
+            style={[styles.guide, width > height ? styles.landscapeGuide : styles.portraitGuide]}
+          />
           <AppText color="onHeader" isCentered style={styles.hint}>
             {t('media.scan.framingHint')}
           </AppText>
@@ -48,9 +51,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderStyle: 'dashed',
     borderWidth: 2,
-    maxHeight: '90%',
-    width: '90%',
   },
+  portraitGuide: { maxHeight: '90%', width: '90%' },
+  landscapeGuide: { height: '90%' },
   hint: {
     backgroundColor: darkColors.scrim,
     borderRadius: radii.control,

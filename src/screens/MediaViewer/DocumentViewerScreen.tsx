@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientMediaQuery } from '../../store/queries/mediaQueries';
-import { spacing } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 import { Pager } from './Pager';
 import { StoredImageView } from './StoredImageView';
 import { MissingRecordScreen, ViewerLayout } from './ViewerLayout';
@@ -53,5 +53,11 @@ export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'
 }
 
 const styles = StyleSheet.create({
-  variants: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  variants: {
+    alignSelf: 'center',
+    maxWidth: sizes.maxDialogWidth,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    width: '100%',
+  },
 });

@@ -1,4 +1,3 @@
-import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -6,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  EmptyState,
+  DetailPlaceholder,
   ErrorState,
   FloatingButton,
-  HeaderBand,
   LoadingState,
   Screen,
   SearchField,
@@ -112,9 +110,11 @@ export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): Reac
   const detail = selectedId ? (
     <PatientDetailView key={selectedId} patientId={selectedId} />
   ) : (
-    <Screen header={<HeaderBand>{null}</HeaderBand>}>
-      <EmptyState icon={faHandPointer} title={t('patients.noSelection')} />
-    </Screen>
+    <DetailPlaceholder
+      title={t('patientForm.patient')}
+      prompt={t('patients.noSelection')}
+      isListEmpty={items.length === 0}
+    />
   );
 
   return <TwoPaneLayout list={list} detail={detail} />;

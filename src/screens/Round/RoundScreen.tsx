@@ -1,10 +1,8 @@
-import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import {
-  BackHeader,
-  EmptyState,
+  DetailPlaceholder,
   FloatingButton,
   Screen,
   TwoPaneLayout,
@@ -22,7 +20,7 @@ import { RoundList } from './RoundList';
 import { RoundPlaceholder } from './RoundPlaceholder';
 
 /** In a shorter window, a floating button would cover Start or Complete. */
-const FLOATING_BUTTON_MIN_WINDOW_HEIGHT = 760;
+const FLOATING_BUTTON_MIN_WINDOW_HEIGHT = 800;
 
 /** What the user chose. A null field follows the calendar or the round's progress. */
 interface Selection {
@@ -119,9 +117,11 @@ function RoundView({ today, navigation }: RoundViewProps): ReactNode {
   const detail = detailVisitId ? (
     <VisitDetailView visitId={detailVisitId} />
   ) : (
-    <Screen header={<BackHeader title={t('visit.title')} />}>
-      <EmptyState icon={faHandPointer} title={t('round.noSelection')} />
-    </Screen>
+    <DetailPlaceholder
+      title={t('visit.title')}
+      prompt={t('round.noSelection')}
+      isListEmpty={!items?.length}
+    />
   );
 
   return <TwoPaneLayout list={list} detail={detail} />;
