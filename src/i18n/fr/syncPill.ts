@@ -8,5 +8,5 @@ export const syncPill: typeof english = {
   pending_other: '{{count}} envois en attente',
   offline: 'Hors ligne depuis {{time}}',
   error: 'Erreur',
-  pendingSuffix: '{{count}} en attente',
+  pendingSuffix: '{{count}}\u00a0en\u00a0attente',
 };
