@@ -223,6 +223,21 @@ def test_start_that_arrives_after_its_completion_does_not_reopen_the_visit(visit
     assert result["record"]["status"] == "done"
 
 
+def test_completion_applies_when_its_author_took_the_visit_and_that_move_lost(
+    visit, coordinator, colleague, nurse_client, coordinator_client
+):
+    push_change(nurse_client, build_update(visit, "09:00", practitionerId=colleague.id))
+
+    push_changes(
+        coordinator_client,
+        build_update(visit, "07:00", practitionerId=coordinator.id),
+        build_start(visit),
+        build_completion(visit, practitionerId=coordinator.id),
+    )
+
+    assert [record["id"] for record in list_done_visits(nurse_client)] == [str(visit.id)]
+
+
 def test_reopen_returns_the_visit_to_in_progress(visit, nurse_client):
     completion = build_completion(visit)
 

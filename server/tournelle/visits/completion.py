@@ -14,11 +14,16 @@ from tournelle.sync.base import ExportState, Values
 from tournelle.sync.conflicts import AuthoredValues, convert_to_record_fields, create_conflict
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.merge import Merge, has_priority, split_merge_groups
-from tournelle.sync.models import Conflict, ConflictType
+from tournelle.sync.models import Conflict
 from tournelle.sync.policy import get_last_author
 from tournelle.sync.serialization import convert_to_json
 from tournelle.visits.checks import check_permission
-from tournelle.visits.history import get_intended_values, parse_stored_values, was_assigned
+from tournelle.visits.history import (
+    find_lost_edits,
+    get_intended_values,
+    parse_stored_values,
+    was_assigned,
+)
 from tournelle.visits.models import (
     NOT_COMPLETED_VALUES,
     STATUS_COLUMNS,
@@ -69,13 +74,7 @@ def delete_superseded_conflicts(
     if not any(edit.get_concurrent_write(visit, name) for name in column_names):
         return
     carried_fields = convert_to_record_fields(assignment)
-    for conflict in context.writer.find_rows(
-        Conflict,
-        Conflict.entity_id == visit.id,
-        Conflict.recipient_id == context.practitioner.id,
-        Conflict.type == ConflictType.EDIT,
-        Conflict.rev > edit.base_rev,
-    ):
+    for conflict in find_lost_edits(context, edit, visit):
         lost_fields = conflict.losing_values
         if lost_fields.get("status") != VisitStatus.CANCELLED and all(
             name in REPLACED_FIELDS or (name, value) in carried_fields.items()

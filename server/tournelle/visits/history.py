@@ -4,6 +4,7 @@ from collections.abc import Iterable
 
 from tournelle.sync.base import Values
 from tournelle.sync.edit import Edit, PushContext
+from tournelle.sync.models import Conflict, ConflictType
 from tournelle.visits.models import Visit
 from tournelle.visits.schemas import VisitFields
 
@@ -22,6 +23,27 @@ def was_assigned(context: PushContext, edit: Edit, visit: Visit) -> bool:
     return any(
         entry.old_values.get("practitioner_id") == str(context.practitioner.id)
         for entry in context.writer.list_log_entries(visit, after_rev=edit.base_rev)
+    ) or has_lost_self_assignment(context, edit, visit)
+
+
+def has_lost_self_assignment(context: PushContext, edit: Edit, visit: Visit) -> bool:
+    """Return whether the author took the visit on her device, and that move lost a conflict."""
+    if edit.get_concurrent_write(visit, "practitioner_id") is None:
+        return False
+    return any(
+        conflict.losing_values.get("practitionerId") == str(context.practitioner.id)
+        for conflict in find_lost_edits(context, edit, visit)
+    )
+
+
+def find_lost_edits(context: PushContext, edit: Edit, visit: Visit) -> list[Conflict]:
+    """Return the author's edit conflicts on the visit since `base_rev`, deleted ones included."""
+    return context.writer.find_rows(
+        Conflict,
+        Conflict.entity_id == visit.id,
+        Conflict.recipient_id == context.practitioner.id,
+        Conflict.type == ConflictType.EDIT,
+        Conflict.rev > edit.base_rev,
     )
 
 
