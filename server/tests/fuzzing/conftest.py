@@ -1,7 +1,10 @@
 import pytest
+from pwdlib import PasswordHash
+from pwdlib.hashers.argon2 import Argon2Hasher
 
 from tests import factories
 from tests.access.target import create_target
+from tests.fixtures.accounts import PASSWORD
 from tournelle.config import get_settings
 
 
@@ -33,3 +36,13 @@ def lift_rate_limits(monkeypatch):
     for name in type(get_settings()).model_fields:
         if name.startswith("rate_limit_"):
             monkeypatch.setattr(get_settings(), name, "1000000/second")
+
+
+@pytest.fixture(autouse=True)
+def lower_hash_cost(monkeypatch):
+    """At its real cost, password hashing would take most of the run."""
+    hasher = PasswordHash([Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1)])
+    password_hash = hasher.hash(PASSWORD)
+    monkeypatch.setattr("tournelle.accounts.passwords._hasher", hasher)
+    monkeypatch.setattr("tournelle.accounts.passwords._get_dummy_hash", lambda: password_hash)
+    monkeypatch.setattr("tests.fixtures.accounts.get_password_hash", lambda: password_hash)

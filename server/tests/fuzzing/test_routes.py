@@ -13,7 +13,9 @@ from schemathesis import GenerationMode
 from tests.fuzzing.generation import FUZZ_SETTINGS, insert_known_ids
 from tournelle.main import create_app
 
-SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
+# A generated Authorization header would replace the valid one.
+CONFIG = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json", config=CONFIG)
 # The event stream never ends, and has no input.
 OPERATIONS = [result.ok() for result in SCHEMA.exclude(path="/events").get_all_operations()]
 
@@ -46,5 +48,7 @@ def test_route_never_answers_5xx(operation, api_url, target, known_ids):
         response = case.call(api_url, headers={"Authorization": f"Bearer {token}"})
 
         assert response.status_code < 500, case.as_curl_command()
+        # A refused token would hide the route.
+        assert response.status_code != 401 or operation.path.startswith("/auth/")
 
     send_request()
