@@ -116,7 +116,7 @@ def test_a_blood_pressure_has_two_components(software, measurement):
     ] == [("8480-6", 135), ("8462-4", 80)]
 
 
-@pytest.mark.parametrize("measurement_type", set(MeasurementType) - {"bloodPressure"})
+@pytest.mark.parametrize("measurement_type", sorted(set(MeasurementType) - {"bloodPressure"}))
 def test_every_measurement_type_is_an_observation(software, create_record, measurement_type):
     values = {"value": 0, "unit": "/10", "measured_at": get_current_time()}
     create_record(Measurement, type=measurement_type, **values)
