@@ -13,7 +13,7 @@ export const syncStatus: typeof english = {
     savedOnDevice: 'Votre travail est enregistré sur cet appareil.',
     retrying:
       'Le serveur n’a pas répondu correctement. Votre travail est enregistré sur cet appareil et sera renvoyé automatiquement.',
-    lastSynced: 'Dernière synchronisation {{time}}.',
+    lastSynced: 'Dernière synchro {{time}}.',
     neverSynced: 'La première synchronisation n’est pas terminée.',
   },
   wrongClock: {
