@@ -63,5 +63,6 @@ export function DraggableVisit({ visitId, controls, isDragged, children }: Props
 }
 
 const styles = StyleSheet.create({
-  dragged: { opacity: 0.35 },
+  // The drag preview shows the visit, and this view keeps its space in the list.
+  dragged: { opacity: 0 },
 });
