@@ -64,6 +64,20 @@ def test_visit_whose_move_was_undone_follows_the_series(nurse_client, series):
     assert list_values(nurse_client, 2) == ["07:30"]
 
 
+def test_time_edit_does_not_let_an_older_move_beat_a_hand_back(
+    nurse_client, coordinator_client, series, nurse, colleague
+):
+    visit = pull_occurrence(nurse_client, series, 2)
+    older_move = build_update(visit, get_past_instant(-1), practitionerId=colleague.id)
+    moves = [build_update(visit, get_now(), practitionerId=row.id) for row in (colleague, nurse)]
+    push_changes(nurse_client, *moves)
+    push_change(nurse_client, build_rule_edit(series, 1, times=["07:30"]))
+
+    push_change(coordinator_client, older_move)
+
+    assert list_values(nurse_client, 2, "practitionerId") == [str(nurse.id)]
+
+
 def test_reassigned_visit_keeps_its_practitioner(nurse_client, series, colleague):
     visit = pull_occurrence(nurse_client, series, 2)
     push_change(nurse_client, build_update(visit, get_now(), practitionerId=colleague.id))

@@ -115,14 +115,19 @@ class Planner:
             if writer.get_row(Visit, occurrence.id) is None:
                 self._create_visit(occurrence)
 
-    def reattach_visits(self, series: VisitSeries) -> None:
-        """Let a visit follow `series` again where a user's move was undone."""
-        occurrences = {occurrence.id: occurrence for occurrence in self._list_occurrences(series)}
+    def reattach_visits(self, previous_series: VisitSeries, series: VisitSeries) -> None:
+        """Let a visit follow an edit of its series where a user's move was undone.
+
+        A value that the edit leaves alone keeps its author, who is told if it loses a conflict.
+        """
+        previous_values, new_values = (
+            {item.id: get_rule_values(item) for item in self._list_occurrences(version)}
+            for version in (previous_series, series)
+        )
         for visit in self._find_visits(series.patient_id):
-            if visit.id not in occurrences:
-                continue
-            for values in split_merge_groups(visit, get_rule_values(occurrences[visit.id])):
-                if all(
+            for values in split_merge_groups(visit, previous_values.get(visit.id, {})):
+                is_edited = not values.items() <= new_values.get(visit.id, {}).items()
+                if is_edited and all(
                     is_user_written(visit, name) and getattr(visit, name) == value
                     for name, value in values.items()
                 ):

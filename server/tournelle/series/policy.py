@@ -53,14 +53,14 @@ class VisitSeriesPolicy(Policy[VisitSeries]):
     def update_row(self, context: PushContext, edit: Edit, row: VisitSeries) -> None:
         planner = Planner.from_edit(context, edit)
         is_replanned = bool(edit.values.keys() - {"kept_orders"})
-        if is_replanned:
-            planner.reattach_visits(row)
+        previous_series = VisitSeries.build_row(get_column_values(row))
         previous_rev = row.rev
         try:
             super().update_row(context, edit, row)
         finally:
             # An edit that lost one merge group may have applied another.
             if row.rev != previous_rev and is_replanned:
+                planner.reattach_visits(previous_series, row)
                 planner.plan_patient(row.patient_id)
             if row.rev != previous_rev and "kept_orders" in edit.values:
                 planner.apply_kept_orders(row)
