@@ -3,6 +3,7 @@ import type { Simulation } from '../../dev/preview/simulations';
 import type { Login } from './practice';
 
 const LONG_PRESS_MS = 700;
+const STABILITY_INTERVAL_MS = 300;
 const DRAG_STEP_COUNT = 12;
 
 export const PHONE_OPTIONS: BrowserContextOptions = {
@@ -56,6 +57,15 @@ async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** A finger that rests on an edge scrolls the list, so a target can still be moving. */
+async function waitForStableCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  const previousCenter = await getCenter(locator);
+  await locator.page().waitForTimeout(STABILITY_INTERVAL_MS);
+  const center = await getCenter(locator);
+  const isStable = center.x === previousCenter.x && center.y === previousCenter.y;
+  return isStable ? center : waitForStableCenter(locator);
+}
+
 export interface HeldTouch {
   /** Moves to a point of the page, or to the centre of an element. */
   moveTo(target: Locator | { x: number; y: number }): Promise<void>;
@@ -72,7 +82,7 @@ export async function holdTouch(source: Locator): Promise<HeldTouch> {
   await page.waitForTimeout(LONG_PRESS_MS);
   return {
     async moveTo(target) {
-      const end = 'x' in target ? target : await getCenter(target);
+      const end = 'x' in target ? target : await waitForStableCenter(target);
       for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
         const progress = step / DRAG_STEP_COUNT;
         const point = {
