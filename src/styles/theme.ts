@@ -83,3 +83,11 @@ const darkTheme: Theme = { isDark: true, colors: darkColors };
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
+
+/** Colours that are the same in light and dark. Every maps app draws the user as a blue dot. */
+export const fixedColors = {
+  logoRing: '#8FE3E0',
+  userDot: '#1A73E8',
+  userDotBorder: '#FFFFFF',
+  userDotHalo: 'rgba(26, 115, 232, 0.22)',
+};

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../domain/patientLocation';
 import { i18n } from '../../i18n/i18n';
 import type { MapMarker } from '../../services/platform/maps';
+import { fixedColors } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 
-// Every maps app draws the user as this blue dot, in light and dark alike.
 const styles = StyleSheet.create({
-  halo: { backgroundColor: 'rgba(26, 115, 232, 0.22)', borderRadius: radii.pill, padding: 9 },
+  halo: { backgroundColor: fixedColors.userDotHalo, borderRadius: radii.pill, padding: 9 },
   dot: {
-    backgroundColor: '#1A73E8',
-    borderColor: '#FFFFFF',
+    backgroundColor: fixedColors.userDot,
+    borderColor: fixedColors.userDotBorder,
     borderRadius: radii.pill,
     borderWidth: 3,
     height: 20,
