@@ -11,6 +11,7 @@ from tournelle.clock import format_instant
 
 # Offline edits are dated yesterday, so that none is ahead of the server's clock.
 ROUND_DATE = get_today() - timedelta(days=1)
+NEXT_DATE = ROUND_DATE + timedelta(days=1)
 PERFORMED_CARE = [
     {"label": "Pansement", "actCode": "AMI 2", "instructions": "", "isPerformed": True}
 ]
@@ -127,3 +128,7 @@ def pull_page(client, since=0, **parameters):
 def pull_record(client, collection_name, row):
     records = pull_page(client)[collection_name]
     return next((record for record in records if record["id"] == str(row.id)), None)
+
+
+def list_done_visits(client):
+    return [record for record in pull_page(client)["visits"] if record["status"] == "done"]

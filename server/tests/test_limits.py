@@ -13,7 +13,7 @@ from tournelle.body_limit import MAX_BODY_BYTES
 from tournelle.config import get_settings
 from tournelle.connector.readers.rows import MAX_RECORD_COUNT
 from tournelle.connector.readers.spreadsheets import MAX_UNCOMPRESSED_BYTES
-from tournelle.visits.schemas import VisitSeriesFields
+from tournelle.series.schemas import VisitSeriesFields
 
 CONTACT = {"role": "Fille", "name": "Anne", "phone": None}
 

@@ -8,7 +8,7 @@ from pathlib import Path
 import typer
 from sqlalchemy import inspect, make_url
 
-from tournelle.accounts.commands import invalidate_tokens
+from tournelle.accounts.invalidation import invalidate_tokens
 from tournelle.config import get_settings
 from tournelle.database import get_engine
 from tournelle.migration import migrate_database

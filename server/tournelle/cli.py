@@ -7,16 +7,20 @@ import typer
 from sqlalchemy.exc import OperationalError
 
 from tournelle.accounts.commands import app as account_commands
+from tournelle.accounts.invalidation import app as invalidation_commands
 from tournelle.backup import app as backup_commands
 from tournelle.connector.commands import app as connector_commands
 from tournelle.geocoding.commands import load_addresses
 from tournelle.main import create_app
 from tournelle.migration import migrate_database
+from tournelle.practices.commands import app as practice_commands
 
 # Local variables in a traceback could hold secrets or patient data.
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 app.add_typer(account_commands)
+app.add_typer(practice_commands)
 app.add_typer(backup_commands)
+app.add_typer(invalidation_commands)
 app.add_typer(connector_commands, name="connector")
 app.command("load-addresses")(load_addresses)
 

@@ -22,7 +22,7 @@ from tournelle.connector.software_router import router as software_router
 from tournelle.errors import ErrorBody, register_error_handlers
 from tournelle.geocoding.router import router as geocoding_router
 from tournelle.log_redaction import install_log_redaction
-from tournelle.media.jpeg import MAX_UPLOAD_BODY_SIZE
+from tournelle.media.jpeg import MAX_UPLOAD_BYTES
 from tournelle.media.router import router as media_router
 from tournelle.practices.members_router import router as members_router
 from tournelle.practices.router import router as practices_router
@@ -51,7 +51,7 @@ ROUTERS = [
 
 BODY_LIMITS_BY_PATH = {
     "/sync/changes": MAX_PUSH_BYTES,
-    "/media": MAX_UPLOAD_BODY_SIZE,
+    "/media": MAX_UPLOAD_BYTES,
     "/connector/imports": MAX_IMPORT_BYTES,
     "/software/imports": MAX_IMPORT_BYTES,
 }

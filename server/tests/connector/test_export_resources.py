@@ -9,9 +9,8 @@ from tests import factories
 from tests.connector.samples import build_patient, list_rows
 from tests.fixtures.connector import create_done_visit, get_resource
 from tournelle.clock import get_current_time
-from tournelle.config import get_settings
 from tournelle.media.models import Document, DocumentType, MedicalPhoto, UploadState
-from tournelle.media.storage import MediaFiles
+from tournelle.media.service import locate_files
 from tournelle.patients.models import Measurement, MeasurementType, Patient
 
 
@@ -27,8 +26,7 @@ def create_record(session, patient, nurse):
 
 
 def create_media_directory(record):
-    directory = get_settings().media_directory
-    files = MediaFiles.locate(directory, practice_id=record.practice_id, entity_id=record.id)
+    files = locate_files(record)
     files.directory.mkdir(parents=True)
     return files
 

@@ -32,7 +32,7 @@ def test_a_revoked_key_is_refused(client, coordinator_client):
 
 
 def test_a_restore_revokes_the_key(client, coordinator_client, monkeypatch):
-    monkeypatch.setattr("tournelle.accounts.commands.enqueue_task", lambda *_: None)
+    monkeypatch.setattr("tournelle.accounts.invalidation.enqueue_task", lambda *_: None)
     key = create_key(coordinator_client)
 
     CliRunner().invoke(cli, ["invalidate-tokens"])

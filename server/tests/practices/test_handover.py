@@ -5,7 +5,8 @@ import pytest
 from tests import factories
 from tests.accounts.requests import get_membership
 from tests.responses import get_error
-from tournelle.visits.models import VisitSeries, VisitStatus
+from tournelle.series.models import VisitSeries
+from tournelle.visits.models import VisitStatus
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import pytest
 
 from tests.changes import get_outcome, push_change
 from tests.series.plans import build_series_create
-from tournelle.visits.models import VisitSeries
+from tournelle.series.models import VisitSeries
 
 
 @pytest.fixture

@@ -8,7 +8,7 @@ from tests.changes import build_change, build_instant, build_update, pull_page
 from tests.factories import get_today
 from tournelle.clock import format_instant, get_current_time
 from tournelle.series.recurrence import get_occurrence_id
-from tournelle.visits.schemas import SeriesRule
+from tournelle.series.schemas import SeriesRule
 
 
 def get_date(day_offset):

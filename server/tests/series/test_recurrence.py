@@ -8,9 +8,9 @@ import pytest
 from tests.visits.test_rules import load_cases
 from tournelle.patients.models import Patient
 from tournelle.patients.schemas import PatientFields
+from tournelle.series.models import VisitSeries
 from tournelle.series.recurrence import get_occurrence_id, is_care_suspended, list_occurrences
-from tournelle.visits.models import VisitSeries
-from tournelle.visits.schemas import VisitSeriesFields
+from tournelle.series.schemas import VisitSeriesFields
 
 CASES = load_cases("recurrence.json")
 

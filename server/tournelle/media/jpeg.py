@@ -7,17 +7,17 @@ from PIL import Image, JpegImagePlugin
 
 from tournelle.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
 
-MAX_JPEG_SIZE = 1_500_000
+MAX_JPEG_BYTES = 1_500_000
 MAX_EDGE_LENGTH = 2000
 THUMBNAIL_SIZE = (480, 480)
 # The multipart framing and the text fields take far less than the margin.
-MAX_UPLOAD_BODY_SIZE = MAX_JPEG_SIZE + 10_000
+MAX_UPLOAD_BYTES = MAX_JPEG_BYTES + 10_000
 
 
 def validate_jpeg(content: bytes) -> None:
     """Raise unless `content` is a complete JPEG within the limits."""
-    if len(content) >= MAX_JPEG_SIZE:
-        message = f"file must be smaller than {MAX_JPEG_SIZE} bytes"
+    if len(content) >= MAX_JPEG_BYTES:
+        message = f"file must be smaller than {MAX_JPEG_BYTES} bytes"
         raise PayloadTooLargeError(ErrorCode.PAYLOAD_TOO_LARGE, message)
     try:
         # Reads the header alone, so that oversized dimensions are refused before decoding.

@@ -13,7 +13,7 @@ from tournelle.accounts.dependencies import CurrentMember, PushingMember
 from tournelle.database import DatabaseSession
 from tournelle.errors import ConflictError, ErrorCode, InsufficientStorageError, NotFoundError
 from tournelle.media import service
-from tournelle.media.jpeg import MAX_JPEG_SIZE, create_thumbnail, validate_jpeg
+from tournelle.media.jpeg import MAX_JPEG_BYTES, create_thumbnail, validate_jpeg
 from tournelle.media.models import MAX_PAGE_COUNT
 from tournelle.media.schemas import PageUpload, UploadResult
 from tournelle.media.storage import MediaFiles
@@ -33,8 +33,7 @@ PartNumber = Annotated[int, PathParameter(alias="partNumber", ge=1, le=MAX_PAGE_
 def provide_files(
     entity_id: EntityId, member: CurrentMember, session: DatabaseSession
 ) -> MediaFiles:
-    practice_id = member.practitioner.practice_id
-    row = service.get_media_row(session, practice_id=practice_id, entity_id=entity_id)
+    row = service.get_media_row(session, practice_id=member.practice.id, entity_id=entity_id)
     return service.locate_files(row)
 
 
@@ -84,7 +83,7 @@ async def upload_page(
         entity_id=upload.entity_id,
         page_number=upload.page_number,
     )
-    jpeg = await upload.file.read(MAX_JPEG_SIZE)
+    jpeg = await upload.file.read(MAX_JPEG_BYTES)
     await run_in_threadpool(validate_jpeg, jpeg)
     await store_page(service.locate_files(row), upload.page_number, jpeg)
     state, job = await run_in_threadpool(service.complete_upload, session, row=row)

@@ -11,7 +11,7 @@ from PIL import Image, ImageFilter, ImageOps
 
 from tournelle.media.binarization import binarize_page
 
-MAX_FILE_SIZE = 250_000
+MAX_FILE_BYTES = 250_000
 MIN_DPI = 150
 A4_INCHES = (210 / 25.4, 297 / 25.4)
 # PDF/A-1 requires a version 2 profile, which Pillow's built-in sRGB profile is not.
@@ -41,7 +41,7 @@ def _convert_page(jpeg: bytes) -> bytes:
     tiff = _encode_group4(binarize_page(page))
     blur_radius = 0.7
     # Terminates because a large blur_radius leaves a uniform page.
-    while len(_build_pdf([tiff])) > MAX_FILE_SIZE:
+    while len(_build_pdf([tiff])) > MAX_FILE_BYTES:
         tiff = _encode_group4(binarize_page(page.filter(ImageFilter.GaussianBlur(blur_radius))))
         blur_radius *= 1.5
     return tiff
@@ -60,7 +60,7 @@ def _split_into_files(tiff_pages: Sequence[bytes]) -> list[bytes]:
     files: list[bytes] = []
     current_pages: list[bytes] = []
     for tiff in tiff_pages:
-        if current_pages and len(pdf := _build_pdf([*current_pages, tiff])) <= MAX_FILE_SIZE:
+        if current_pages and len(pdf := _build_pdf([*current_pages, tiff])) <= MAX_FILE_BYTES:
             current_pages.append(tiff)
             files[-1] = pdf
         else:

@@ -24,8 +24,7 @@ MediaRow = Document | MedicalPhoto
 
 
 def locate_files(row: MediaRow) -> MediaFiles:
-    directory = get_settings().media_directory
-    return MediaFiles.locate(directory, practice_id=row.practice_id, entity_id=row.id)
+    return MediaFiles(get_settings().media_directory / str(row.practice_id) / str(row.id))
 
 
 def find_media_row(session: Session, *, practice_id: UUID, entity_id: UUID) -> MediaRow | None:

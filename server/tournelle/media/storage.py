@@ -5,8 +5,7 @@ import shutil
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Self
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import aiofiles
 from anyio import to_thread
@@ -17,10 +16,6 @@ class MediaFiles:
     """The files of one document or photo. A photo has a single page."""
 
     directory: Path
-
-    @classmethod
-    def locate(cls, media_directory: Path, *, practice_id: UUID, entity_id: UUID) -> Self:
-        return cls(media_directory / str(practice_id) / str(entity_id))
 
     def get_page_path(self, page_number: int = 1) -> Path:
         return self.directory / f"page-{page_number:02}.jpg"

@@ -1,6 +1,5 @@
 """The transfer of a leaving member's upcoming work to a colleague."""
 
-from collections import defaultdict
 from dataclasses import replace
 from datetime import date
 from uuid import UUID
@@ -9,11 +8,12 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from tournelle.practices.models import Practitioner
+from tournelle.series.models import VisitSeries
 from tournelle.series.recurrence import list_rules
 from tournelle.sync.authorship import Author
 from tournelle.sync.writer import Writer
-from tournelle.visits.models import Visit, VisitSeries, VisitStatus
-from tournelle.visits.ordering import RoundEntries, insert_by_time
+from tournelle.visits.models import Visit, VisitStatus
+from tournelle.visits.rounds import Rounds
 
 
 def build_upcoming_condition(today: date) -> ColumnElement[bool]:
@@ -31,13 +31,14 @@ def hand_over_work(
     series_ids = _hand_over_series(writer, source, successor, today, author)
     # Where the series is reassigned too, the visit keeps following it.
     series_author = replace(author, is_generated=True)
-    rounds = _load_rounds(writer, successor, today)
+    rounds = Rounds(writer, today)
     for visit in writer.find_rows(
         Visit, Visit.practitioner_id == source.id, build_upcoming_condition(today)
     ):
         # On a day when the successor has no visit, the round keeps its sequence.
-        entries = rounds.get(visit.date)
-        order = insert_by_time(entries, visit.time) if entries else visit.order
+        order = visit.order
+        if rounds.has_visits(successor.id, visit.date):
+            order = rounds.insert_visit(successor.id, visit.date, visit.time)
         writer.update_row(
             visit,
             {"practitioner_id": successor.id, "order": order},
@@ -64,18 +65,3 @@ def _hand_over_series(
             writer.update_row(series, values, author=author)
             series_ids.add(series.id)
     return series_ids
-
-
-def _load_rounds(
-    writer: Writer, practitioner: Practitioner, today: date
-) -> dict[date, RoundEntries]:
-    visits = writer.find_rows(
-        Visit,
-        Visit.practitioner_id == practitioner.id,
-        Visit.date >= today,
-        col(Visit.deleted_at).is_(None),
-    )
-    rounds: dict[date, RoundEntries] = defaultdict(list)
-    for visit in sorted(visits, key=lambda visit: (visit.order, visit.time)):
-        rounds[visit.date].append((visit.order, visit.time))
-    return rounds

@@ -8,12 +8,13 @@ from sqlmodel import Session, col, select
 from tournelle.clock import get_civil_date
 from tournelle.patients.models import Patient
 from tournelle.practices.models import Practice
+from tournelle.series.models import VisitSeries
 from tournelle.series.planner import Planner
 from tournelle.series.recurrence import get_horizon_date, is_care_suspended, list_occurrences
 from tournelle.sync.authorship import Author
 from tournelle.sync.bulk import format_ids, get_table, match_ids
 from tournelle.sync.writer import open_writer
-from tournelle.visits.models import Visit, VisitSeries
+from tournelle.visits.models import Visit
 
 
 def generate_visits(session: Session, *, now: datetime) -> None:

@@ -10,6 +10,7 @@ from typing import Self
 from uuid import UUID
 
 from tournelle.patients.models import Patient
+from tournelle.series.models import VisitSeries
 from tournelle.series.recurrence import (
     Occurrence,
     get_horizon_date,
@@ -17,13 +18,13 @@ from tournelle.series.recurrence import (
     is_newly_suspended,
     list_occurrences,
 )
-from tournelle.series.rounds import Rounds
 from tournelle.sync.authorship import Author, get_last_write
 from tournelle.sync.base import Values
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.merge import split_merge_groups
 from tournelle.sync.writer import Writer
-from tournelle.visits.models import ASSIGNMENT_COLUMNS, Visit, VisitSeries, VisitStatus
+from tournelle.visits.models import ASSIGNMENT_COLUMNS, Visit, VisitStatus
+from tournelle.visits.rounds import Rounds
 
 # How far back an edit that was made offline takes effect.
 MAX_BACKFILL = dt.timedelta(days=60)

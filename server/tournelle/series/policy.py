@@ -3,16 +3,16 @@ from collections.abc import Iterator
 from tournelle.errors import ErrorCode, ForbiddenError, InvalidInputError
 from tournelle.patients.models import CarePlanItem
 from tournelle.practices.models import Practitioner
+from tournelle.series.models import VisitSeries
 from tournelle.series.planner import Planner
 from tournelle.series.recurrence import list_rules
+from tournelle.series.schemas import SeriesRule, VisitSeriesFields
 from tournelle.sync.base import Values
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.models import Operation
 from tournelle.sync.policy import Policy, Reference
 from tournelle.sync.writer import get_column_values
 from tournelle.visits.checks import check_new_values
-from tournelle.visits.models import VisitSeries
-from tournelle.visits.schemas import SeriesRule, VisitSeriesFields
 
 
 class VisitSeriesPolicy(Policy[VisitSeries]):

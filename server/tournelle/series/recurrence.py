@@ -6,8 +6,8 @@ from dataclasses import dataclass
 from uuid import UUID, uuid5
 
 from tournelle.patients.models import Patient
-from tournelle.visits.models import VisitSeries
-from tournelle.visits.schemas import SeriesRule
+from tournelle.series.models import VisitSeries
+from tournelle.series.schemas import SeriesRule
 
 HORIZON_DAYS = 8 * 7
 

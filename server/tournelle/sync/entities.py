@@ -14,15 +14,17 @@ from tournelle.patients.policy import CarePlanItemPolicy, MeasurementPolicy, Pat
 from tournelle.patients.schemas import CarePlanItemRecord, MeasurementRecord, PatientRecord
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.practices.records import PracticeRecord, PractitionerRecord
+from tournelle.series.models import VisitSeries
 from tournelle.series.policy import VisitSeriesPolicy
+from tournelle.series.schemas import VisitSeriesRecord
 from tournelle.sync.base import SyncedRecord, SyncedRow
 from tournelle.sync.conflict_policy import ConflictPolicy
 from tournelle.sync.models import Conflict
 from tournelle.sync.policy import Policy
 from tournelle.sync.schemas import ConflictRecord
-from tournelle.visits.models import Visit, VisitSeries
+from tournelle.visits.models import Visit
 from tournelle.visits.policy import VisitPolicy
-from tournelle.visits.schemas import VisitRecord, VisitSeriesRecord
+from tournelle.visits.schemas import VisitRecord
 
 
 @dataclass(frozen=True)

@@ -24,9 +24,10 @@ from tournelle.patients.schemas import (
 )
 from tournelle.practices.records import PracticeRecord, PractitionerRecord
 from tournelle.schemas import ApiModel, Instant, JsonObject, Revision
+from tournelle.series.schemas import VisitSeriesFields, VisitSeriesRecord
 from tournelle.sync.base import OMITTED, ChangedFields, EntityName, SyncedRecord
 from tournelle.sync.models import ConflictType, Operation
-from tournelle.visits.schemas import VisitFields, VisitRecord, VisitSeriesFields, VisitSeriesRecord
+from tournelle.visits.schemas import VisitFields, VisitRecord
 
 MAX_CHANGE_COUNT = 500
 MAX_PUSH_BYTES = 10 * 1024 * 1024

@@ -6,11 +6,12 @@ from tournelle.errors import ErrorCode, ForbiddenError, InvalidInputError
 from tournelle.notes.models import Note
 from tournelle.patients.models import CarePlanItem
 from tournelle.practices.models import Practitioner
+from tournelle.series.models import VisitSeries
 from tournelle.sync.authorship import get_last_write
 from tournelle.sync.base import EntityName, Values
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.visits.history import was_assigned
-from tournelle.visits.models import Visit, VisitSeries, VisitStatus
+from tournelle.visits.models import Visit, VisitStatus
 from tournelle.visits.rules import (
     ASSIGNEE_ACTIONS,
     EARLIEST_TIME,

@@ -1,23 +1,17 @@
-"""Completing and reopening a visit (merge rules 2, 3 and 4)."""
+"""Completing a visit, which beats concurrent changes (merge rule 2)."""
 
 from datetime import datetime
-from uuid import UUID, uuid5
 
 from pydantic.alias_generators import to_camel
-from sqlmodel import col
 
-from tournelle.clock import format_instant
-from tournelle.errors import ConflictError, ErrorCode
-from tournelle.practices.models import Practitioner
 from tournelle.sync.authorship import MAX_CLOCK_LEAD, Author, FieldWrite
-from tournelle.sync.base import ExportState, Values
-from tournelle.sync.conflicts import AuthoredValues, convert_to_record_fields, create_conflict
+from tournelle.sync.base import Values
+from tournelle.sync.conflicts import AuthoredValues, convert_to_record_fields
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.merge import Merge, has_priority, split_merge_groups
-from tournelle.sync.models import Conflict
 from tournelle.sync.policy import get_last_author
 from tournelle.sync.serialization import convert_to_json
-from tournelle.visits.checks import check_permission
+from tournelle.visits.double_care import create_separate_visit
 from tournelle.visits.history import (
     find_lost_edits,
     get_intended_values,
@@ -25,16 +19,11 @@ from tournelle.visits.history import (
     was_assigned,
 )
 from tournelle.visits.models import (
-    NOT_COMPLETED_VALUES,
     STATUS_COLUMNS,
     Visit,
-    VisitOrigin,
     VisitStatus,
 )
-from tournelle.visits.rules import VisitAction
 
-# What a double care alert shows of each completion.
-ALERT_COLUMNS = ("patient_id", "practitioner_id", "date", "time", "status", "completed_at")
 # A completion replaces these fields of a lost start or move, whatever their values.
 REPLACED_FIELDS = {to_camel(name) for name in (*STATUS_COLUMNS, "order")}
 
@@ -137,11 +126,11 @@ def apply_completion(
         merge.force_values(group_values)
         if write := edit.get_concurrent_write(visit, next(iter(group_values))):
             current_values = {name: getattr(visit, name) for name in group_values}
-            remember_overridden_move(merge, visit, AuthoredValues(write.author, current_values))
+            record_overridden_move(merge, visit, AuthoredValues(write.author, current_values))
     merge.finish()
 
 
-def remember_overridden_move(merge: Merge, visit: Visit, move: AuthoredValues) -> None:
+def record_overridden_move(merge: Merge, visit: Visit, move: AuthoredValues) -> None:
     """Keep the latest move of each merge group that lost to the completion, for a reopen."""
     moves = dict(merge.applied_values.get("overridden_moves", visit.overridden_moves))
     for group_values in split_merge_groups(visit, move.values):
@@ -155,111 +144,3 @@ def remember_overridden_move(merge: Merge, visit: Visit, move: AuthoredValues) -
 def parse_move(stored_move: Values) -> AuthoredValues:
     author = FieldWrite.from_json(stored_move["write"]).author
     return AuthoredValues(author, parse_stored_values(stored_move["values"]))
-
-
-def get_separate_visit_id(context: PushContext, visit: Visit, completion_key: datetime) -> UUID:
-    return uuid5(visit.id, f"{context.practitioner.id} {format_instant(completion_key)}")
-
-
-def create_separate_visit(context: PushContext, edit: Edit, visit: Visit, values: Values) -> None:
-    """Keep the completion as an unplanned visit, warn of double care, and answer 409."""
-    visit_id = get_separate_visit_id(context, visit, values["completion_key"])
-    separate_visit = context.writer.get_row(Visit, visit_id)
-    if separate_visit is None:
-        separate_visit = Visit(
-            id=visit_id,
-            practice_id=visit.practice_id,
-            patient_id=visit.patient_id,
-            duration_min=visit.duration_min,
-            care_items=visit.care_items,
-            care_plan_item_ids=visit.care_plan_item_ids,
-            origin=VisitOrigin.UNPLANNED,
-            **get_intended_values(context, edit, visit, ["order"]),
-            **values,
-        )
-        context.writer.create_row(separate_visit, author=edit.author)
-        warn_of_double_care(context, edit, visit, separate_visit)
-    elif separate_visit.deleted_at:
-        # The completion was undone, then entered again with the same time.
-        context.writer.update_row(separate_visit, values | {"deleted_at": None}, author=edit.author)
-        warn_of_double_care(context, edit, visit, separate_visit)
-    message = f"The completion of visit {visit.id} is stored as visit {visit_id}"
-    raise ConflictError(ErrorCode.DOUBLE_CARE, message)
-
-
-def warn_of_double_care(
-    context: PushContext, edit: Edit, visit: Visit, separate_visit: Visit
-) -> None:
-    coordinators = context.writer.find_rows(
-        Practitioner, col(Practitioner.can_plan).is_(True), col(Practitioner.active).is_(True)
-    )
-    recipient_ids = {visit.practitioner_id, separate_visit.practitioner_id}
-    recipient_ids.update(coordinator.id for coordinator in coordinators)
-    separate_values = {name: getattr(separate_visit, name) for name in ALERT_COLUMNS}
-    original_values = {name: getattr(visit, name) for name in ALERT_COLUMNS}
-    for recipient_id in recipient_ids:
-        create_conflict(
-            context.writer,
-            visit,
-            recipient_id=recipient_id,
-            loser=AuthoredValues(edit.author, separate_values),
-            winner=AuthoredValues(get_last_author(visit, "status"), original_values),
-            separate_visit_id=separate_visit.id,
-        )
-
-
-def reopen_visit(context: PushContext, edit: Edit, visit: Visit) -> None:
-    """Undo the completion that the edit names, wherever it was stored, and no other."""
-    completion_key = edit.values.get("undone_completed_at") or visit.completed_at
-    if completion_key and is_current_completion(context, visit, completion_key):
-        undo_completion(context, edit, visit)
-        return
-
-    separate_visit = completion_key and context.writer.get_row(
-        Visit, get_separate_visit_id(context, visit, completion_key)
-    )
-    if separate_visit:
-        delete_separate_visit(context, edit, separate_visit)
-        return
-
-    check_permission(context, edit, visit, VisitAction.REOPEN)
-    if visit.status == VisitStatus.DONE:
-        merge = Merge(context.writer, edit, visit)
-        merge.discard_values(
-            {"status": VisitStatus.IN_PROGRESS}, winner=get_last_author(visit, "status")
-        )
-        merge.finish()
-
-
-def check_reopen(context: PushContext, edit: Edit, visit: Visit) -> None:
-    """Allow a reopen on the day of the care or, for a late entry, on the day it was entered."""
-    allowed_instants = [visit.completed_at]
-    if visit.is_late_entry:
-        allowed_instants.append(get_last_author(visit, "status").updated_at)
-    allowed_dates = {context.get_civil_date(instant) for instant in allowed_instants if instant}
-    is_same_day = context.get_civil_date(edit.author.updated_at) in allowed_dates
-    check_permission(context, edit, visit, VisitAction.REOPEN, is_same_day=is_same_day)
-
-
-def undo_completion(context: PushContext, edit: Edit, visit: Visit) -> None:
-    check_reopen(context, edit, visit)
-    moves = [parse_move(stored_move) for stored_move in visit.overridden_moves.values()]
-    values = NOT_COMPLETED_VALUES | {
-        "status": VisitStatus.IN_PROGRESS,
-        "export_state": ExportState.PENDING,
-        "overridden_moves": {},
-    }
-    context.writer.update_row(visit, values, author=edit.author)
-    for move in moves:
-        context.writer.update_row(visit, move.values, author=move.author)
-
-
-def delete_separate_visit(context: PushContext, edit: Edit, separate_visit: Visit) -> None:
-    """Withdraw a completion that was stored apart, with its double care alerts."""
-    if separate_visit.status != VisitStatus.DONE or separate_visit.deleted_at:
-        return
-    check_reopen(context, edit, separate_visit)
-    writer = context.writer
-    writer.delete_row(separate_visit, author=edit.author)
-    for alert in writer.find_rows(Conflict, Conflict.separate_visit_id == separate_visit.id):
-        writer.delete_row(alert, author=Author(is_generated=True))

@@ -2,7 +2,7 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Index, Integer, String, Uuid, text
+from sqlalchemy import ARRAY, BigInteger, Index, String, Uuid, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
@@ -19,17 +19,6 @@ NOT_COMPLETED_VALUES: Values = {
     "is_late_entry": False,
 }
 STATUS_COLUMNS = ("status", "started_at", *NOT_COMPLETED_VALUES)
-SERIES_RULE_COLUMNS = (
-    "start_date",
-    "practitioner_id",
-    "care_items",
-    "care_plan_item_ids",
-    "times",
-    "duration_min",
-    "interval_days",
-    "weekdays",
-    "earlier_rules",
-)
 
 
 class VisitStatus(StrEnum):
@@ -93,29 +82,3 @@ class Visit(PracticeRow, table=True):
     completion_key: dt.datetime | None = None
     # Server only. The moves that lost to the completion, by merge group. A reopen applies them.
     overridden_moves: JsonObject = Field(default_factory=dict, sa_type=JSONB)
-
-
-class VisitSeries(PracticeRow, table=True):
-    """Its own columns are the newest `SeriesRule`, which applies from `start_date`."""
-
-    __tablename__ = "visit_series"
-    __table_args__ = build_table_args(patient_id="patients", practitioner_id="practitioners")
-    entity_name = EntityName.VISIT_SERIES
-    merge_groups = dict.fromkeys(SERIES_RULE_COLUMNS, "rule")
-    conflict_free_columns = frozenset({"kept_orders"})
-
-    patient_id: UUID
-    practitioner_id: UUID
-    care_items: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
-    care_plan_item_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
-    times: list[str | None] = Field(sa_type=ARRAY(String))
-    duration_min: int
-    interval_days: int | None = None
-    # ISO weekdays: 1 is Monday.
-    weekdays: list[int] | None = Field(default=None, sa_type=ARRAY(Integer))
-    start_date: dt.date
-    end_date: dt.date | None = None
-    # `SeriesRule` objects in their JSON form, oldest first.
-    earlier_rules: list[JsonObject] = Field(default_factory=list, sa_type=JSONB)
-    # The `order` that the visits take, by time of day.
-    kept_orders: dict[str, int] = Field(default_factory=dict, sa_type=JSONB)

@@ -11,7 +11,7 @@ from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.merge import Merge
 from tournelle.sync.policy import Policy, Reference, get_last_author
 from tournelle.visits.checks import check_new_values, check_permission, check_status_change
-from tournelle.visits.completion import complete_visit, remember_overridden_move, reopen_visit
+from tournelle.visits.completion import complete_visit, record_overridden_move
 from tournelle.visits.history import get_intended_values
 from tournelle.visits.models import (
     ASSIGNMENT_COLUMNS,
@@ -20,6 +20,7 @@ from tournelle.visits.models import (
     Visit,
     VisitStatus,
 )
+from tournelle.visits.reopen import reopen_visit
 from tournelle.visits.rules import VisitAction
 from tournelle.visits.schemas import VisitFields
 
@@ -163,7 +164,7 @@ def merge_into_done_visit(merge: Merge, visit: Visit, values: Values) -> None:
     losing_values = select_values(values, "status", "started_at")
     if move_values := select_values(values, *ASSIGNMENT_COLUMNS):
         move_values |= select_values(values, "order")
-        remember_overridden_move(merge, visit, AuthoredValues(merge.edit.author, move_values))
+        record_overridden_move(merge, visit, AuthoredValues(merge.edit.author, move_values))
         losing_values |= move_values
     merge.discard_values(losing_values, winner=get_last_author(visit, "status"))
     merge.merge_values({name: value for name, value in values.items() if name not in losing_values})

@@ -5,13 +5,12 @@ from typing import Any
 from sqlmodel import Session
 
 from tournelle.clock import format_instant
-from tournelle.config import get_settings
 from tournelle.connector.exports import resources
 from tournelle.connector.exports.records import ExportedRecord
 from tournelle.connector.exports.resources import ResourceContext, build_identifier
 from tournelle.connector.models import ExportItem, ImportLink
 from tournelle.media.models import Document, MedicalPhoto
-from tournelle.media.storage import MediaFiles
+from tournelle.media.service import locate_files
 from tournelle.notes.models import Note
 from tournelle.patients.models import Measurement, Patient
 from tournelle.practices.models import Practitioner
@@ -80,9 +79,7 @@ def _build_resource(record: ExportedRecord, context: ResourceContext) -> JsonObj
     if isinstance(record, Measurement):
         return resources.build_observation(record, context)
 
-    files = MediaFiles.locate(
-        get_settings().media_directory, practice_id=record.practice_id, entity_id=record.id
-    )
+    files = locate_files(record)
     paths = files.list_scor_paths() if isinstance(record, Document) else files.list_page_paths()
     if not paths and not context.is_retraction:
         return None

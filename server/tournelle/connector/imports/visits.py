@@ -24,7 +24,7 @@ from tournelle.sync.writer import Writer
 from tournelle.visits.models import Visit, VisitStatus
 from tournelle.visits.ordering import RoundEntries, insert_by_time
 from tournelle.visits.rules import EARLIEST_TIME, LATEST_TIME
-from tournelle.visits.schemas import VisitFields
+from tournelle.visits.schemas import MAX_DURATION_MIN, MIN_DURATION_MIN, VisitFields
 
 DEFAULT_DURATION_MIN = 15
 IMPORTED_COLUMNS = (
@@ -141,7 +141,9 @@ class VisitImporter(Importer[VisitRow, Visit]):
             raise RecordError(ProblemCode.INACTIVE_PATIENT, ImportField.PATIENT, row.patient_key)
         if not EARLIEST_TIME <= row.time <= LATEST_TIME:
             raise RecordError(ProblemCode.TIME_OUT_OF_RANGE, ImportField.TIME, row.time)
-        if row.duration_min is not None and not 5 <= row.duration_min <= 240:
+        if row.duration_min is not None and not (
+            MIN_DURATION_MIN <= row.duration_min <= MAX_DURATION_MIN
+        ):
             code = ProblemCode.DURATION_OUT_OF_RANGE
             raise RecordError(code, ImportField.DURATION, row.duration_min)
         values = drop_missing_values(

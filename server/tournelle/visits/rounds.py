@@ -1,4 +1,4 @@
-"""Gives generated visits their position in a round."""
+"""Gives the visits that the server creates or reassigns their `order` in a round."""
 
 import datetime as dt
 from collections import defaultdict
@@ -19,8 +19,11 @@ class Rounds:
         self._first_date = first_date
         self._entries: dict[UUID, dict[dt.date, RoundEntries]] = {}
 
+    def has_visits(self, practitioner_id: UUID, date: dt.date) -> bool:
+        return bool(self._get_entries(practitioner_id)[date])
+
     def insert_visit(
-        self, practitioner_id: UUID, date: dt.date, time: str, *, kept_order: int | None
+        self, practitioner_id: UUID, date: dt.date, time: str, *, kept_order: int | None = None
     ) -> int:
         """Return the visit's order: `kept_order` if there is one, or else by time."""
         entries = self._get_entries(practitioner_id)[date]
