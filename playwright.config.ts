@@ -1,15 +1,31 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium';
 import type { ScreenshotOptions } from './e2e/support/screenshots';
 
-const screenshotProjects = (['small', 'phone', 'tablet'] as const).flatMap(screenSize =>
-  (['en', 'fr'] as const).map(language => ({
-    name: `screenshots-${screenSize}-${language}`,
+const MAIN_SCREENS_SPEC = 'mainScreens.spec.ts';
+
+function defineScreenshotProject(use: ScreenshotOptions): Project<ScreenshotOptions> {
+  return {
+    name: `screenshots-${use.screenSize}-${use.language}`,
     testDir: 'e2e/screenshots',
     timeout: 300_000,
-    use: { language, screenSize },
+    use,
+  };
+}
+
+const screenshotProjects = [
+  ...(['small', 'phone', 'tablet'] as const).flatMap(screenSize =>
+    (['en', 'fr'] as const).map(language => ({
+      ...defineScreenshotProject({ language, screenSize }),
+      testIgnore: MAIN_SCREENS_SPEC,
+    })),
+  ),
+  // French has the longer strings.
+  ...(['portrait', 'largeText'] as const).map(screenSize => ({
+    ...defineScreenshotProject({ language: 'fr', screenSize }),
+    testMatch: MAIN_SCREENS_SPEC,
   })),
-);
+];
 
 export default defineConfig<ScreenshotOptions>({
   expect: { timeout: 15_000 },

@@ -2,6 +2,9 @@
 export const SIMULATION_LABELS = {
   airplaneMode: 'Airplane mode',
   cameraDenied: 'Camera denied',
+  databaseError: 'Database error',
+  databaseSlow: 'Slow database',
+  largeText: '200% text',
   locationDenied: 'Location denied',
   noMap: 'No map',
   noScanner: 'No scanner',
