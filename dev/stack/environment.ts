@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { delimiter, join, resolve } from 'node:path';
 
 export const ROOT_DIRECTORY = resolve(__dirname, '../..');
-export const SERVER_DIRECTORY = join(ROOT_DIRECTORY, 'server');
+const SERVER_DIRECTORY = join(ROOT_DIRECTORY, 'server');
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/tournelle_dev';

@@ -13,7 +13,7 @@ import type {
 /** Tuesday 08:00 in Paris. */
 export const TEST_NOW = '2027-01-12T07:00:00.000Z';
 export const TEST_TODAY = '2027-01-12';
-export const TEST_PRACTICE_ID = '00000000-0000-4000-8000-000000000001';
+const TEST_PRACTICE_ID = '00000000-0000-4000-8000-000000000001';
 
 function buildSyncFields(): Pick<Visit, 'id' | 'rev' | 'updatedAt' | 'updatedBy'> {
   return { id: randomUUID(), rev: '1', updatedAt: '2027-01-01T00:00:00.000Z', updatedBy: null };

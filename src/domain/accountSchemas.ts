@@ -4,7 +4,7 @@ import { nameSchema } from './inputSchemas';
 // Each issue's message is a code, which screens translate.
 
 export const MIN_PASSWORD_LENGTH = 12;
-export const MAILED_CODE_LENGTH = 6;
+const MAILED_CODE_LENGTH = 6;
 const MAX_PASSWORD_LENGTH = 200;
 const JOIN_CODE_LENGTH = 8;
 

@@ -2,7 +2,7 @@ import { addCivilDays, type CivilDate } from './civilDates';
 import type { CarePlanItem, Member, VisitSeries } from './entities';
 import { normalizeSearchText } from './searchText';
 
-export const RENEWAL_WARNING_DAYS = 7;
+const RENEWAL_WARNING_DAYS = 7;
 
 export type EndingItem = CarePlanItem & { endDate: CivilDate };
 

@@ -1,27 +1,26 @@
 import * as z from 'zod';
 import type { CivilDate } from './civilDates';
 import {
+  careItemCountCheck,
   civilDateSchema,
   createTextSchema,
   durationSchema,
-  MAX_CARE_ITEM_COUNT,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   nameSchema,
   visitTimeSchema,
 } from './inputSchemas';
+import { listTimes, type SeriesRule, toRule } from './recurrence';
 
 export const MAX_TIME_COUNT = 6;
-export const MAX_INTERVAL_DAYS = 365;
+const MAX_INTERVAL_DAYS = 365;
 
-const dateRangeSchema = z
+export const dateRangeSchema = z
   .object({ startDate: civilDateSchema, endDate: civilDateSchema.nullable() })
   .refine(({ startDate, endDate }) => startDate <= (endDate ?? startDate), {
     path: ['endDate'],
     error: 'end_before_start',
   });
-
-export const pauseSchema = dateRangeSchema;
 
 export type DateRange = z.input<typeof dateRangeSchema>;
 
@@ -53,10 +52,7 @@ export const seriesSchema = dateRangeSchema
     carePlanItemIds: z.array(z.string()),
     freeTextCareItems: z.array(nameSchema),
   })
-  .refine(
-    input => input.carePlanItemIds.length + input.freeTextCareItems.length <= MAX_CARE_ITEM_COUNT,
-    { path: ['freeTextCareItems'], error: 'too_many_care_items' },
-  );
+  .check(careItemCountCheck);
 
 export type SeriesInput = z.input<typeof seriesSchema>;
 
@@ -66,4 +62,14 @@ export function createSeriesSchema(today: CivilDate): typeof seriesSchema {
     path: ['startDate'],
     error: 'end_date_in_past',
   });
+}
+
+export function toSeriesInput(
+  rule: SeriesRule,
+  startDate: CivilDate,
+  endDate: CivilDate | null,
+): SeriesInput {
+  const { careItems, ...fields } = toRule(rule);
+  const freeTextCareItems = careItems.slice(rule.carePlanItemIds.length);
+  return { ...fields, startDate, endDate, times: listTimes(rule), freeTextCareItems };
 }

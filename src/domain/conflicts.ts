@@ -1,6 +1,7 @@
 import type { CivilDate } from './civilDates';
 import type { Conflict, Member, Visit } from './entities';
 import { getVisitPermissionError } from './visitPermissions';
+import { isOpenStatus } from './visitStatus';
 
 export type ConflictSubject = 'deleted' | 'status' | 'practitioner' | 'date' | 'time' | 'other';
 
@@ -45,8 +46,10 @@ export function getReapplyError(
     return null;
   }
   // Care is started and completed on the visit itself, with its instructions on screen.
-  const isCancellable = visit.status === 'planned' || visit.status === 'inProgress';
-  if ('status' in losingValues && !(losingValues.status === 'cancelled' && isCancellable)) {
+  if (
+    'status' in losingValues &&
+    !(losingValues.status === 'cancelled' && isOpenStatus(visit.status))
+  ) {
     return 'invalid_transition';
   }
   return getVisitPermissionError('move', visit, member, today);

@@ -17,6 +17,9 @@ export type Conflict = Schemas['ConflictRecord'];
 export type VisitStatus = Schemas['VisitStatus'];
 export type CareItem = Schemas['PerformedCareItem'];
 
+/** The `rev` of a record that was created on this device and that the server has not sent yet. */
+export const UNSENT_REV = '0';
+
 /** The record of each synced entity. */
 export interface Entities {
   practice: Practice;

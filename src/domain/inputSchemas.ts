@@ -5,13 +5,13 @@ import { parsePhoneNumber } from './phoneNumbers';
 
 // Forms and actions share these rules. Each issue's message is a code, which screens translate.
 
-export const EARLIEST_VISIT_TIME = '05:00';
-export const LATEST_VISIT_TIME = '23:00';
-export const MIN_DURATION_MIN = 5;
-export const MAX_DURATION_MIN = 240;
+const EARLIEST_VISIT_TIME = '05:00';
+const LATEST_VISIT_TIME = '23:00';
+const MIN_DURATION_MIN = 5;
+const MAX_DURATION_MIN = 240;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 200;
-export const MAX_ADDRESS_LENGTH = 500;
+const MAX_ADDRESS_LENGTH = 500;
 export const MAX_CARE_ITEM_COUNT = 50;
 export const MAX_CONTACT_COUNT = 20;
 
@@ -52,6 +52,14 @@ export const noteSchema = z.object({ text: noteTextSchema, forNextVisit: z.boole
 
 export const visitSlotSchema = z.object({ date: civilDateSchema, time: visitTimeSchema });
 
+export const careItemCountCheck = z.refine<{
+  carePlanItemIds: string[];
+  freeTextCareItems: string[];
+}>(care => care.carePlanItemIds.length + care.freeTextCareItems.length <= MAX_CARE_ITEM_COUNT, {
+  path: ['freeTextCareItems'],
+  error: 'too_many_care_items',
+});
+
 export const appointmentSchema = visitSlotSchema
   .extend({
     patientId: idSchema,
@@ -61,10 +69,7 @@ export const appointmentSchema = visitSlotSchema
     freeTextCareItems: z.array(nameSchema),
     note: createTextSchema(MAX_NOTE_LENGTH),
   })
-  .refine(
-    input => input.carePlanItemIds.length + input.freeTextCareItems.length <= MAX_CARE_ITEM_COUNT,
-    { path: ['freeTextCareItems'], error: 'too_many_care_items' },
-  );
+  .check(careItemCountCheck);
 
 export type AppointmentInput = z.input<typeof appointmentSchema>;
 

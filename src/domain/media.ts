@@ -55,7 +55,9 @@ export function groupByBodySite(photos: readonly MedicalPhoto[]): BodySitePhotos
 export function selectLatestMedia(records: readonly MediaRecord[]): MediaRecord[] {
   const available = sortNewestFirst(records.filter(record => record.uploadState !== 'local'));
   const prescriptions = available.filter(isDocument).filter(({ type }) => type === 'prescription');
-  const sites = groupByBodySite(available.filter((r): r is MedicalPhoto => !isDocument(r)));
+  const sites = groupByBodySite(
+    available.filter((record): record is MedicalPhoto => !isDocument(record)),
+  );
   return [...prescriptions.slice(0, 1), ...sites.map(site => site.photos[0])];
 }
 

@@ -26,12 +26,12 @@ export interface Occurrence {
   time: CivilTime;
 }
 
-export const HORIZON_DAYS = 8 * 7;
+const HORIZON_DAYS = 8 * 7;
 /** How long after its original date a postponed visit still follows its series. */
-export const MAX_POSTPONEMENT_DAYS = 31;
+const MAX_POSTPONEMENT_DAYS = 31;
 
 /** Returns the last date for which visits are generated. */
-export function getHorizonDate(today: CivilDate): CivilDate {
+function getHorizonDate(today: CivilDate): CivilDate {
   return addCivilDays(today, HORIZON_DAYS - 1);
 }
 

@@ -1,7 +1,7 @@
 import { getChangedFields } from './changedFields';
 import { addCivilDays, type CivilDate } from './civilDates';
 import { indexById } from './collections';
-import type { Visit, VisitSeries } from './entities';
+import { UNSENT_REV, type Visit, type VisitSeries } from './entities';
 import {
   isCareSuspended,
   isNewlySuspended,
@@ -13,7 +13,6 @@ import {
 // Predicts what the server's planner will do to a patient's visits, so that it shows offline.
 
 export const FIRST_WEEK_DAYS = 7;
-const UNSENT_REV = '0';
 
 export interface CareSchedule {
   patient: Suspension;
@@ -48,33 +47,34 @@ export function getRuleFields({ rule, date, time }: Occurrence): RuleFields {
 
 export function projectVisits(request: ProjectionRequest): Projection {
   const { before, after, visits, withdrawnIds, today } = request;
-  const [previousOccurrences, occurrences] = [before, after].map(({ series }) =>
-    indexById(series.flatMap(item => listCurrentOccurrences(item, today))),
-  ) as [Map<string, Occurrence>, Map<string, Occurrence>];
+  const previousOccurrences = indexOccurrences(before, today);
+  const occurrences = indexOccurrences(after, today);
   const seriesById = indexById(after.series);
   const projection: Projection = { newOccurrences: [], updates: [], withdrawnIds: [] };
 
   for (const visit of visits) {
     const wasWithdrawn = withdrawnIds.has(visit.id);
     if (visit.status !== 'planned' || visit.date < today) {
-      projection.withdrawnIds.push(
-        ...(wasWithdrawn && visit.status === 'planned' ? [visit.id] : []),
-      );
+      if (wasWithdrawn && visit.status === 'planned') {
+        projection.withdrawnIds.push(visit.id);
+      }
       continue;
     }
     const previous = previousOccurrences.get(visit.id);
     const occurrence = occurrences.get(visit.id);
-    const isPlacedByUser = previous
+    const isScheduledByUser = previous
       ? previous.date !== visit.date || previous.time !== visit.time
       : !(wasWithdrawn && visit.seriesId);
-    const fields = occurrence ? getFollowedFields(visit, previous, occurrence, isPlacedByUser) : {};
+    const fields = occurrence
+      ? getFollowedFields(visit, previous, occurrence, isScheduledByUser)
+      : {};
     if (Object.keys(fields).length > 0) {
       projection.updates.push({ visit, fields });
     }
 
     const isSuspended = isCareSuspended(after.patient, visit.date);
     const endDate = seriesById.get(visit.seriesId ?? '')?.endDate ?? visit.date;
-    const isWithdrawn = isPlacedByUser
+    const isWithdrawn = isScheduledByUser
       ? isNewlySuspended(after.patient, before.patient, visit.date) ||
         (isSuspended && wasWithdrawn) ||
         (!occurrence && visit.date > endDate)
@@ -95,6 +95,10 @@ export function projectVisits(request: ProjectionRequest): Projection {
   return projection;
 }
 
+function indexOccurrences({ series }: CareSchedule, today: CivilDate): Map<string, Occurrence> {
+  return indexById(series.flatMap(item => listCurrentOccurrences(item, today)));
+}
+
 /** The device plans the first week of a new series. The server plans the rest. */
 function isProjected(series: VisitSeries, date: CivilDate, today: CivilDate): boolean {
   const firstDate = series.startDate > today ? series.startDate : today;
@@ -106,12 +110,12 @@ function getFollowedFields(
   visit: Visit,
   previous: Occurrence | undefined,
   occurrence: Occurrence,
-  isPlacedByUser: boolean,
+  isScheduledByUser: boolean,
 ): Partial<RuleFields> {
   const isReassigned = previous && previous.rule.practitionerId !== visit.practitionerId;
   return getChangedFields(visit, {
     ...getRuleFields(occurrence),
-    ...(isPlacedByUser && { date: visit.date, time: visit.time }),
+    ...(isScheduledByUser && { date: visit.date, time: visit.time }),
     ...(isReassigned && { practitionerId: visit.practitionerId }),
   });
 }

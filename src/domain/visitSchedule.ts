@@ -9,7 +9,7 @@ export type TimeSlot = Pick<Visit, 'durationMin' | 'time'>;
 const EVENING_START_TIME = '14:00';
 
 /** The server leaves older visits out of a sync, and the device prunes them. */
-export const VISIT_RETENTION_DAYS = 60;
+const VISIT_RETENTION_DAYS = 60;
 
 export function getDayPeriod(time: CivilTime): DayPeriod {
   return time < EVENING_START_TIME ? 'morning' : 'evening';

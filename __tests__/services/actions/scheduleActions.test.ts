@@ -230,6 +230,27 @@ describe('a new appointment', () => {
     });
   });
 
+  test('for a locum whose access ends before that day is refused', async () => {
+    const practitionerId = practice.addMember({ accessEndDate: TEST_TODAY }).id;
+    const device = await createOfflineDevice(practice, practice.coordinator);
+
+    const saving = device.run(
+      createAppointment,
+      buildInput({ practitionerId, date: '2027-01-13' }),
+    );
+
+    await expect(saving).rejects.toMatchObject({ code: 'practitioner_access_ends' });
+  });
+
+  test('with more than 50 care items is refused', async () => {
+    const device = await createOfflineDevice(practice);
+    const freeTextCareItems = Array(51).fill('Dressing');
+
+    const saving = device.run(createAppointment, buildInput({ freeTextCareItems }));
+
+    await expect(saving).rejects.toMatchObject({ code: 'too_many_care_items' });
+  });
+
   test('is rolled back when a later edit of the same action fails', async () => {
     const device = await createOfflineDevice(practice);
 

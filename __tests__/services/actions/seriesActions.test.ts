@@ -11,9 +11,9 @@ import { createOfflineDevice, type TestDevice } from '../../../dev/testing/testD
 import { TestPractice } from '../../../dev/testing/testPractice';
 import type { SeriesInput } from '../../../src/domain/careSchemas';
 import { getOccurrenceId } from '../../../src/domain/recurrence';
+import { keepRoundOrder } from '../../../src/services/actions/keptOrderActions';
 import {
   createSeries,
-  keepRoundOrder,
   moveFollowingVisits,
   setSeriesEndDate,
   updateSeries,
@@ -39,6 +39,20 @@ beforeEach(() => {
 async function listPendingEdits() {
   return (await device.listChanges('pending')).map(({ op, entity }) => `${op} ${entity}`);
 }
+
+test.each([
+  ['a new series', createSeries],
+  ['an edited series', updateSeries],
+])('%s cannot start with a locum whose access has ended by then', async (_name, action) => {
+  const { id: seriesId, patientId } = addSeries(practice);
+  const practitionerId = practice.addMember({ accessEndDate: getDate(1) }).id;
+  device = await createOfflineDevice(practice, practice.coordinator);
+  const input = buildSeriesInput(practice, { practitionerId, startDate: getDate(2) });
+
+  await expect(device.run(action, { ...input, patientId, seriesId })).rejects.toMatchObject({
+    code: 'practitioner_access_ends',
+  });
+});
 
 describe('a new series', () => {
   beforeEach(async () => {

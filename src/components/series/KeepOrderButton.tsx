@@ -2,7 +2,7 @@ import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../domain/entities';
-import { keepRoundOrder } from '../../services/actions/seriesActions';
+import { keepRoundOrder } from '../../services/actions/keptOrderActions';
 import { useRunAction } from '../../store/hooks';
 import { Button, useToast } from '../common';
 

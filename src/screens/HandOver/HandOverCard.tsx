@@ -20,7 +20,7 @@ import { formatColleagueName } from '../../components/visits/names';
 import type { Instant } from '../../domain/civilDates';
 import { useFormatters } from '../../i18n/useFormatters';
 import { dismissHandOver, undoHandOver } from '../../services/actions/handOverActions';
-import { HANDOVER_UNDO_WINDOW_MS } from '../../services/actions/visitScheduleActions';
+import { HAND_OVER_UNDO_WINDOW_MS } from '../../services/actions/visitScheduleActions';
 import { useMembership, useRunAction } from '../../store/hooks';
 import type { HandOverItem } from '../../store/queries/handOverQueries';
 import { useGetNow } from '../../store/useToday';
@@ -54,7 +54,7 @@ export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
   const sourceName = formatColleagueName(source?.displayName ?? null);
   const phone = recipient?.phone;
   const ageMs = Date.parse(getNow()) - Date.parse(handOver.createdAt);
-  const canUndo = plannedCount > 0 && (canPlan || ageMs <= HANDOVER_UNDO_WINDOW_MS);
+  const canUndo = plannedCount > 0 && (canPlan || ageMs <= HAND_OVER_UNDO_WINDOW_MS);
   const isUnconfirmed = status === 'waiting' || status === 'sent';
   const details = [
     t(`handOver.details.${status}`, {

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, DateField, FormSheet, useToast } from '../../components/common';
 import { EndDateField } from '../../components/series/EndDateField';
-import { pauseSchema } from '../../domain/careSchemas';
+import { dateRangeSchema } from '../../domain/careSchemas';
 import type { Patient } from '../../domain/entities';
 import { hasCurrentPause } from '../../domain/recurrence';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -19,7 +19,7 @@ export function PauseSheet({ patient, onClose }: { patient: Patient; onClose(): 
   const today = useToday();
   const { id: patientId, pauseStartDate, pauseEndDate } = patient;
   const { formState, handleSubmit, setValue, watch } = useForm({
-    resolver: zodResolver(pauseSchema),
+    resolver: zodResolver(dateRangeSchema),
     defaultValues: hasCurrentPause(patient, today)
       ? { startDate: pauseStartDate ?? today, endDate: pauseEndDate }
       : { startDate: today, endDate: null },

@@ -7,29 +7,8 @@ import { listRoundVisits } from '../database/repositories/visits';
 import type { ActionContext } from './action';
 import { createRecord } from './edits';
 import { addNote } from './noteActions';
-import { assertActivePractitioner, assertVisitPermission } from './visitGuards';
-
-export const NEW_VISIT_FIELDS = {
-  status: 'planned',
-  startedAt: null,
-  completedAt: null,
-  performedCare: null,
-  isLateEntry: false,
-  externalRef: null,
-  exportState: 'pending',
-} as const satisfies Partial<Visit>;
-
-/** Returns a visit's `careItems`: the labels of its care plan items, then its free text. */
-export async function getCareLabels(
-  { transaction }: ActionContext,
-  care: Pick<AppointmentInput, 'carePlanItemIds' | 'freeTextCareItems'>,
-): Promise<string[]> {
-  const planLabels: string[] = [];
-  for (const itemId of care.carePlanItemIds) {
-    planLabels.push((await getRecord(transaction, 'carePlanItem', itemId)).label);
-  }
-  return [...planLabels, ...care.freeTextCareItems];
-}
+import { getCareLabels, NEW_VISIT_FIELDS } from './visitFields';
+import { assertAccessOnDate, assertActivePractitioner, assertVisitPermission } from './visitGuards';
 
 /** Creates an unplanned visit, inserted by time into its round, and its note if there is one. */
 export async function createAppointment(
@@ -45,6 +24,7 @@ export async function createAppointment(
     completedAt: null,
   });
   await assertActivePractitioner(context, practitionerId);
+  await assertAccessOnDate(context, { practitionerId, date });
   await getRecord(transaction, 'patient', patientId);
 
   const id = generateUuid();

@@ -1,10 +1,10 @@
 import { canPlanSeries, findSeriesEndingWith } from '../../domain/carePlan';
 import { type CarePlanItemInput, carePlanItemSchema } from '../../domain/careSchemas';
+import { getChangedFields } from '../../domain/changedFields';
 import type { CarePlanItem } from '../../domain/entities';
 import { AppError } from '../../domain/errors';
 import { parseInput } from '../../domain/inputSchemas';
 import { findNextDate } from '../../domain/recurrence';
-import { getChangedFields } from '../../domain/changedFields';
 import { listPatientRecords } from '../database/repositories/patientCare';
 import { getRecord } from '../database/repositories/records';
 import type { ActionContext } from './action';

@@ -1,6 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import type { Change, Fields } from '../../domain/changes';
-import type { Entities, EntityFields } from '../../domain/entities';
+import { type Entities, type EntityFields, UNSENT_REV } from '../../domain/entities';
 import { rebuildChangedRecords } from '../database/recordStorage';
 import { insertChange, listChanges } from '../database/repositories/changes';
 import { queueProjectedVisit } from '../database/repositories/projections';
@@ -26,7 +26,7 @@ export async function createRecord<Entity extends WritableEntity>(
 ): Promise<Entities[Entity]> {
   const entityId = fields.id ?? generateUuid();
   const updatedBy = context.member.practitioner.id;
-  const record = { ...fields, id: entityId, rev: '0', updatedAt: context.now, updatedBy };
+  const record = { ...fields, id: entityId, rev: UNSENT_REV, updatedAt: context.now, updatedBy };
   await queueEdit(context, { entity, entityId, op: 'create', changedFields: record }, record);
   return getRecord(context.transaction, entity, entityId);
 }

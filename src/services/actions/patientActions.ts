@@ -1,6 +1,6 @@
+import { getChangedFields } from '../../domain/changedFields';
 import type { Patient } from '../../domain/entities';
 import { createPatientSchema, parseInput, type PatientInput } from '../../domain/inputSchemas';
-import { getChangedFields } from '../../domain/changedFields';
 import type { ActionContext } from './action';
 import { createRecord, updateRecord } from './edits';
 

@@ -1,6 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import type { Change } from '../../domain/changes';
-import type { Visit } from '../../domain/entities';
+import { UNSENT_REV, type Visit } from '../../domain/entities';
 import { compareVisitOrder, getInsertionOrders, type OrderedVisit } from '../../domain/visitOrder';
 import {
   type CareSchedule,
@@ -16,7 +16,7 @@ import {
 import { getRecord } from '../database/repositories/records';
 import { listRoundVisits } from '../database/repositories/visits';
 import type { ActionContext } from './action';
-import { NEW_VISIT_FIELDS } from './appointmentActions';
+import { NEW_VISIT_FIELDS } from './visitFields';
 
 export type ProjectedEdit = Pick<Change, 'entityId' | 'op' | 'changedFields' | 'patientId'>;
 
@@ -73,7 +73,7 @@ export async function editWithProjection<Result>(
       patientId,
       origin: 'planned',
       order: await insertInRound(fields),
-      rev: '0',
+      rev: UNSENT_REV,
       updatedAt: now,
       updatedBy: member.practitioner.id,
     };

@@ -1,7 +1,7 @@
 import { canPlanSeries } from '../../domain/carePlan';
 import { createSeriesSchema, type SeriesInput, seriesSchema } from '../../domain/careSchemas';
 import { getChangedFields } from '../../domain/changedFields';
-import { addCivilDays, type CivilDate, type CivilTime } from '../../domain/civilDates';
+import type { CivilDate, CivilTime } from '../../domain/civilDates';
 import type { VisitSeries } from '../../domain/entities';
 import { AppError } from '../../domain/errors';
 import { parseInput } from '../../domain/inputSchemas';
@@ -15,17 +15,14 @@ import {
   type SeriesRule,
   toRule,
 } from '../../domain/recurrence';
-import { FIRST_WEEK_DAYS } from '../../domain/visitProjection';
 import { getOldestSyncedDate } from '../../domain/visitSchedule';
-import { listPatientRecords } from '../database/repositories/patientCare';
-import { getRecord, listRecords } from '../database/repositories/records';
-import { listRoundVisits } from '../database/repositories/visits';
+import { getRecord } from '../database/repositories/records';
 import type { ActionContext } from './action';
-import { getCareLabels } from './appointmentActions';
 import { createRecord, updateRecord } from './edits';
 import { addNote } from './noteActions';
-import { editWithProjection, storeProjectedEdits } from './projectedVisits';
-import { assertActivePractitioner } from './visitGuards';
+import { editWithProjection } from './projectedVisits';
+import { getCareLabels } from './visitFields';
+import { assertAccessOnDate, assertActivePractitioner } from './visitGuards';
 import { moveVisits } from './visitScheduleActions';
 
 /** Creates a series with its first week of visits, and a note on the patient if there is one. */
@@ -35,7 +32,7 @@ export async function createSeries(
 ): Promise<VisitSeries> {
   const { rule, endDate } = await parseSeriesInput(context, input, []);
   assertPlanningRight(context, rule);
-  await assertActivePractitioner(context, rule.practitionerId);
+  await assertCanStartRule(context, rule);
   if (note) {
     await addNote(context, { patientId, text: note, forNextVisit: false });
   }
@@ -52,7 +49,7 @@ export async function updateSeries(
   const previousTimes = (findRule(series, input.startDate) ?? series).times;
   const { rule, endDate } = await parseSeriesInput(context, input, previousTimes);
   if (rule.practitionerId !== series.practitionerId) {
-    await assertActivePractitioner(context, rule.practitionerId);
+    await assertCanStartRule(context, rule);
   }
   // The rule and the end date merge apart, so an unchanged one is left out.
   const changedFields = {
@@ -102,7 +99,7 @@ export async function moveFollowingVisits(
     throw new AppError('not_in_series', `Visit ${visitId} is not an upcoming occurrence.`);
   }
   if (practitionerId) {
-    await assertActivePractitioner(context, practitionerId);
+    await assertCanStartRule(context, { practitionerId, startDate: occurrence.date });
   }
   const firstRule = { ...occurrence.rule, startDate: occurrence.date };
   const laterRules = listRules(series).filter(rule => rule.startDate > occurrence.date);
@@ -124,59 +121,6 @@ export async function moveFollowingVisits(
   ) {
     await moveVisits(context, { visitIds: [visitId], time, practitionerId });
   }
-}
-
-/** Makes the repeating visits after today take the positions that they have in one round. */
-export async function keepRoundOrder(
-  context: ActionContext,
-  { date }: { date: CivilDate },
-): Promise<void> {
-  const { transaction, member, today } = context;
-  const round = await listRoundVisits(transaction, member.practitioner.id, date);
-  const seriesIds = round.flatMap(visit => visit.seriesId ?? []);
-  const roundSeries = await listRecords(transaction, 'visitSeries', seriesIds);
-  const plannableSeries = roundSeries.filter(series => canPlanSeries(series, member));
-  if (plannableSeries.length === 0) {
-    throw new AppError('planning_right_required', `No series of ${date} is the user's own.`);
-  }
-  const lastDate = addCivilDays(today, FIRST_WEEK_DAYS);
-  for (const series of plannableSeries) {
-    const keptOrders: VisitSeries['keptOrders'] = {};
-    for (const time of listTimes(findRule(series, date) ?? series)) {
-      const visit = round.find(other => other.seriesId === series.id && other.time === time);
-      const order = visit?.order ?? series.keptOrders[time];
-      if (order !== undefined) {
-        keptOrders[time] = order;
-      }
-    }
-    if (Object.keys(getChangedFields(series.keptOrders, keptOrders)).length === 0) {
-      continue;
-    }
-    await updateRecord(context, 'visitSeries', series.id, { keptOrders });
-    const visits = await listPatientRecords(transaction, 'visit', [series.patientId]);
-    await storeProjectedEdits(
-      context,
-      visits
-        .filter(visit => visit.seriesId === series.id && visit.time in keptOrders)
-        .filter(visit => today < visit.date && visit.date <= lastDate)
-        .map(({ id, patientId, time }) => ({
-          entityId: id,
-          patientId,
-          op: 'update',
-          changedFields: { order: keptOrders[time] },
-        })),
-    );
-  }
-}
-
-export function toSeriesInput(
-  rule: SeriesRule,
-  startDate: CivilDate,
-  endDate: CivilDate | null,
-): SeriesInput {
-  const { careItems, ...fields } = toRule(rule);
-  const freeTextCareItems = careItems.slice(rule.carePlanItemIds.length);
-  return { ...fields, startDate, endDate, times: listTimes(rule), freeTextCareItems };
 }
 
 async function parseSeriesInput(
@@ -238,4 +182,12 @@ function assertPlanningRight({ member }: ActionContext, rule: SeriesRule): void 
     const message = `The series belongs to practitioner ${rule.practitionerId}.`;
     throw new AppError('planning_right_required', message);
   }
+}
+
+async function assertCanStartRule(
+  context: ActionContext,
+  { practitionerId, startDate }: Pick<SeriesRule, 'practitionerId' | 'startDate'>,
+): Promise<void> {
+  await assertActivePractitioner(context, practitionerId);
+  await assertAccessOnDate(context, { practitionerId, date: startDate });
 }

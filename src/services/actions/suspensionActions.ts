@@ -1,4 +1,4 @@
-import { type DateRange, pauseSchema } from '../../domain/careSchemas';
+import { type DateRange, dateRangeSchema } from '../../domain/careSchemas';
 import { addCivilDays } from '../../domain/civilDates';
 import { parseInput } from '../../domain/inputSchemas';
 import type { Suspension } from '../../domain/recurrence';
@@ -9,14 +9,14 @@ import { editWithProjection } from './projectedVisits';
 
 // Each action is one edit of the patient. Her visits follow from it, here and on the server.
 
-interface PatientInput {
+interface PatientReference {
   patientId: string;
 }
 
 /** Also the Undo of the actions below. */
 export async function setSuspension(
   context: ActionContext,
-  { patientId, ...fields }: PatientInput & Partial<Suspension>,
+  { patientId, ...fields }: PatientReference & Partial<Suspension>,
 ): Promise<void> {
   await editWithProjection(context, patientId, () =>
     updateRecord(context, 'patient', patientId, fields),
@@ -25,16 +25,16 @@ export async function setSuspension(
 
 export async function pauseCare(
   context: ActionContext,
-  { patientId, ...input }: PatientInput & DateRange,
+  { patientId, ...input }: PatientReference & DateRange,
 ): Promise<void> {
-  const { startDate, endDate } = parseInput(pauseSchema, input);
+  const { startDate, endDate } = parseInput(dateRangeSchema, input);
   await setSuspension(context, { patientId, pauseStartDate: startDate, pauseEndDate: endDate });
 }
 
 /** Resumes care from today. The days that were already paused stay so. */
 export async function resumeCare(
   context: ActionContext,
-  { patientId }: PatientInput,
+  { patientId }: PatientReference,
 ): Promise<void> {
   const { pauseStartDate } = await getRecord(context.transaction, 'patient', patientId);
   const pause =
@@ -44,10 +44,16 @@ export async function resumeCare(
   await setSuspension(context, { patientId, ...pause });
 }
 
-export function archivePatient(context: ActionContext, { patientId }: PatientInput): Promise<void> {
+export function archivePatient(
+  context: ActionContext,
+  { patientId }: PatientReference,
+): Promise<void> {
   return setSuspension(context, { patientId, archivedAt: context.now });
 }
 
-export function restorePatient(context: ActionContext, { patientId }: PatientInput): Promise<void> {
+export function restorePatient(
+  context: ActionContext,
+  { patientId }: PatientReference,
+): Promise<void> {
   return setSuspension(context, { patientId, archivedAt: null });
 }

@@ -1,4 +1,4 @@
-import type { Visit } from '../../domain/entities';
+import type { Practitioner, Visit } from '../../domain/entities';
 import { AppError } from '../../domain/errors';
 import { getVisitPermissionError, type VisitAction } from '../../domain/visitPermissions';
 import { getRecord } from '../database/repositories/records';
@@ -26,13 +26,10 @@ export async function getPermittedVisit(
 }
 
 export async function assertActivePractitioner(
-  { member, transaction }: ActionContext,
+  context: ActionContext,
   practitionerId: string,
 ): Promise<void> {
-  if (practitionerId === member.practitioner.id) {
-    return;
-  }
-  const { active } = await getRecord(transaction, 'practitioner', practitionerId);
+  const { active } = await getPractitioner(context, practitionerId);
   if (!active) {
     throw new AppError('practitioner_inactive', `Practitioner ${practitionerId} is inactive.`);
   }
@@ -40,12 +37,22 @@ export async function assertActivePractitioner(
 
 /** A locum would never see a visit that is dated after her access ends. */
 export async function assertAccessOnDate(
-  { transaction }: ActionContext,
+  context: ActionContext,
   { practitionerId, date }: Pick<Visit, 'date' | 'practitionerId'>,
 ): Promise<void> {
-  const { accessEndDate } = await getRecord(transaction, 'practitioner', practitionerId);
+  const { accessEndDate } = await getPractitioner(context, practitionerId);
   if (accessEndDate && accessEndDate < date) {
     const message = `The access of practitioner ${practitionerId} ends before ${date}.`;
     throw new AppError('practitioner_access_ends', message);
   }
+}
+
+/** The database lacks the user's own record until the first sync delivers it. */
+async function getPractitioner(
+  { member, transaction }: ActionContext,
+  practitionerId: string,
+): Promise<Practitioner> {
+  return practitionerId === member.practitioner.id
+    ? member.practitioner
+    : getRecord(transaction, 'practitioner', practitionerId);
 }

@@ -17,7 +17,7 @@ import {
 } from './visitGuards';
 
 /** How long a practitioner without the planning right can take back a visit that she handed over. */
-export const HANDOVER_UNDO_WINDOW_MS = 10 * MINUTE_MS;
+export const HAND_OVER_UNDO_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Where a visit stands in the schedule. */
 export type Placement = Pick<Visit, 'id' | 'practitionerId' | 'date' | 'time' | 'order'>;
@@ -79,7 +79,7 @@ export async function placeVisits(
   for (const placement of placements) {
     const { id, practitionerId, date, time, order } = placement;
     const visit = await getRecord(context.transaction, 'visit', id);
-    const isUndo = await isHandoverUndo(context, placement);
+    const isUndo = await isHandOverUndo(context, placement);
     assertVisitPermission(context, 'move', isUndo ? { ...visit, practitionerId } : visit);
     if (isReassigned(visit, placement)) {
       await assertActivePractitioner(context, practitionerId);
@@ -126,7 +126,7 @@ export async function reorderVisit(context: ActionContext, input: ReorderInput):
   }
 }
 
-async function isHandoverUndo(
+async function isHandOverUndo(
   { transaction, member, now }: ActionContext,
   { id, practitionerId }: Placement,
 ): Promise<boolean> {
@@ -137,7 +137,7 @@ async function isHandoverUndo(
   return changes.some(
     change =>
       getChangeType(change) === 'reassign' &&
-      Date.parse(now) - Date.parse(change.queuedAt) <= HANDOVER_UNDO_WINDOW_MS,
+      Date.parse(now) - Date.parse(change.queuedAt) <= HAND_OVER_UNDO_WINDOW_MS,
   );
 }
 

@@ -16,7 +16,7 @@ import {
 import { listMediaRecords, listPrefetchRecords, type RoundOwner } from './mediaRecords';
 import type { MediaDependencies, MediaStorage } from './mediaStorage';
 
-export const RETENTION_MS = 7 * DAY_MS;
+const RETENTION_MS = 7 * DAY_MS;
 /** A prefetch stops under this amount of free space, which is left for the user's own work. */
 const MIN_FREE_BYTE_COUNT = 200_000_000;
 

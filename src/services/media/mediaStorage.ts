@@ -83,7 +83,8 @@ export class MediaStorage {
   collectGarbage(): Promise<void> {
     const { database, fileSystem, workspaceName } = this.dependencies;
     return this.mutex.runExclusive(async () => {
-      const knownNames = new Set((await database.read(listFiles)).map(f => this.getFileName(f)));
+      const files = await database.read(listFiles);
+      const knownNames = new Set(files.map(file => this.getFileName(file)));
       for (const fileName of await fileSystem.listFileNames()) {
         if (fileName.startsWith(`${workspaceName}_`) && !knownNames.has(fileName)) {
           await fileSystem.deleteFile(fileName);
@@ -110,7 +111,9 @@ export class MediaStorage {
       try {
         await detectFullStorage(fileSystem, write);
       } catch (error) {
-        await Promise.allSettled(writtenKeys.map(k => fileSystem.deleteFile(this.getFileName(k))));
+        await Promise.allSettled(
+          writtenKeys.map(key => fileSystem.deleteFile(this.getFileName(key))),
+        );
         throw error;
       }
     });
