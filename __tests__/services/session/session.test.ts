@@ -1,3 +1,4 @@
+import { TEST_TODAY } from '../../../dev/testing/factories';
 import { flushPromises } from '../../../dev/testing/manualClock';
 import {
   createOfflineDevice,
@@ -5,6 +6,7 @@ import {
   TestDevice,
 } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
+import { DAY_MS } from '../../../src/domain/civilDates';
 import { addNote } from '../../../src/services/actions/noteActions';
 
 let practice: TestPractice;
@@ -181,20 +183,19 @@ describe('a rejected refresh token', () => {
     expect(device.session.state).toMatchObject({ status: 'signedOut', signOutReason: 'expired' });
   });
 
-  test('keeps the queue and the cache for the same nurse', async () => {
+  test('erases the cached patient data', async () => {
+    const device = await expireSession();
+
+    expect(await countStoredPatients(device)).toBe(0);
+  });
+
+  test('keeps the queue for the same nurse', async () => {
     const device = await expireSession();
 
     await device.signIn();
+    await device.sync();
 
-    expect(device.syncState).toMatchObject({ pendingCount: 1, isFirstSyncComplete: true });
-  });
-
-  test('leaves no cache behind once another nurse signs in', async () => {
-    const device = await expireSession();
-
-    await device.signIn(practice.colleague);
-
-    expect(await countStoredPatients(device)).toBe(0);
+    expect(practice.server.records.list('note')).toHaveLength(1);
   });
 });
 
@@ -240,6 +241,76 @@ describe('loss of access', () => {
     expect(practice.server.records.list('note')).toHaveLength(1);
     expect(device.session.state.status).toBe('inactive');
     expect(await countStoredPatients(device)).toBe(0);
+  });
+});
+
+describe("a locum's device, offline on her last day,", () => {
+  const LAST_MINUTE = '2027-01-12T22:59:00Z';
+  const NEXT_MORNING = '2027-01-13T07:00:00Z';
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    practice.server.records.update('practitioner', practice.nurse.id, {
+      accessEndDate: TEST_TODAY,
+    });
+    device = await createDeviceWithPendingNote();
+  });
+
+  test("closes at the practice's midnight", async () => {
+    practice.clock.setTime(LAST_MINUTE);
+    device.session.setForeground(true);
+
+    await practice.clock.advance(59_000);
+    expect(device.session.state.status).toBe('signedIn');
+    await practice.clock.advance(1000);
+    expect(device.session.state.status).toBe('inactive');
+  });
+
+  test('is erased at a later launch, without showing the round', async () => {
+    practice.clock.setTime(NEXT_MORNING);
+    await device.session.stop();
+    device.platform = { ...device.platform };
+    const statuses = new Set<string>();
+    device.session.states.subscribe(({ status }) => statuses.add(status));
+
+    await device.session.start();
+
+    expect([...statuses]).toEqual(['loading', 'inactive']);
+    expect(await countStoredPatients(device)).toBe(0);
+  });
+
+  test('still pushes her work once it has closed', async () => {
+    practice.clock.setTime(NEXT_MORNING);
+    practice.nurse.account.status = 'pushOnly';
+    await device.restart();
+
+    await device.reconnect();
+
+    expect(practice.server.records.list('note')).toHaveLength(1);
+  });
+
+  test('opens again if her access was extended meanwhile', async () => {
+    practice.clock.setTime(NEXT_MORNING);
+    await device.restart();
+    practice.server.records.update('practitioner', practice.nurse.id, { accessEndDate: null });
+    device.network.goOnline();
+
+    await device.session.refreshMembership();
+    await device.sync();
+
+    expect(await device.list('patient')).toHaveLength(1);
+  });
+
+  test('opens again if only its own clock had passed that day', async () => {
+    device.clockErrorMs = 3 * DAY_MS;
+    await device.restart();
+    expect(device.session.state.status).toBe('inactive');
+    device.network.goOnline();
+
+    await device.session.refreshMembership();
+    await device.sync();
+
+    expect(device.session.state).toMatchObject({ status: 'signedIn', today: TEST_TODAY });
   });
 });
 

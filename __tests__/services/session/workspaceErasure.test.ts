@@ -36,6 +36,16 @@ test('sent changes are deleted 7 days after a sign-out', async () => {
   expect(await device.listChanges('sent')).toEqual([]);
 });
 
+test('uploaded images outlast an expired session, which a server restore may have caused', async () => {
+  await capturePhoto(device);
+  device.practice.server.accounts.expireAllTokens();
+  await device.sync();
+
+  await restartAfterDays(30);
+
+  expect(await device.platform.fileSystem.listFileNames()).toHaveLength(1);
+});
+
 test('unsent work is uploaded however long ago its author signed out', async () => {
   device.network.goOffline();
   const id = await capturePhoto(device);

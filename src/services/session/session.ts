@@ -15,6 +15,7 @@ import {
   INITIAL_SESSION_STATE,
   type SessionState,
   type SignOutReason,
+  toPushOnlyIdentity,
 } from './sessionState';
 import { SessionStorage } from './sessionStorage';
 import { getWorkspaceAccess, Workspace, type WorkspaceDependencies } from './workspace';
@@ -203,12 +204,15 @@ export class Session {
       if (openAccess?.name !== access?.name || !openAccess?.member !== !access?.member) {
         await this.closeWorkspace();
       }
-      // After an expiry the same nurse usually signs in again, so the cache waits for her.
-      if (cachedWorkspaceName !== readableName && signOutReason !== 'expired') {
+      if (cachedWorkspaceName !== readableName) {
         await replaceCachedWorkspace(this.dependencies, storage, readableName);
       }
       if (access && !this.workspace) {
         this.setWorkspace(await Workspace.open(this.dependencies, access));
+      }
+      if (identity && this.workspace?.hasAccessEnded()) {
+        await storage.update({ identity: toPushOnlyIdentity(identity) });
+        return await this.applyStoredSession();
       }
     } catch (error) {
       this.setState({ status: 'failed', errorCode: getErrorCode(error) });
@@ -221,7 +225,13 @@ export class Session {
   private setWorkspace(workspace: Workspace): void {
     this.workspace = workspace;
     this.workspaces.emit(workspace);
-    workspace.updates.subscribe(() => this.setState(this.getMemberState()));
+    workspace.updates.subscribe(() => {
+      this.setState(this.getMemberState());
+      if (workspace.hasAccessEnded()) {
+        // A failure sets the `failed` status, from which the user retries.
+        this.mutex.runExclusive(() => this.applyStoredSession()).catch(() => {});
+      }
+    });
     workspace.setForeground(this.isForeground);
   }
 

@@ -50,3 +50,16 @@ export function getSessionStatus(identity: Identity | null): SessionStatus {
       return 'inactive';
   }
 }
+
+/** Returns what the server answers for `identity` on the day after a locum's end date. */
+export function toPushOnlyIdentity({ membership, ...identity }: Identity): Identity {
+  return {
+    ...identity,
+    membership: membership && {
+      ...membership,
+      status: 'pushOnly',
+      practice: null,
+      practitioner: null,
+    },
+  };
+}

@@ -8,13 +8,12 @@ import type { Clock } from '../clock';
 import { Database } from '../database/database';
 import { WORKSPACE_MIGRATIONS } from '../database/migrations';
 import { findRecord } from '../database/repositories/records';
-import { eraseServerRecords, pruneDatabase } from '../database/retention';
+import { pruneDatabase } from '../database/retention';
 import { Emitter } from '../emitter';
 import { PatientGeocoder } from '../geocoding/patientGeocoder';
 import type { Platform } from '../platform/platform';
 import { LiveUpdates } from '../sync/liveUpdates';
 import { SyncEngine } from '../sync/syncEngine';
-import { storedSyncProgress } from '../sync/syncProgress';
 import type { UploadQueue } from '../sync/uploadQueue';
 
 export interface WorkspaceDependencies {
@@ -46,33 +45,6 @@ export function getWorkspaceAccess(identity: Identity | null): WorkspaceAccess |
     practitionerId,
     member: status === 'active' && practice && practitioner ? { practice, practitioner } : null,
   };
-}
-
-/** Erases the cached patient data of a closed workspace. Its queues stay. */
-export async function eraseWorkspace(
-  dependencies: WorkspaceDependencies,
-  name: string,
-): Promise<void> {
-  const database = await Database.open(dependencies.platform.sqlite, name, WORKSPACE_MIGRATIONS);
-  try {
-    await database.write(async transaction => {
-      await eraseServerRecords(transaction);
-      // The checkpoint stays, so that a server restore is still noticed at the next sign-in.
-      await storedSyncProgress.update(transaction, {
-        cursor: '0',
-        isFirstSyncComplete: false,
-        lastSyncedAt: null,
-        offlineSince: null,
-      });
-    });
-    for (const queue of dependencies.createUploadQueues(name, database)) {
-      await queue.eraseCache();
-    }
-    await database.truncateLog();
-    await dependencies.platform.sharing.deleteSharedFiles();
-  } finally {
-    await database.close();
-  }
 }
 
 /** The database and the sync of one account in one practice. */
@@ -161,6 +133,15 @@ export class Workspace {
 
   getToday(): CivilDate {
     return toCivilDate(this.engine.serverClock.now(), this.getMember().practice.timeZone);
+  }
+
+  /**
+   * Tells whether a locum's last day has passed. The first sync has to end before that, so that a
+   * wrong device clock is corrected and cannot close a workspace that the server has just opened.
+   */
+  hasAccessEnded(): boolean {
+    const endDate = this.member?.practitioner.accessEndDate;
+    return !!endDate && endDate < this.getToday() && this.engine.state.isFirstSyncComplete;
   }
 
   /** The event stream and the date timer run in the foreground only. */

@@ -1,8 +1,13 @@
 import { Database } from '../database/database';
 import { WORKSPACE_MIGRATIONS } from '../database/migrations';
-import { ANSWERED_CHANGE_RETENTION_MS, deleteConfirmedWork } from '../database/retention';
+import {
+  ANSWERED_CHANGE_RETENTION_MS,
+  deleteConfirmedWork,
+  eraseServerRecords,
+} from '../database/retention';
+import { storedSyncProgress } from '../sync/syncProgress';
 import type { SessionStorage } from './sessionStorage';
-import { eraseWorkspace, type WorkspaceDependencies } from './workspace';
+import type { WorkspaceDependencies } from './workspace';
 
 /** Erases the workspace that holds patient data, and records that `nextName` now may. */
 export async function replaceCachedWorkspace(
@@ -10,7 +15,7 @@ export async function replaceCachedWorkspace(
   storage: SessionStorage,
   nextName: string | null,
 ): Promise<void> {
-  const { cachedWorkspaceName } = storage.value;
+  const { cachedWorkspaceName, signOutReason } = storage.value;
   const eraseTimesByWorkspace = { ...storage.value.eraseTimesByWorkspace };
   if (cachedWorkspaceName) {
     await eraseWorkspace(dependencies, cachedWorkspaceName);
@@ -19,7 +24,11 @@ export async function replaceCachedWorkspace(
   if (nextName) {
     delete eraseTimesByWorkspace[nextName];
   }
-  await storage.update({ cachedWorkspaceName: nextName, eraseTimesByWorkspace });
+  // A server restore expires every session, and the confirmed work may then be the only copy.
+  // Its retention period therefore starts only at the next sign-in.
+  if (signOutReason !== 'expired') {
+    await storage.update({ cachedWorkspaceName: nextName, eraseTimesByWorkspace });
+  }
 }
 
 /**
@@ -44,5 +53,29 @@ export async function pruneErasedWorkspaces(
       delete eraseTimesByWorkspace[name];
       await storage.update({ eraseTimesByWorkspace });
     }
+  }
+}
+
+/** Erases the cached patient data of a closed workspace. Its queues stay. */
+async function eraseWorkspace(dependencies: WorkspaceDependencies, name: string): Promise<void> {
+  const database = await Database.open(dependencies.platform.sqlite, name, WORKSPACE_MIGRATIONS);
+  try {
+    await database.write(async transaction => {
+      await eraseServerRecords(transaction);
+      // The checkpoint stays, so that a server restore is still noticed at the next sign-in.
+      await storedSyncProgress.update(transaction, {
+        cursor: '0',
+        isFirstSyncComplete: false,
+        lastSyncedAt: null,
+        offlineSince: null,
+      });
+    });
+    for (const queue of dependencies.createUploadQueues(name, database)) {
+      await queue.eraseCache();
+    }
+    await database.truncateLog();
+    await dependencies.platform.sharing.deleteSharedFiles();
+  } finally {
+    await database.close();
   }
 }
