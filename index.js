@@ -1,6 +1,5 @@
-// Hermes has neither crypto.getRandomValues (uuid) nor Intl.PluralRules (i18next).
+// Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
-import 'intl-pluralrules';
 
 import { AppRegistry } from 'react-native';
 

@@ -47,6 +47,13 @@ describe.each([
   });
 });
 
+test('an engine that numbers the first hour of the day 24 gives the same civil time', () => {
+  const formatter = { format: () => '01/13/2027, 24:30' } as Intl.DateTimeFormat;
+  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce(formatter);
+
+  expect(toCivilTime('2027-01-12T21:30:00.000Z', 'Indian/Mayotte')).toBe('00:30');
+});
+
 test.each([
   ['2027-03-28', 1, '2027-03-29'],
   ['2027-10-31', 1, '2027-11-01'],

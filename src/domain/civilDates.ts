@@ -30,7 +30,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 function formatLocalDateTime(instant: Instant | number, timeZone: string): string {
   const text = getFormatter(timeZone).format(new Date(instant));
   const [month, day, year, hour, minute] = text.match(/\d+/g) ?? [];
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Hermes on Android asks ICU for the hours 1 to 24, whatever the `hourCycle`.
+  return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 function getUtcOffsetMs(timeMs: number, timeZone: string): number {

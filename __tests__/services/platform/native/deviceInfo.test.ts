@@ -17,6 +17,18 @@ test('lists the languages in order of preference', () => {
   expect(getDeviceInfo().languageTags).toEqual(['br-FR', 'fr-FR']);
 });
 
+test('follows a change of language', () => {
+  const deviceInfo = getDeviceInfo();
+
+  jest
+    .mocked(getLocales)
+    .mockReturnValue([
+      { languageCode: 'en', countryCode: 'GB', languageTag: 'en-GB', isRTL: false },
+    ]);
+
+  expect(deviceInfo.languageTags).toEqual(['en-GB']);
+});
+
 test('names an iOS phone "iPhone"', () => {
   expect(getDeviceInfo().name).toBe('iPhone');
 });

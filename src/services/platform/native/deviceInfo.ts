@@ -11,5 +11,11 @@ function getDeviceName(): string {
 }
 
 export function getDeviceInfo(): DeviceInfo {
-  return { name: getDeviceName(), languageTags: getLocales().map(locale => locale.languageTag) };
+  return {
+    name: getDeviceName(),
+    // After a change of language, Android mounts the app again in the same JavaScript runtime.
+    get languageTags() {
+      return getLocales().map(locale => locale.languageTag);
+    },
+  };
 }
