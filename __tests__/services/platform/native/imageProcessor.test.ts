@@ -34,3 +34,12 @@ test('crops between two corners', async () => {
   expect(uri).toBe('file:///crop.jpg');
   expect(cropAsync).toHaveBeenCalledWith(1, 2, 30, 40);
 });
+
+test('gives the crop library a path, since it takes no URI', async () => {
+  const cropAsync = async () => ({ saveToTemporaryFileAsync: async () => '/crop.jpg' });
+  jest.mocked(Images.loadFromFileAsync).mockResolvedValue({ cropAsync } as unknown as Image);
+
+  await imageProcessor.crop('file:///my%20cache/in.jpg', { left: 0, top: 0, right: 1, bottom: 1 });
+
+  expect(Images.loadFromFileAsync).toHaveBeenLastCalledWith('/my cache/in.jpg');
+});

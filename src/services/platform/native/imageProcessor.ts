@@ -24,7 +24,8 @@ export const imageProcessor: ImageProcessor = {
   },
 
   async crop(uri, { left, top, right, bottom }) {
-    const source = await Images.loadFromFileAsync(uri);
+    const path = decodeURIComponent(uri.replace(/^file:\/\//, ''));
+    const source = await Images.loadFromFileAsync(path);
     const cropped = await source.cropAsync(left, top, right, bottom);
     return `file://${await cropped.saveToTemporaryFileAsync('jpg', CROP_QUALITY)}`;
   },

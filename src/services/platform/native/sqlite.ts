@@ -6,10 +6,6 @@ import type { Sqlite, SqlValue } from '../sqlite';
 export const sqlite: Sqlite = {
   async open(name) {
     const connection = open({ name });
-    await connection.executeAsync('PRAGMA journal_mode = WAL');
-    // The library's default in WAL mode, NORMAL, can lose the last commits when the battery dies.
-    await connection.executeAsync('PRAGMA synchronous = FULL');
-
     return {
       async execute(sql, parameters) {
         const result = await connection.executeAsync<Record<string, SqlValue>>(sql, [
