@@ -205,3 +205,14 @@ test('offline, the members are not shown as if they were current', async () => {
   expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
   expect(screen.queryByText('K7M4 X9HA')).toBeNull();
 });
+
+test('a deleted account can be handed over, and not invited', async () => {
+  const practitioner = buildPractitioner({ displayName: 'Nora Petit', authSubject: null });
+  members.push({ practitioner, status: 'accountDeleted', upcomingVisitCount: 3 });
+  await openMembers();
+
+  await press(/^Nora Petit/);
+
+  expect(await screen.findByRole('button', { name: /^Hand over/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /invit/i })).not.toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
 import pytest
+from sqlmodel import select
 
 from tests import factories
 from tests.accounts.requests import get_membership, join_practice, sign_in
 from tests.changes import pull_record
 from tests.fixtures.accounts import PASSWORD, create_account
 from tests.responses import get_error
+from tournelle.sync.models import ChangeLogEntry
 
 pytestmark = pytest.mark.usefixtures("inbox")
 
@@ -47,6 +49,54 @@ def test_deletion_erases_the_contact_details(session, coordinator_client, nurse,
 
     record = pull_record(coordinator_client, "practitioners", nurse)
     assert (record["email"], record["phone"], record["active"]) == ("", None, False)
+
+
+@pytest.mark.parametrize("is_deleted", [False, True])
+def test_change_log_holds_the_contact_details_until_the_deletion(
+    session, nurse, nurse_client, is_deleted
+):
+    contact_details = [nurse.email, "+33639981234", "+33639985678"]
+    for phone in contact_details[1:]:
+        nurse_client.patch("/practices/profile", json={"phone": phone})
+    if is_deleted:
+        delete_account(nurse_client)
+
+    log_text = str(session.exec(select(ChangeLogEntry.old_values, ChangeLogEntry.new_values)).all())
+    assert [detail not in log_text for detail in contact_details] == [is_deleted] * 3
+
+
+def test_deleted_account_with_upcoming_visits_is_listed_as_such(
+    session, coordinator_client, nurse, nurse_client, patient
+):
+    factories.create_visit(session, patient, nurse)
+    delete_account(nurse_client)
+
+    members = coordinator_client.get("/practices/members").json()["members"]
+    assert [member["status"] for member in members] == ["active", "accountDeleted"]
+
+
+def test_nobody_is_invited_into_the_row_of_a_deleted_account(
+    session, coordinator_client, nurse, nurse_client
+):
+    delete_account(nurse_client)
+    invitation = {
+        "email": "nora@example.com",
+        "displayName": "Nora",
+        "practitionerId": str(nurse.id),
+    }
+
+    response = coordinator_client.post("/practices/invitations", json=invitation)
+
+    assert get_error(response) == (409, "record_deleted")
+    assert factories.reload_row(session, nurse).display_name == "Léa Martin"
+
+
+def test_deleted_account_cannot_be_reactivated(coordinator_client, nurse, nurse_client):
+    delete_account(nurse_client)
+
+    response = coordinator_client.post(f"/practices/members/{nurse.id}/activate")
+
+    assert get_error(response) == (409, "record_deleted")
 
 
 def test_new_account_of_the_same_address_needs_approval(

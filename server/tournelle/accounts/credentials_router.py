@@ -7,7 +7,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from tournelle.accounts import service
+from tournelle.accounts import deletion, service
 from tournelle.accounts.dependencies import CurrentAccount
 from tournelle.accounts.email_codes import build_code_error, redeem_code
 from tournelle.accounts.models import CodePurpose
@@ -25,7 +25,6 @@ from tournelle.accounts.sessions import start_session
 from tournelle.accounts.tasks import send_code
 from tournelle.database import DatabaseSession
 from tournelle.mail.tasks import enqueue_task
-from tournelle.practices.members import remove_account_from_practices
 from tournelle.rate_limits import ClientAddress, limit_calls, limit_failures
 
 router = APIRouter(prefix="/auth", tags=["accounts"])
@@ -101,8 +100,7 @@ def delete_account(
     """Delete the account and revoke its devices. Care records keep their author's name."""
     with limit_failures(build_password_quota(caller.account.email)):
         service.confirm_password(caller.account, body.password)
-    remove_account_from_practices(session, account=caller.account)
-    session.delete(caller.account)
+    deletion.delete_account(session, account=caller.account)
     session.commit()
 
 

@@ -9,6 +9,7 @@ from sqlmodel import col
 from tournelle.accounts.models import Invitation
 from tournelle.errors import ConflictError, ErrorCode, NotFoundError
 from tournelle.practices.models import Practitioner
+from tournelle.practices.service import check_account_not_deleted
 from tournelle.sync.authorship import Author
 from tournelle.sync.base import Values
 from tournelle.sync.writer import Writer
@@ -33,6 +34,7 @@ def invite_member(
         "active": True,
     }
     if practitioner := _find_invitee(writer, email, practitioner_id):
+        check_account_not_deleted(practitioner)
         writer.update_row(practitioner, values, author=author)
     else:
         practitioner = Practitioner(practice_id=writer.practice_id, **values)

@@ -55,6 +55,8 @@ def _get_member_status(
     invitation: Invitation | None,
     join_request: JoinRequest | None,
 ) -> MemberStatus:
+    if practitioner.account_deleted_at:
+        return MemberStatus.ACCOUNT_DELETED
     if practitioner.active and practitioner.auth_subject is None:
         return MemberStatus.INVITED if invitation else MemberStatus.NOT_INVITED
     has_join_request = join_request is not None

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, select
 
 from tournelle.accounts.access import MembershipStatus
 from tournelle.accounts.models import Account, JoinRequest
@@ -11,10 +11,14 @@ from tournelle.errors import ConflictError, ErrorCode, InvalidInputError, NotFou
 from tournelle.practices.handover import hand_over_work
 from tournelle.practices.invitations import cancel_invitation
 from tournelle.practices.models import Practitioner
-from tournelle.practices.service import read_membership_status, remove_join_request
+from tournelle.practices.service import (
+    check_account_not_deleted,
+    read_membership_status,
+    remove_join_request,
+)
 from tournelle.sync.authorship import Author
 from tournelle.sync.base import Values
-from tournelle.sync.writer import Writer, open_writer
+from tournelle.sync.writer import Writer
 
 
 def get_practitioner(writer: Writer, practitioner_id: UUID) -> Practitioner:
@@ -42,6 +46,7 @@ def update_member(
 
 def activate_member(writer: Writer, practitioner: Practitioner, *, author: Author) -> bool:
     """Approve a join request or reactivate a member. Return whether a request was approved."""
+    check_account_not_deleted(practitioner)
     join_request = writer.session.get(JoinRequest, practitioner.id)
     if join_request:
         writer.session.delete(join_request)
@@ -76,34 +81,6 @@ def hand_over_member(
         message = f"successorId {successor_id} is not active"
         raise InvalidInputError(ErrorCode.PRACTITIONER_INACTIVE, message)
     hand_over_work(writer, source=practitioner, successor=successor, today=today, author=author)
-
-
-def remove_account_from_practices(session: Session, *, account: Account) -> None:
-    """Deactivate the account's practitioners and erase their contact details, but not their name.
-
-    The last coordinator can leave only if no colleague remains.
-    """
-    values = {"active": False, "can_plan": False, "auth_subject": None, "email": "", "phone": None}
-    session.refresh(account, with_for_update=True)
-    statement = select(Practitioner).where(Practitioner.auth_subject == str(account.id))
-    for listed in session.exec(statement.order_by(col(Practitioner.practice_id))).all():
-        author = Author(practitioner_id=listed.id)
-        with open_writer(session, practice_id=listed.practice_id) as writer:
-            practitioners = writer.find_rows(Practitioner)
-            practitioner = next(row for row in practitioners if row.id == listed.id)
-            if any(row is not practitioner and _has_access(session, row) for row in practitioners):
-                update_member(writer, practitioner, values, author=author)
-            else:
-                writer.update_row(practitioner, values, author=author)
-                # Nobody would supervise the access that these invitations give.
-                for row in practitioners:
-                    cancel_invitation(writer, row)
-            remove_join_request(writer, practitioner, author=author)
-
-
-def _has_access(session: Session, practitioner: Practitioner) -> bool:
-    status = read_membership_status(session, practitioner)
-    return practitioner.auth_subject is not None and status is MembershipStatus.ACTIVE
 
 
 def _is_current_membership(session: Session, practitioner: Practitioner) -> bool:

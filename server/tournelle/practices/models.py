@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 
 from sqlalchemy import PrimaryKeyConstraint, UniqueConstraint
@@ -44,3 +44,5 @@ class Practitioner(PracticeRow, table=True):
     email: str
     phone: str | None = None
     access_end_date: date | None = None
+    # Server only. Once it is set, the row only names the author of past care.
+    account_deleted_at: datetime | None = None

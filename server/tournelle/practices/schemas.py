@@ -105,6 +105,7 @@ class MemberStatus(StrEnum):
     AWAITING_APPROVAL = "awaitingApproval"
     ACCESS_ENDED = "accessEnded"
     INACTIVE = "inactive"
+    ACCOUNT_DELETED = "accountDeleted"
 
 
 class MemberSummary(ApiModel):

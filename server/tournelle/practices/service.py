@@ -143,3 +143,10 @@ def _build_practitioner(
         active=active,
         can_plan=can_plan,
     )
+
+
+def check_account_not_deleted(practitioner: Practitioner) -> None:
+    """Whoever took over the row of a deleted account would become the author of its care."""
+    if practitioner.account_deleted_at:
+        message = f"The account of practitioner {practitioner.id} is deleted"
+        raise ConflictError(ErrorCode.RECORD_DELETED, message)

@@ -24,6 +24,7 @@ export const members = {
     awaitingApproval: 'Waiting',
     accessEnded: 'Access ended',
     inactive: 'Inactive',
+    accountDeleted: 'Account deleted',
   },
   review: {
     title: 'Check who has access',

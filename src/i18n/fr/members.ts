@@ -26,6 +26,7 @@ export const members: typeof english = {
     awaitingApproval: 'En attente',
     accessEnded: 'Accès terminé',
     inactive: 'Inactif',
+    accountDeleted: 'Compte supprimé',
   },
   review: {
     title: 'Vérifiez les accès',

@@ -10,6 +10,7 @@ import { useOutcomeToast } from '../../components/account/useOutcomeToast';
 import { Card, Divider, ListRow } from '../../components/common';
 import { type MemberSummary, useActivateMemberMutation } from '../../store/queries/memberQueries';
 import type { DeactivationType } from './DeactivationSheet';
+import { DEACTIVATED_STATUSES, FORMER_STATUSES } from './memberStatus';
 
 interface Props {
   member: MemberSummary;
@@ -32,14 +33,14 @@ export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
       icon: faMobileScreen,
       onPress: () => navigation.navigate('Devices', { practitionerId }),
     });
-  } else {
+  } else if (status !== 'accountDeleted') {
     rows.push({
       title: t(status === 'invited' ? 'members.invite.again' : 'members.invite.listed'),
       icon: faPaperPlane,
       onPress: () => navigation.navigate('InviteMember', { practitionerId }),
     });
   }
-  if (count > 0 && (status === 'inactive' || status === 'accessEnded')) {
+  if (count > 0 && FORMER_STATUSES.includes(status)) {
     rows.push({
       title: t('members.handOver.action'),
       subtitle: t('members.uncoveredVisits', { count }),
@@ -47,7 +48,7 @@ export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
       onPress: () => onDeactivate('handOver'),
     });
   }
-  if (status !== 'inactive') {
+  if (!DEACTIVATED_STATUSES.includes(status)) {
     const type = status === 'invited' ? 'cancelInvitation' : 'deactivate';
     rows.push({
       title: t(`members.${type}.action`),

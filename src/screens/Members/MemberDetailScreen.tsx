@@ -23,6 +23,7 @@ import { type Access, AccessCard } from './AccessCard';
 import { DeactivationSheet, type DeactivationType } from './DeactivationSheet';
 import { MemberActionsCard } from './MemberActionsCard';
 import { MemberStatusTag } from './MemberStatusTag';
+import { DEACTIVATED_STATUSES } from './memberStatus';
 
 export function MemberDetailScreen({
   navigation,
@@ -49,7 +50,7 @@ export function MemberDetailScreen({
       {member ? (
         <>
           <IdentityCard member={member} />
-          {member.status !== 'inactive' && <MemberAccess member={member} />}
+          {!DEACTIVATED_STATUSES.includes(member.status) && <MemberAccess member={member} />}
           <MemberActionsCard member={member} onDeactivate={setDeactivationType} />
         </>
       ) : (

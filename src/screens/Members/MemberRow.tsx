@@ -6,6 +6,7 @@ import { Avatar, ListRow } from '../../components/common';
 import { useMembership } from '../../store/hooks';
 import type { MemberSummary } from '../../store/queries/memberQueries';
 import { MemberStatusTag } from './MemberStatusTag';
+import { FORMER_STATUSES } from './memberStatus';
 
 export function MemberRow({ member }: { member: MemberSummary }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function MemberRow({ member }: { member: MemberSummary }): ReactNode {
   const name = practitioner.displayName;
   const isSelf = useMembership().practitioner.id === practitioner.id;
   const roleDescription = useRoleDescription(practitioner);
-  const hasUncoveredVisits = count > 0 && (status === 'inactive' || status === 'accessEnded');
+  const hasUncoveredVisits = count > 0 && FORMER_STATUSES.includes(status);
   return (
     <ListRow
       title={isSelf ? t('common.selfName', { name }) : name}

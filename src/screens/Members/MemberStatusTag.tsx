@@ -12,6 +12,7 @@ const TONES: Record<MemberSummary['status'], Tone> = {
   awaitingApproval: 'warning',
   accessEnded: 'neutral',
   inactive: 'neutral',
+  accountDeleted: 'neutral',
 };
 
 export function MemberStatusTag({ status }: Pick<MemberSummary, 'status'>): ReactNode {

@@ -18,6 +18,7 @@ import { JoinRequestCard } from './JoinRequestCard';
 import { MemberReviewNotice } from './MemberReviewNotice';
 import { MemberRow } from './MemberRow';
 import { PracticeCodeCard } from './PracticeCodeCard';
+import { FORMER_STATUSES } from './memberStatus';
 
 export function MembersScreen({ navigation }: RootScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +62,7 @@ export function MembersScreen({ navigation }: RootScreenProps<'Members'>): React
         members={selectMembers('active', 'invited', 'notInvited')}
       />
       <PracticeCodeCard joinCode={memberList.joinCode} />
-      <MemberGroup title={t('members.former')} members={selectMembers('accessEnded', 'inactive')} />
+      <MemberGroup title={t('members.former')} members={selectMembers(...FORMER_STATUSES)} />
     </Screen>
   );
 }
