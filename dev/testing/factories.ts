@@ -113,6 +113,7 @@ export function buildVisit(fields: Partial<Visit> = {}): Visit {
     isLateEntry: false,
     seriesId: null,
     externalRef: null,
+    comment: null,
     exportState: 'pending',
     ...fields,
   };

@@ -30,6 +30,13 @@ async function chooseMenuAction(name: string) {
   await press(name);
 }
 
+test('the comment imported from the practice software is shown', async () => {
+  practice.addVisit({ comment: 'The neighbour has the key.' });
+  await openVisit();
+
+  expect(screen.getByText('The neighbour has the key.')).toBeOnTheScreen();
+});
+
 describe('contact', () => {
   test('the phone button dials the patient', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);

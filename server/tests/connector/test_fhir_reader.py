@@ -161,3 +161,9 @@ def test_a_proposed_appointment_is_not_a_visit():
     rows = read_content(build_appointment(status="proposed"))
 
     assert (rows.visits, list_codes(rows.rejections)) == ([], ["unconfirmed_visit"])
+
+
+def test_an_appointment_that_is_both_booked_and_cancelled_is_rejected():
+    rows = read_content([build_appointment(), build_appointment(status="cancelled")])
+
+    assert (rows.visits, list_codes(rows.rejections)) == ([], ["contradictory_rows"] * 2)

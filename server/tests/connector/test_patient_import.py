@@ -124,3 +124,9 @@ def test_an_imported_practitioner_gets_no_access(session, run_import):
 
     [practitioner] = list_rows(session, Practitioner)
     assert (practitioner.display_name, practitioner.active) == ("Paul Faure", False)
+
+
+def test_a_birth_date_in_the_future_is_rejected(run_import):
+    [rejection] = run_import(build_patient(birthDate="2138-11-02")).rejections
+
+    assert (rejection.code, rejection.field) == ("invalid_value", "birthDate")

@@ -3,6 +3,7 @@
 import pytest
 
 from tests.connector.samples import read_content
+from tournelle.connector.readers.rows import ClosedVisitRow
 
 
 def test_the_birth_name_is_read_where_the_usual_name_is_empty():
@@ -41,7 +42,7 @@ def test_a_deceased_status_beside_care_applies_to_the_patient():
 def test_a_cancelled_column_closes_the_visit():
     [visit] = read_content("Dossier;Date;Heure;Annulé\nP1;12/01/2027;8h;oui").visits
 
-    assert visit.is_closed
+    assert isinstance(visit, ClosedVisitRow)
 
 
 @pytest.mark.parametrize(
@@ -65,6 +66,6 @@ def test_care_that_starts_at_midnight_is_not_a_visit():
 
 
 def test_a_known_column_that_the_table_does_not_use_is_listed():
-    rows = read_content("Dossier;Date;Heure;Consignes\nP1;12/01/2027;8h;À jeun")
+    rows = read_content("Dossier;Date;Heure;Cotation\nP1;12/01/2027;8h;AMI 1")
 
-    assert rows.ignored_columns == ["Consignes"]
+    assert rows.ignored_columns == ["Cotation"]

@@ -3,6 +3,7 @@ import datetime as dt
 import pytest
 
 from tests import factories
+from tests.changes import build_update, push_change
 from tests.connector.samples import (
     PATIENTS_CSV,
     build_appointment,
@@ -12,6 +13,7 @@ from tests.connector.samples import (
     list_codes,
     list_rows,
 )
+from tournelle.clock import format_instant, get_current_time
 from tournelle.connector.imports import base
 from tournelle.patients.models import CarePlanItem, Patient
 from tournelle.sync.authorship import Author
@@ -119,6 +121,17 @@ def test_a_name_that_two_practitioners_share_is_rejected(session, practice, run_
     assert list_codes(report.rejections) == ["ambiguous_practitioner"]
 
 
+def test_a_name_shared_with_a_deleted_account_is_the_current_member(
+    session, practice, run_import, nurse
+):
+    factories.create_practitioner(
+        session, practice, display_name="Léa Martin", account_deleted_at=get_current_time()
+    )
+    run_import(build_schedule(VISIT_LINE))
+
+    assert list_rows(session, Visit)[0].practitioner_id == nurse.id
+
+
 def test_a_visit_moved_in_the_software_moves(session, run_import, visit):
     run_import(build_schedule(VISIT_LINE.replace("8h30", "9h")))
 
@@ -162,6 +175,61 @@ def test_only_an_open_status_restores_a_visit_cancelled_in_the_software(
     run_import(build_schedule(f"{VISIT_LINE};{status}"))
 
     assert factories.reload_row(session, visit).status == expected
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(build_schedule("V1;P1;;;;;Annulé"), id="spreadsheet"),
+        pytest.param(
+            build_appointment(
+                id="V1",
+                status="cancelled",
+                start=None,
+                end=None,
+                participant=[{"actor": {"type": "Patient", "identifier": {"value": "P1"}}}],
+            ),
+            id="FHIR",
+        ),
+    ],
+)
+def test_a_cancellation_needs_no_date(session, run_import, visit, content):
+    run_import(content)
+
+    assert factories.reload_row(session, visit).status == VisitStatus.CANCELLED
+
+
+def test_the_cancellation_of_an_unknown_visit_is_ignored(session, run_import):
+    report = run_import(build_schedule("V1;P1;;;;;Annulé"))
+
+    assert (report.rejections, list_rows(session, Visit)) == ([], [])
+
+
+@pytest.fixture
+def paused_visit(session, visit, nurse_client):
+    """The visit, withdrawn by a pause that ends on its date."""
+    [patient] = list_rows(session, Patient)
+    now = format_instant(get_current_time())
+    push_change(
+        nurse_client, build_update(patient, now, pauseStartDate=visit.date, pauseEndDate=visit.date)
+    )
+    return visit
+
+
+@pytest.mark.parametrize(("day", "is_restored"), [("12", False), ("13", True)])
+def test_a_paused_visit_returns_if_the_software_moves_it_past_the_pause(
+    session, run_import, paused_visit, day, is_restored
+):
+    report = run_import(build_schedule(VISIT_LINE.replace("12/01", f"{day}/01")))
+
+    assert report.rejections == []
+    assert (factories.reload_row(session, paused_visit).deleted_at is None) == is_restored
+
+
+def test_a_visit_cancelled_during_a_pause_is_no_longer_planned(session, run_import, paused_visit):
+    run_import(build_schedule(f"{VISIT_LINE};Annulé"))
+
+    assert factories.reload_row(session, paused_visit).status == VisitStatus.CANCELLED
 
 
 def test_a_deceased_patient_loses_her_upcoming_visits(session, run_import, visit):

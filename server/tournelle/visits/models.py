@@ -73,6 +73,8 @@ class Visit(PracticeRow, table=True):
     is_late_entry: bool = False
     series_id: UUID | None = None
     external_ref: str | None = None
+    # Written by the practice software only.
+    comment: str | None = None
     export_state: ExportState = Field(
         default=ExportState.PENDING, sa_type=build_enum_type(ExportState)
     )

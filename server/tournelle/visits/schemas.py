@@ -46,6 +46,7 @@ class VisitRecord(SyncedRecord):
     is_late_entry: bool
     series_id: UUID | None
     external_ref: str | None
+    comment: str | None = Field(description="The comment imported from the practice software.")
     export_state: ExportState
 
 

@@ -40,6 +40,7 @@ export const visit = {
     missed: 'This visit was not recorded on its day.',
     unfinished: 'This visit was started {{time}} and never completed.',
   },
+  softwareComment: 'From the practice software',
   care: {
     title: 'Care',
     empty: 'No care is listed for this visit.',

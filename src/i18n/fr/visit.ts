@@ -42,6 +42,7 @@ export const visit: typeof english = {
     missed: 'Ce passage n’a pas été noté fait le jour même.',
     unfinished: 'Ce passage a été démarré {{time}} et jamais terminé.',
   },
+  softwareComment: 'Commentaire du logiciel',
   care: {
     title: 'Soins',
     empty: 'Aucun soin n’est indiqué pour ce passage.',

@@ -10,6 +10,7 @@ import { useMembership } from '../../store/hooks';
 import { useGetVisitDetailQuery } from '../../store/queries/visitQueries';
 import { useToday } from '../../store/useToday';
 import { CareSection } from './CareSection';
+import { CommentSection } from './CommentSection';
 import { HighlightedNotesSection, LatestNotesSection } from './NoteSections';
 import { PatientSection } from './PatientSection';
 import { getPrimaryAction, PrimaryActionButton } from './PrimaryActionButton';
@@ -55,6 +56,7 @@ export function VisitDetailView({ visitId }: { visitId: string }): ReactNode {
       <ProgressSection detail={detail} />
       <PatientSection detail={detail} />
       <HighlightedNotesSection detail={detail} />
+      <CommentSection detail={detail} />
       <CareSection
         detail={detail}
         isEditable={primaryAction === 'complete' || primaryAction === 'recordLateEntry'}

@@ -10,6 +10,7 @@ export const NEW_VISIT_FIELDS = {
   performedCare: null,
   isLateEntry: false,
   externalRef: null,
+  comment: null,
   exportState: 'pending',
 } as const satisfies Partial<Visit>;
 

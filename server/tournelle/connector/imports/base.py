@@ -25,6 +25,7 @@ from tournelle.sync.writer import Writer
 
 # Each batch locks the practice, so its size bounds how long a device's push waits.
 BATCH_SIZE = 500
+MAX_REFERENCE_LENGTH = 200
 
 FIELDS_BY_COLUMN = {
     "last_name": ImportField.LAST_NAME,
@@ -78,6 +79,11 @@ class _Link:
 
 def drop_missing_values(values: Values) -> Values:
     return {name: value for name, value in values.items() if value is not None}
+
+
+def check_length(text: str, max_length: int, field: ImportField) -> None:
+    if len(text) > max_length:
+        raise RecordError(ProblemCode.INVALID_VALUE, field, text)
 
 
 def validate_values(schema: type[ChangedFields], values: Values) -> None:

@@ -5,9 +5,11 @@ from uuid import UUID
 from sqlmodel import select
 
 from tournelle.connector.imports.base import (
+    MAX_REFERENCE_LENGTH,
     Importer,
     ImportRun,
     Outcome,
+    check_length,
     drop_missing_values,
     validate_values,
 )
@@ -21,7 +23,6 @@ from tournelle.sync.authorship import Author
 from tournelle.sync.base import Values
 from tournelle.sync.writer import Writer, get_column_values
 
-MAX_REFERENCE_LENGTH = 200
 IMPORTED_COLUMNS = (
     "last_name",
     "first_name",
@@ -82,8 +83,9 @@ class PatientImporter(Importer[PatientRow, Patient]):
         return self._ids_by_key.get(normalize_key(row.external_ref)) or super().get_record_id(row)
 
     def import_row(self, writer: Writer, row: PatientRow, record_id: UUID) -> Outcome:
-        if len(row.external_ref) > MAX_REFERENCE_LENGTH:
-            raise RecordError(ProblemCode.INVALID_VALUE, ImportField.PATIENT, row.external_ref)
+        check_length(row.external_ref, MAX_REFERENCE_LENGTH, ImportField.PATIENT)
+        if row.birth_date and row.birth_date > self.run.context.today:
+            raise RecordError(ProblemCode.INVALID_VALUE, ImportField.BIRTH_DATE, row.birth_date)
         values = drop_missing_values({name: getattr(row, name) for name in IMPORTED_COLUMNS})
         if row.contacts:
             values["contacts"] = [asdict(contact) for contact in row.contacts]

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from tournelle.connector.imports.base import Importer, ImportRun, Outcome
+from tournelle.connector.imports.base import Importer, ImportRun, Outcome, check_length
 from tournelle.connector.problems import ImportField, ProblemCode, RecordError
 from tournelle.connector.readers.rows import PractitionerRow
 from tournelle.connector.readers.text import fold_text, normalize_key
@@ -12,6 +12,7 @@ from tournelle.practices.models import Practitioner
 from tournelle.sync.writer import Writer
 
 MAX_NAME_LENGTH = 200
+MAX_EMAIL_LENGTH = 254
 
 
 @dataclass(frozen=True, slots=True)
@@ -20,6 +21,7 @@ class KnownPractitioner:
     display_name: str
     email: str
     is_active: bool
+    is_account_deleted: bool
 
 
 @lru_cache(maxsize=256)
@@ -61,8 +63,8 @@ class PractitionerImporter(Importer[PractitionerRow, Practitioner]):
         return match.id if match else super().get_record_id(row)
 
     def import_row(self, writer: Writer, row: PractitionerRow, record_id: UUID) -> Outcome:
-        if len(row.display_name) > MAX_NAME_LENGTH:
-            raise RecordError(ProblemCode.INVALID_VALUE, ImportField.LAST_NAME, row.display_name)
+        check_length(row.display_name, MAX_NAME_LENGTH, ImportField.LAST_NAME)
+        check_length(row.email or "", MAX_EMAIL_LENGTH, ImportField.PRACTITIONER)
         row.aliases = (*row.aliases, normalize_key(row.external_ref))
         exists = writer.get_row(Practitioner, record_id) is not None
         if not exists and (namesake := self._find_by_name(row.display_name)):
@@ -102,6 +104,8 @@ class PractitionerImporter(Importer[PractitionerRow, Practitioner]):
             for member in self._practitioners.values()
             if _sort_name_words(member.display_name) == words
         ]
+        # A nurse who returns with a new account has two rows of the same name.
+        matches = [member for member in matches if not member.is_account_deleted] or matches[:1]
         if len(matches) > 1:
             raise RecordError(ProblemCode.AMBIGUOUS_PRACTITIONER, ImportField.PRACTITIONER, name)
         return matches[0] if matches else None
@@ -112,4 +116,5 @@ class PractitionerImporter(Importer[PractitionerRow, Practitioner]):
             practitioner.display_name,
             practitioner.email.lower(),
             practitioner.active,
+            practitioner.account_deleted_at is not None,
         )

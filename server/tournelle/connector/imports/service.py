@@ -12,7 +12,7 @@ from tournelle.connector.imports.report import ImportReport, describe_first_prob
 from tournelle.connector.imports.visits import VisitImporter
 from tournelle.connector.models import lock_connector
 from tournelle.connector.readers.files import read_file
-from tournelle.connector.readers.rows import ReadContext
+from tournelle.connector.readers.rows import ReadContext, VisitRow
 from tournelle.practices.models import Practice
 from tournelle.sync.authorship import Author
 
@@ -28,7 +28,7 @@ def import_file(
     context = ReadContext(ZoneInfo(practice.time_zone), practice.phone_region, today)
     session.commit()
     rows = read_file(content, context)
-    rows.visits.sort(key=lambda row: (row.date, row.time))
+    rows.visits.sort(key=lambda row: (row.date, row.time) if isinstance(row, VisitRow) else ())
 
     run = ImportRun(session, practice_id, context, rows, is_dry_run, Author())
     patients = PatientImporter(run)

@@ -7,9 +7,11 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from tournelle.connector.imports.base import (
+    MAX_REFERENCE_LENGTH,
     Importer,
     ImportRun,
     Outcome,
+    check_length,
     drop_missing_values,
     validate_values,
 )
@@ -17,7 +19,8 @@ from tournelle.connector.imports.care_plans import CarePlanImporter
 from tournelle.connector.imports.patients import KnownPatient, PatientImporter
 from tournelle.connector.imports.practitioners import PractitionerImporter
 from tournelle.connector.problems import ImportField, ProblemCode, RecordError
-from tournelle.connector.readers.rows import VisitRow
+from tournelle.connector.readers.rows import ClosedVisitRow, VisitRow
+from tournelle.series.planner import is_withdrawn
 from tournelle.sync.authorship import get_last_write
 from tournelle.sync.base import Values
 from tournelle.sync.writer import Writer
@@ -27,6 +30,7 @@ from tournelle.visits.rules import EARLIEST_TIME, LATEST_TIME
 from tournelle.visits.schemas import MAX_DURATION_MIN, MIN_DURATION_MIN, VisitFields
 
 DEFAULT_DURATION_MIN = 15
+MAX_COMMENT_LENGTH = 2000
 IMPORTED_COLUMNS = (
     "practitioner_id",
     "date",
@@ -34,6 +38,7 @@ IMPORTED_COLUMNS = (
     "duration_min",
     "care_items",
     "care_plan_item_ids",
+    "comment",
 )
 
 
@@ -44,10 +49,11 @@ def _get_current_values(visit: Visit) -> Values:
 def _is_closed_in_app(visit: Visit) -> bool:
     last_write = get_last_write(visit, "status")
     is_by_practitioner = bool(last_write and last_write.author.practitioner_id)
-    return bool(visit.deleted_at) or (visit.status == VisitStatus.CANCELLED and is_by_practitioner)
+    is_deleted = visit.deleted_at is not None and not is_withdrawn(visit)
+    return is_deleted or (visit.status == VisitStatus.CANCELLED and is_by_practitioner)
 
 
-class VisitImporter(Importer[VisitRow, Visit]):
+class VisitImporter(Importer[VisitRow | ClosedVisitRow, Visit]):
     model = Visit
     column_groups: ClassVar = {"time": "date", "care_plan_item_ids": "care_items"}
 
@@ -68,13 +74,13 @@ class VisitImporter(Importer[VisitRow, Visit]):
         # The time of a planned visit that the file does not have, by patient and date.
         self._other_times: dict[tuple[UUID, dt.date], str] = {}
 
-    def prepare_batch(self, rows: Sequence[VisitRow]) -> None:
+    def prepare_batch(self, rows: Sequence[VisitRow | ClosedVisitRow]) -> None:
         self._rounds.clear()
         self._other_times.clear()
         names = ("id", "patient_id", "practitioner_id", "date", "time", "order", "status")
         statement = select(*(getattr(Visit, name) for name in names)).where(
             Visit.practice_id == self.run.practice_id,
-            col(Visit.date).in_({row.date for row in rows}),
+            col(Visit.date).in_({row.date for row in rows if isinstance(row, VisitRow)}),
             col(Visit.deleted_at).is_(None),
         )
         for visit in self.run.session.exec(statement.order_by(Visit.order, Visit.time)):
@@ -82,33 +88,43 @@ class VisitImporter(Importer[VisitRow, Visit]):
             if visit.status == VisitStatus.PLANNED and visit.id not in self._file_ids:
                 self._other_times[visit.patient_id, visit.date] = visit.time
 
-    def import_row(self, writer: Writer, row: VisitRow, record_id: UUID) -> Outcome:
+    def import_row(
+        self, writer: Writer, row: VisitRow | ClosedVisitRow, record_id: UUID
+    ) -> Outcome:
         patient = self._patients.find_patient(row.patient_key)
         visit = writer.get_row(Visit, record_id)
+        if visit and visit.patient_id != patient.id:
+            raise RecordError(ProblemCode.DIFFERENT_PATIENT, ImportField.PATIENT, row.patient_key)
+        if visit and _is_closed_in_app(visit):
+            return Outcome.UNCHANGED
+        if isinstance(row, ClosedVisitRow):
+            return self._cancel_visit(writer, visit)
         if visit is None:
             return self._create_visit(writer, row, record_id, patient)
-        if visit.patient_id != patient.id:
-            raise RecordError(ProblemCode.DIFFERENT_PATIENT, ImportField.PATIENT, row.patient_key)
-        if _is_closed_in_app(visit):
-            return Outcome.UNCHANGED
         if visit.status in (VisitStatus.IN_PROGRESS, VisitStatus.DONE):
             imported = self.get_imported_values(record_id)
             if (imported.get("date"), imported.get("time")) != (str(row.date), row.time):
                 self.add_warning(row, ProblemCode.STARTED_VISIT_KEPT)
             return Outcome.UNCHANGED
-        if row.is_closed:
-            is_planned = visit.status == VisitStatus.PLANNED
-            values = {"status": VisitStatus.CANCELLED} if is_planned else {}
-            return self.update_record(writer, visit, values)
+        if is_withdrawn(visit) and not patient.accepts_visit(row.date):
+            return Outcome.UNCHANGED
         return self._update_visit(writer, row, visit, patient)
+
+    def _cancel_visit(self, writer: Writer, visit: Visit | None) -> Outcome:
+        if visit is None or visit.status != VisitStatus.PLANNED:
+            return Outcome.UNCHANGED
+        return self.update_record(writer, visit, {"status": VisitStatus.CANCELLED})
 
     def _create_visit(
         self, writer: Writer, row: VisitRow, record_id: UUID, patient: KnownPatient
     ) -> Outcome:
-        if row.is_closed:
-            return Outcome.UNCHANGED
-        values: Values = {"duration_min": DEFAULT_DURATION_MIN, "care_items": []}
-        values |= {"care_plan_item_ids": []} | self._get_file_values(row, patient)
+        check_length(row.external_ref, MAX_REFERENCE_LENGTH, ImportField.REFERENCE)
+        values: Values = {
+            "duration_min": DEFAULT_DURATION_MIN,
+            "care_items": [],
+            "care_plan_item_ids": [],
+        }
+        values |= self._get_file_values(row, patient)
         if "practitioner_id" not in values:
             values["practitioner_id"] = self._practitioners.find_practitioner(()).id
         if other_time := self._other_times.get((patient.id, row.date)):
@@ -131,9 +147,11 @@ class VisitImporter(Importer[VisitRow, Visit]):
         if "date" in values or "practitioner_id" in values:
             values["order"] = self._insert_in_round(current_values | values)
         is_rescheduled = visit.status == VisitStatus.MISSED and "date" in values
-        is_restored = visit.status == VisitStatus.CANCELLED and row.is_closed is False
+        is_restored = visit.status == VisitStatus.CANCELLED and row.is_confirmed
         if is_rescheduled or is_restored:
             values["status"] = VisitStatus.PLANNED
+        if is_withdrawn(visit) and patient.accepts_visit(values.get("date", visit.date)):
+            values["deleted_at"] = None
         return self.update_record(writer, visit, values)
 
     def _get_file_values(self, row: VisitRow, patient: KnownPatient) -> Values:
@@ -152,6 +170,9 @@ class VisitImporter(Importer[VisitRow, Visit]):
         values |= self._care_plans.get_visit_care(row, patient.id)
         validate_values(VisitFields, values)
 
+        if row.comment is not None:
+            check_length(row.comment, MAX_COMMENT_LENGTH, ImportField.INSTRUCTIONS)
+            values["comment"] = row.comment or None
         if row.practitioner_keys:
             practitioner = self._practitioners.find_practitioner(row.practitioner_keys)
             values["practitioner_id"] = practitioner.id

@@ -49,7 +49,8 @@ _HEADERS = {
     "duration min, duration minutes",
     ImportField.CARE: "soins, soin, libellé, libellé soin, actes, acte, care, care items, label",
     ImportField.ACT_CODE: "code acte, cotation, ngap, act code",
-    ImportField.INSTRUCTIONS: "consignes, consigne, instructions",
+    ImportField.INSTRUCTIONS: "consignes, consigne, instructions, commentaire, commentaires, "
+    "remarque, remarques, comment, comments",
     ImportField.FREQUENCY: "fréquence, rythme, frequency",
     ImportField.START_DATE: "date début, début, start date, start",
     ImportField.END_DATE: "date fin, fin, end date, end",

@@ -13,6 +13,8 @@ RowType = TypeVar("RowType", bound=Row)
 
 def _merge_row(target: Row, row: Row) -> bool:
     """Add the values of `row` to `target`, and return False if the two disagree."""
+    if type(row) is not type(target):
+        return False
     for field in fields(row):
         current_value, value = getattr(target, field.name), getattr(row, field.name)
         if field.name in ("source", "external_ref") or value is None or value == current_value:
@@ -22,6 +24,9 @@ def _merge_row(target: Row, row: Row) -> bool:
         elif field.name in ("aliases", "care_items"):
             # Schedules often have one row for each act of a visit.
             setattr(target, field.name, type(value)(dict.fromkeys([*current_value, *value])))
+        elif field.name == "comment":
+            lines = f"{current_value}\n{value}".strip().split("\n")
+            setattr(target, field.name, "\n".join(dict.fromkeys(lines)))
         else:
             return False
     return True

@@ -11,6 +11,7 @@ from tournelle.connector.readers.fhir_elements import (
     Annotation,
     CodeableConcept,
     Element,
+    Entry,
     Period,
     Quantity,
     Reference,
@@ -20,7 +21,6 @@ from tournelle.connector.readers.fhir_elements import (
     is_partial_date,
     parse_local_datetime,
 )
-from tournelle.connector.readers.fhir_people import Entry
 from tournelle.connector.readers.fhir_timing import Timing, format_timing
 from tournelle.connector.readers.rows import CarePlanRow, CareRow, ImportRows, ReadContext
 from tournelle.connector.readers.text import fold_text

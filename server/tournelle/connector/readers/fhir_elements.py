@@ -2,13 +2,14 @@
 
 import datetime as dt
 import re
+from dataclasses import dataclass
 from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-from tournelle.connector.problems import ImportField, ProblemCode, RecordError
+from tournelle.connector.problems import ImportField, ProblemCode, RecordError, Source
 from tournelle.connector.readers.text import clean_text
 
 Text = Annotated[str, AfterValidator(clean_text)]
@@ -89,7 +90,7 @@ class Quantity(Element):
         return f"{self.comparator} {self.value.replace('.', ',')} {self.unit or self.code}".strip()
 
 
-class Dated(Element):
+class PeriodElement(Element):
     """An element that a person has for a time, such as an address."""
 
     use: str = ""
@@ -110,13 +111,13 @@ class HumanName(Element):
         return " ".join([*self.given, self.family]).strip() if self.family else self.text
 
 
-class ContactPoint(Dated):
+class ContactPoint(PeriodElement):
     system: str = ""
     value: Text = ""
     rank: int | None = None
 
 
-class Address(Dated):
+class Address(PeriodElement):
     text: Text = ""
     line: list[Text] = create_list_field()
     city: Text = ""
@@ -167,3 +168,13 @@ def parse_local_datetime(text: str, field: ImportField, time_zone: ZoneInfo) -> 
         return value.astimezone(time_zone) if value.tzinfo else value
     except (ValueError, OverflowError) as error:
         raise RecordError(ProblemCode.INVALID_VALUE, field, text) from error
+
+
+@dataclass(frozen=True, slots=True)
+class Entry:
+    """One resource of a file, with the keys under which other resources refer to it."""
+
+    content: dict[str, Any]
+    source: Source
+    full_url: str
+    aliases: tuple[str, ...]

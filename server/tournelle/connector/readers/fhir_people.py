@@ -1,15 +1,13 @@
 """Reads FHIR Patient and Practitioner resources."""
 
-from dataclasses import dataclass
-from typing import Any
-
-from tournelle.connector.problems import ImportField, ProblemCode, RecordError, Source
+from tournelle.connector.problems import ImportField, ProblemCode, RecordError
 from tournelle.connector.readers.cells import parse_phone
 from tournelle.connector.readers.fhir_elements import (
     Address,
     CodeableConcept,
     ContactPoint,
     Element,
+    Entry,
     HumanName,
     Resource,
     create_list_field,
@@ -23,16 +21,6 @@ from tournelle.connector.readers.rows import (
     PractitionerRow,
     ReadContext,
 )
-
-
-@dataclass(frozen=True, slots=True)
-class Entry:
-    """One resource of a file, with the keys under which other resources refer to it."""
-
-    content: dict[str, Any]
-    source: Source
-    full_url: str
-    aliases: tuple[str, ...]
 
 
 class _Contact(Element):

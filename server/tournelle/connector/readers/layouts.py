@@ -55,6 +55,7 @@ _FIELDS_BY_KIND = {
         ImportField.TIME,
         ImportField.END_TIME,
         ImportField.DURATION,
+        ImportField.INSTRUCTIONS,
     },
 }
 _REQUIRED_FIELDS_BY_KIND = {
@@ -70,7 +71,7 @@ _FALLBACK_FIELDS = {
     ImportField.PRACTITIONER,
 }
 # Several such columns, such as "Alertes" and "Allergies", are all read.
-_JOINED_FIELDS = {ImportField.ACCESS_INFO, ImportField.ALERTS}
+_JOINED_FIELDS = {ImportField.ACCESS_INFO, ImportField.ALERTS, ImportField.INSTRUCTIONS}
 
 ColumnIndexes = dict[ImportField, list[int]]
 

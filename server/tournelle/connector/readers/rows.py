@@ -61,7 +61,7 @@ class CareRow(Row):
     frequency: str | None = None
     start_date: dt.date | None = None
     end_date: dt.date | None = None
-    # The software no longer wants this care given: it is completed, suspended or only a draft.
+    # In the software, this care is completed, suspended or a draft.
     is_ended: bool | None = None
     # The `external_ref` of the FHIR CarePlan that has this item as an activity.
     plan_ref: str | None = None
@@ -86,8 +86,16 @@ class VisitRow(Row):
     care_items: list[str] | None = None
     # `external_ref` values or aliases of the care plan items to give.
     care_keys: tuple[str, ...] = ()
-    # The software no longer expects this visit: it is cancelled, missed or already given.
-    is_closed: bool | None = None
+    comment: str | None = None
+    # The file states an open status, which restores a visit that an earlier import cancelled.
+    is_confirmed: bool | None = None
+
+
+@dataclass(slots=True, kw_only=True)
+class ClosedVisitRow(Row):
+    """A visit that is cancelled, missed or already done in the software. It needs no date."""
+
+    patient_key: str
 
 
 @dataclass(slots=True)
@@ -96,7 +104,7 @@ class ImportRows:
     practitioners: list[PractitionerRow] = field(default_factory=list)
     care_items: list[CareRow] = field(default_factory=list)
     care_plans: list[CarePlanRow] = field(default_factory=list)
-    visits: list[VisitRow] = field(default_factory=list)
+    visits: list[VisitRow | ClosedVisitRow] = field(default_factory=list)
     rejections: list[Problem] = field(default_factory=list)
     warnings: list[Problem] = field(default_factory=list)
     skipped_resource_types: Counter[str] = field(default_factory=Counter)

@@ -17,7 +17,15 @@ from tournelle.connector.readers import cells, statuses
 from tournelle.connector.readers.cells import Cell
 from tournelle.connector.readers.columns import Header
 from tournelle.connector.readers.layouts import Layout, TableKind, find_layout
-from tournelle.connector.readers.rows import CareRow, ImportRows, PatientRow, ReadContext, VisitRow
+from tournelle.connector.readers.rows import (
+    CareRow,
+    ClosedVisitRow,
+    ImportRows,
+    PatientRow,
+    ReadContext,
+    VisitRow,
+)
+from tournelle.connector.readers.serial_dates import convert_serial_dates
 from tournelle.connector.readers.spreadsheets import Table
 from tournelle.connector.readers.text import fold_text, normalize_key
 
@@ -41,9 +49,9 @@ class _Record:
     values: Mapping[ImportField, Cell]
 
     def get_text(self, field: ImportField) -> str | None:
-        return self.parse(field, str)
+        return self.parse_field(field, str)
 
-    def parse(self, field: ImportField, parser: Callable[[Cell], Value]) -> Value | None:
+    def parse_field(self, field: ImportField, parser: Callable[[Cell], Value]) -> Value | None:
         cell = self.values.get(field)
         if not cell:
             return None
@@ -56,17 +64,17 @@ class _Record:
         except ValueError as error:
             raise RecordError(ProblemCode.INVALID_VALUE, field, cell) from error
 
-    def require(self, field: ImportField, parser: Callable[[Cell], Value]) -> Value:
-        value = self.parse(field, parser)
+    def require_field(self, field: ImportField, parser: Callable[[Cell], Value]) -> Value:
+        value = self.parse_field(field, parser)
         if value is None:
             raise RecordError(ProblemCode.MISSING_VALUE, field)
         return value
 
-    def get_is_closed(self) -> bool | None:
+    def parse_is_closed(self) -> bool | None:
         """Return whether any status column closes the row, or None if they are all empty."""
-        is_closed = self.parse(ImportField.IS_CLOSED, statuses.parse_flag)
+        is_closed = self.parse_field(ImportField.IS_CLOSED, statuses.parse_flag)
         for field in (ImportField.STATUS, ImportField.IS_ACTIVE):
-            if (is_open := self.parse(field, statuses.parse_is_open)) is not None:
+            if (is_open := self.parse_field(field, statuses.parse_is_open)) is not None:
                 is_closed = is_closed or not is_open
         return is_closed
 
@@ -94,15 +102,15 @@ def _read_address(record: _Record) -> str | None:
 
 
 def _read_patient(record: _Record, context: ReadContext, result: ImportRows) -> PatientRow:
-    is_deceased = record.parse(ImportField.DEATH_DATE, statuses.parse_flag) or record.parse(
-        ImportField.STATUS, statuses.is_deceased_status
-    )
+    is_deceased = record.parse_field(
+        ImportField.DEATH_DATE, statuses.parse_flag
+    ) or record.parse_field(ImportField.STATUS, statuses.is_deceased_status)
     return PatientRow(
         source=record.source,
-        external_ref=record.require(ImportField.PATIENT, cells.parse_reference),
-        last_name=record.require(ImportField.LAST_NAME, str),
+        external_ref=record.require_field(ImportField.PATIENT, cells.parse_reference),
+        last_name=record.require_field(ImportField.LAST_NAME, str),
         first_name=record.get_text(ImportField.FIRST_NAME),
-        birth_date=record.parse(
+        birth_date=record.parse_field(
             ImportField.BIRTH_DATE, lambda cell: cells.parse_birth_date(cell, context.today)
         ),
         phone=_read_phone(record, context, result),
@@ -114,57 +122,71 @@ def _read_patient(record: _Record, context: ReadContext, result: ImportRows) -> 
 
 
 def _read_care_item(record: _Record) -> CareRow:
-    patient_key = record.require(ImportField.PATIENT, cells.parse_reference)
-    label = record.require(ImportField.CARE, str)
-    start_date = record.parse(ImportField.START_DATE, cells.parse_date)
+    patient_key = record.require_field(ImportField.PATIENT, cells.parse_reference)
+    label = record.require_field(ImportField.CARE, str)
+    start_date = record.parse_field(ImportField.START_DATE, cells.parse_date)
     derived_ref = f"{normalize_key(patient_key)}/{fold_text(label)}/{start_date or ''}"
     return CareRow(
         source=record.source,
-        external_ref=record.parse(ImportField.REFERENCE, cells.parse_reference) or derived_ref,
+        external_ref=record.parse_field(ImportField.REFERENCE, cells.parse_reference)
+        or derived_ref,
         patient_key=patient_key,
         label=label,
         act_code=record.get_text(ImportField.ACT_CODE),
         instructions=record.get_text(ImportField.INSTRUCTIONS),
         frequency=record.get_text(ImportField.FREQUENCY),
         start_date=start_date,
-        end_date=record.parse(ImportField.END_DATE, cells.parse_date),
-        is_ended=record.get_is_closed(),
+        end_date=record.parse_field(ImportField.END_DATE, cells.parse_date),
+        is_ended=record.parse_is_closed(),
     )
 
 
 def _read_time(record: _Record) -> dt.time:
-    if time := record.parse(ImportField.TIME, cells.parse_time):
+    if time := record.parse_field(ImportField.TIME, cells.parse_time):
         return time
     if cells.split_date_and_time(record.values[ImportField.DATE])[1] is None:
         raise RecordError(ProblemCode.MISSING_VALUE, ImportField.TIME)
-    return record.require(ImportField.DATE, cells.parse_time)
+    return record.require_field(ImportField.DATE, cells.parse_time)
 
 
 def _read_duration_min(record: _Record, start_time: dt.time) -> int | None:
-    duration_min = record.parse(ImportField.DURATION, cells.parse_duration_min)
-    if duration_min is None and (end_time := record.parse(ImportField.END_TIME, cells.parse_time)):
+    duration_min = record.parse_field(ImportField.DURATION, cells.parse_duration_min)
+    if duration_min is None and (
+        end_time := record.parse_field(ImportField.END_TIME, cells.parse_time)
+    ):
         return (end_time.hour - start_time.hour) * 60 + end_time.minute - start_time.minute
     return duration_min
 
 
-def _read_visit(record: _Record) -> VisitRow:
-    patient_key = record.require(ImportField.PATIENT, cells.parse_reference)
-    date = record.require(ImportField.DATE, cells.parse_date)
+def _read_visit_reference(record: _Record, patient_key: str) -> str:
+    if reference := record.parse_field(ImportField.REFERENCE, cells.parse_reference):
+        return reference
+    date = record.require_field(ImportField.DATE, cells.parse_date)
+    return f"{normalize_key(patient_key)}/{date}T{_read_time(record):%H:%M}"
+
+
+def _read_visit(record: _Record, layout: Layout) -> VisitRow | ClosedVisitRow:
+    patient_key = record.require_field(ImportField.PATIENT, cells.parse_reference)
+    reference = _read_visit_reference(record, patient_key)
+    is_closed = record.parse_is_closed()
+    if is_closed:
+        return ClosedVisitRow(source=record.source, external_ref=reference, patient_key=patient_key)
+    date = record.require_field(ImportField.DATE, cells.parse_date)
     start_time = _read_time(record)
-    time = start_time.isoformat("minutes")
-    reference = record.parse(ImportField.REFERENCE, cells.parse_reference)
     practitioner_key = record.get_text(ImportField.PRACTITIONER)
     labels = _CARE_SEPARATOR.split(record.get_text(ImportField.CARE) or "")
+    has_comments = ImportField.INSTRUCTIONS in layout.column_indexes
     return VisitRow(
         source=record.source,
-        external_ref=reference or f"{normalize_key(patient_key)}/{date}T{time}",
+        external_ref=reference,
         patient_key=patient_key,
         practitioner_keys=(practitioner_key,) if practitioner_key else (),
         date=date,
-        time=time,
+        time=start_time.isoformat("minutes"),
         duration_min=_read_duration_min(record, start_time),
         care_items=[label.strip() for label in labels if label.strip()] or None,
-        is_closed=record.get_is_closed(),
+        comment=(record.get_text(ImportField.INSTRUCTIONS) or "") if has_comments else None,
+        is_confirmed=True if is_closed is False else None,
     )
 
 
@@ -203,7 +225,7 @@ def _read_records(
 
 def _read_record(record: _Record, layout: Layout, context: ReadContext, result: ImportRows) -> None:
     if layout.kind is TableKind.PATIENTS:
-        is_closed = record.get_is_closed()
+        is_closed = record.parse_is_closed()
         patient = _read_patient(record, context, result)
         if patient.is_active is None and is_closed is not None:
             patient.is_active = not is_closed
@@ -212,13 +234,14 @@ def _read_record(record: _Record, layout: Layout, context: ReadContext, result: 
     if layout.has_patients and ImportField.LAST_NAME in record.values:
         result.patients.append(_read_patient(record, context, result))
     if layout.kind is TableKind.VISITS:
-        result.visits.append(_read_visit(record))
+        result.visits.append(_read_visit(record, layout))
     else:
         result.care_items.append(_read_care_item(record))
 
 
 def read_table(table: Table, header: Header, context: ReadContext, result: ImportRows) -> None:
     """Add the table's rows, and the columns that are not read, to `result`."""
+    convert_serial_dates(table, header)
     layout = find_layout(table, header)
     records = _read_records(table, header, layout, result)
     _check_date_order(records)
