@@ -12,6 +12,8 @@ export interface RoundChange {
   patientId: string;
   previous: RoundSlot | null;
   current: RoundSlot | null;
+  /** The visit's last editor when its slot changed. Null for a deletion or an automatic change. */
+  authorId: string | null;
 }
 
 export const ROUND_CHANGE_TYPES = ['removed', 'moved', 'added'] as const;
@@ -24,6 +26,10 @@ export function toRoundSlot(visit: Visit | undefined): RoundSlot | null {
   }
   const { practitionerId, date, time, status } = visit;
   return { practitionerId, date, time, isCancelled: status === 'cancelled' };
+}
+
+export function isSameSlot(first: RoundSlot | null, second: RoundSlot | null): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 function getOwnSlot(slot: RoundSlot | null, practitionerId: string): RoundSlot | null {

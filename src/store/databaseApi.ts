@@ -6,6 +6,14 @@ import type { Services } from '../services/services';
 import { type QueryError, type QueryResult, toQueryResult } from './queryResult';
 import { shareStructure } from './structuralSharing';
 
+export const DATABASE_TAGS: TableName[] = [
+  ...Object.values(ENTITY_TABLES),
+  'changes',
+  'mediaFiles',
+  'noteReadMarks',
+  'keyValues',
+];
+
 /**
  * Reads of the local database. Each area injects its endpoints from its own file in `queries/`.
  * Tags are table names, and a commit invalidates the tables that it changed. Invalidation waits for
@@ -14,13 +22,7 @@ import { shareStructure } from './structuralSharing';
 export const databaseApi = createApi({
   reducerPath: 'database',
   baseQuery: fakeBaseQuery<QueryError>(),
-  tagTypes: [
-    ...Object.values(ENTITY_TABLES),
-    'changes',
-    'mediaFiles',
-    'noteReadMarks',
-    'keyValues',
-  ] satisfies TableName[] as TableName[],
+  tagTypes: DATABASE_TAGS,
   endpoints: () => ({}),
 });
 

@@ -9,6 +9,8 @@ export interface RoundResult {
   round: Round | undefined;
   /** Only a `ready` round is complete, so only then does an empty one mean a day without visits. */
   availability: 'ready' | 'loading' | 'unavailable';
+  /** Set when the database could not be read. */
+  error: unknown;
   retry(): void;
 }
 
@@ -39,6 +41,7 @@ export function useRound(date: CivilDate): RoundResult {
   return {
     round,
     availability: isReady ? 'ready' : fallback,
+    error: query.error,
     retry() {
       void query.refetch();
       void (isOlder ? history.refetch() : syncNow());

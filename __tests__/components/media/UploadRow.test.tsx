@@ -17,6 +17,19 @@ test('Sync Status shows the progress of a document', async () => {
   expect(await screen.findByText(/Uploading, 50%/)).toBeOnTheScreen();
 });
 
+test('an upload that has waited since an earlier day says which', async () => {
+  const practice = new TestPractice();
+  const device = await createOfflineDevice(practice);
+  await capturePhoto(device);
+  practice.clock.setTime('2027-01-13T07:00:00.000Z');
+  await device.restart();
+  await renderApp(device);
+
+  await press(/^Offline since/);
+
+  expect(await screen.findByText(/^yesterday 08:00 · .* MB/)).toBeOnTheScreen();
+});
+
 test('a photo whose file is missing can be deleted from the queue', async () => {
   const device = await createOfflineDevice(new TestPractice());
   await capturePhoto(device);

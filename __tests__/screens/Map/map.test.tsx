@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createMemoryGeolocation, SAMPLE_FIX } from '../../../dev/platform/memoryGeolocation';
 import { press, renderApp } from '../../../dev/testing/renderApp';
 import { createSignedInDevice } from '../../../dev/testing/testDevice';
@@ -35,6 +35,20 @@ test('pins are numbered in the order of the round, with their status', async () 
 
   expect(screen.getByLabelText('Visit 1, 09:00, Henri Marchand, Done')).toBeOnTheScreen();
   expect(screen.getByLabelText('Visit 2, 08:00, Aïcha Marchand, Planned')).toBeOnTheScreen();
+});
+
+test('the evening chosen last night is not kept in the morning', async () => {
+  for (const date of ['2027-01-12', '2027-01-13']) {
+    addLocatedVisit('Henri', 47.21, { date, time: '06:30' });
+    addLocatedVisit('Aïcha', 47.22, { date, time: '18:00' });
+  }
+  practice.clock.setTime('2027-01-12T22:59:00.000Z');
+  await openMap();
+  await press('Evening · 1', 'tab');
+
+  await act(() => practice.clock.advance(120_000));
+
+  expect(await screen.findByLabelText('Visit 1, 06:30, Henri Marchand, Planned')).toBeOnTheScreen();
 });
 
 test('a tap on a pin opens the visit', async () => {

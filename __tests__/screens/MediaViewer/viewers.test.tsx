@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { addDocument, addPhoto } from '../../../dev/testing/media';
 import { press, renderApp } from '../../../dev/testing/renderApp';
 import { createSignedInDevice } from '../../../dev/testing/testDevice';
@@ -54,6 +55,17 @@ describe('document', () => {
 
     await findImageUri('Page 1 of 1');
     expect(device.network.listRequests(`GET /media/${id}/pages/1`)).toHaveLength(2);
+  });
+
+  test('leaves a one-finger drag to its screen while it is not zoomed', async () => {
+    addDocument(practice);
+    await openFromVisit(/Prescription/);
+    await findImageUri('Page 1 of 1');
+    const stateManager = { fail: jest.fn() };
+
+    getByGestureTestId('image-pan').handlers.onTouchesMove({ numberOfTouches: 1 }, stateManager);
+
+    expect(stateManager.fail).toHaveBeenCalled();
   });
 
   test('explains an image that needs a signal', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, BackHandler, Platform } from 'react-native';
 import { flushPromises } from '../../../dev/testing/manualClock';
 import { addPhoto, getFileSystem, readServerPages } from '../../../dev/testing/media';
 import { press, renderApp } from '../../../dev/testing/renderApp';
@@ -89,6 +89,29 @@ test('shows the previous photo of the selected site while shooting', async () =>
   await press('Left heel', 'radio');
 
   expect(screen.getByText('Previous: Tue 5 Jan')).toBeOnTheScreen();
+});
+
+test('a follow-up lists the other body sites only on request', async () => {
+  addPhoto(practice, { bodySite: 'Sacrum' });
+  await takePicture();
+  await screen.findByLabelText('Comment');
+  expect(screen.queryByRole('radio', { name: 'Left heel' })).not.toBeOnTheScreen();
+
+  await press('New site');
+
+  expect(screen.getByRole('radio', { name: 'Left heel' })).toBeOnTheScreen();
+});
+
+test('Android’s back button leaves a retake, not the form', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await takePicture();
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  await press('Retake');
+  os.restore();
+
+  await act(async () => addListener.mock.lastCall![1]());
+
+  expect(screen.getByLabelText('Comment')).toBeOnTheScreen();
 });
 
 test('a retake keeps the comment', async () => {

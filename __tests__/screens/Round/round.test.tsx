@@ -197,6 +197,23 @@ describe('flags', () => {
     expect(screen.getByText('Allergic to iodine')).toBeOnTheScreen();
   });
 
+  test('a row shows the patient’s alerts', async () => {
+    practice.addVisit({ time: '07:00' });
+    practice.addVisit({ patientId: practice.addPatient({ alerts: 'Allergic to iodine' }).id });
+    await launchApp();
+
+    expect(screen.getByTestId('visit-row')).toHaveTextContent(/Allergic to iodine/);
+  });
+
+  test('the date strip counts the visits that were missed', async () => {
+    for (const status of ['planned', 'missed', 'done'] as const) {
+      practice.addVisit({ date: '2027-01-11', status });
+    }
+    await launchApp();
+
+    expect(screen.getByLabelText('Monday 11 January 2027, 2 missed visits')).toBeOnTheScreen();
+  });
+
   test('a visit left in progress on an earlier day is flagged today', async () => {
     practice.addVisit({ date: '2027-01-11', status: 'inProgress' });
     await launchApp();

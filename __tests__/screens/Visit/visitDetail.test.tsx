@@ -14,7 +14,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-async function openVisit(dayLabel?: string) {
+async function openVisit(dayLabel?: RegExp) {
   const device = await createOfflineDevice(practice);
   await renderApp(device);
   if (dayLabel) {
@@ -74,6 +74,28 @@ describe('contact', () => {
 });
 
 describe('status', () => {
+  test('a completed visit leads to the next one of the round', async () => {
+    practice.addVisit({ status: 'inProgress' });
+    practice.addVisit({ patientId: practice.addPatient({ firstName: 'Henri' }).id, time: '09:00' });
+    await openVisit();
+
+    await press('Complete visit');
+    await press('Next visit');
+
+    expect(await screen.findByRole('heading', { name: 'Henri Marchand' })).toBeOnTheScreen();
+  });
+
+  test('the last morning visit does not lead to the evening round', async () => {
+    practice.addVisit({ status: 'inProgress' });
+    practice.addVisit({ time: '18:00' });
+    await openVisit();
+
+    await press('Complete visit');
+
+    await screen.findByRole('button', { name: 'Reopen visit', disabled: false });
+    expect(screen.queryByRole('button', { name: 'Next visit' })).not.toBeOnTheScreen();
+  });
+
   test('a visit started by mistake returns to planned', async () => {
     practice.addVisit({ status: 'inProgress' });
     await openVisit();
@@ -98,14 +120,14 @@ describe('status', () => {
       status: 'done',
       completedAt: '2027-01-11T07:30:00.000Z',
     });
-    await openVisit('Monday 11 January 2027');
+    await openVisit(/^Monday 11 January 2027/);
 
     expect(screen.queryByRole('button', { name: 'Reopen visit' })).toBeNull();
   });
 
   test('a missed visit is recorded late with its real time', async () => {
     const visit = practice.addVisit({ date: '2027-01-11', status: 'missed' });
-    const device = await openVisit('Monday 11 January 2027');
+    const device = await openVisit(/^Monday 11 January 2027/);
 
     await press('Record as done');
     await pickDateTime('Care ended at', '09:40');

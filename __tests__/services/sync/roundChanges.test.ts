@@ -4,7 +4,7 @@ import { TestPractice } from '../../../dev/testing/testPractice';
 import { dismissRoundChanges } from '../../../src/services/actions/roundChangeActions';
 import { changeVisitTime } from '../../../src/services/actions/visitScheduleActions';
 import { startVisit } from '../../../src/services/actions/visitStatusActions';
-import { readRoundChanges } from '../../../src/store/queries/handOverQueries';
+import { readRoundChanges } from '../../../src/store/queries/roundChangeQueries';
 
 let practice: TestPractice;
 let visit;
@@ -37,6 +37,16 @@ test('a visit that comes from a colleague is added', async () => {
   expect(await syncAndListChanges(device)).toMatchObject([
     { type: 'added', colleagueName: 'Léa Martin' },
   ]);
+});
+
+test('a change keeps its author when somebody else then edits another field', async () => {
+  const device = await createSignedInDevice(practice);
+  editOnServer(visit, { practitionerId: practice.colleague.id });
+  await device.sync();
+
+  editOnServer(visit, { order: 1, updatedBy: practice.colleague.id });
+
+  expect(await syncAndListChanges(device)).toMatchObject([{ authorName: 'Camille Robert' }]);
 });
 
 test.each([

@@ -1,11 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 import type { IconDefinition } from './Icon';
 import { ListRow } from './ListRow';
-
-/** iOS refuses to present a modal while it is still dismissing the previous one. */
-const IOS_MODAL_DISMISSAL_MS = 150;
 
 export interface SheetAction {
   label: string;
@@ -25,17 +22,23 @@ interface Props {
 
 /** Closes itself, then runs the chosen action. Render it only while it is open. */
 export function ActionSheet({ title, actions, onClose }: Props): ReactNode {
+  const [chosenAction, setChosenAction] = useState<SheetAction | null>(null);
+
   function runAction(action: SheetAction): void {
     onClose();
-    if (Platform.OS === 'ios') {
-      setTimeout(action.onPress, IOS_MODAL_DISMISSAL_MS);
-    } else {
-      action.onPress();
-    }
+    action.onPress();
   }
 
+  // iOS cannot present the action's modal until it has dismissed this one. Only iOS reports that.
+  const chooseAction = Platform.OS === 'ios' ? setChosenAction : runAction;
+
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet
+      title={title}
+      isVisible={chosenAction === null}
+      onDismiss={() => chosenAction && runAction(chosenAction)}
+      onClose={onClose}
+    >
       <View>
         {actions.map(action => (
           <ListRow
@@ -46,7 +49,7 @@ export function ActionSheet({ title, actions, onClose }: Props): ReactNode {
             isDestructive={action.isDestructive}
             isDisabled={action.isDisabled}
             trailing={null}
-            onPress={() => runAction(action)}
+            onPress={() => chooseAction(action)}
           />
         ))}
       </View>

@@ -4,16 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
+import { StaleDataNotice } from '../StaleDataNotice';
 import { AppText } from './AppText';
 import { HeaderBand } from './HeaderBand';
 import { IconButton } from './IconButton';
 import { useIsInDetailPane } from './TwoPaneLayout';
+import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
   title: string;
   /** Chips and icon buttons at the end of the header, in the `onHeader` colour. */
   actions?: ReactNode;
-  /** Defaults to the navigator's `goBack`. */
+  /** Replaces the navigator's `goBack`, for Android's back button too. */
   onBack?(): void;
 }
 
@@ -21,6 +23,7 @@ export function BackHeader({ title, actions, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isInDetailPane = useIsInDetailPane();
+  useAndroidBack(onBack);
   return (
     <HeaderBand>
       <View style={[styles.row, isInDetailPane && styles.rowWithoutBackButton]}>
@@ -44,6 +47,7 @@ export function BackHeader({ title, actions, onBack }: Props): ReactNode {
         </AppText>
         {actions}
       </View>
+      {!isInDetailPane && <StaleDataNotice />}
     </HeaderBand>
   );
 }

@@ -10,12 +10,12 @@ import { ConfirmPanel } from './ConfirmDialog';
 import { useDiscardPrompt } from './DiscardGuard';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { type DismissalProps, Overlay } from './Overlay';
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 180;
 
-interface Props {
+interface Props extends DismissalProps {
   title: string;
   onClose(): void;
   /** Asks before the user dismisses the sheet. */
@@ -32,6 +32,7 @@ export function BottomSheet({
   hasUnsavedInput = false,
   footer,
   children,
+  ...dismissalProps
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -56,7 +57,7 @@ export function BottomSheet({
     : onClose;
 
   return (
-    <Overlay label={title} onRequestClose={requestClose}>
+    <Overlay {...dismissalProps} label={title} onRequestClose={requestClose}>
       <View style={[styles.topSpacer, { minHeight: insets.top + spacing.xl }]} />
       <Animated.View
         aria-hidden={isConfirmingDiscard}

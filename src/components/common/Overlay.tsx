@@ -7,7 +7,14 @@ import { usePauseToasts } from './Toast';
 /** False inside an `Overlay` until the platform has presented it. */
 export const IsWindowShownContext = createContext(true);
 
-interface Props {
+export interface DismissalProps {
+  /** Set it to false to dismiss the modal while it stays mounted, which `onDismiss` requires. */
+  isVisible?: boolean;
+  /** Called on iOS only, once the modal is gone. */
+  onDismiss?(): void;
+}
+
+interface Props extends DismissalProps {
   label: string;
   /** Called for a press on the scrim and for Android's back button. */
   onRequestClose(): void;
@@ -15,18 +22,26 @@ interface Props {
 }
 
 /** A modal layer over a scrim, whose content stays clear of the keyboard. */
-export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
+export function Overlay({
+  label,
+  isVisible = true,
+  onDismiss,
+  onRequestClose,
+  children,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const [isShown, setIsShown] = useState(false);
   usePauseToasts();
   return (
     <Modal
       aria-label={label}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onShow={() => setIsShown(true)}
+      onDismiss={onDismiss}
       onRequestClose={onRequestClose}
     >
       <LockCover>

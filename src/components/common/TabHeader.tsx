@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/tokens';
+import { StaleDataNotice } from '../StaleDataNotice';
 import { SyncPill } from '../SyncPill';
 import { AppText } from './AppText';
 import { HeaderBand } from './HeaderBand';
@@ -28,6 +29,7 @@ export function TabHeader({ title, actions, children }: Props): ReactNode {
         </View>
         {children}
       </View>
+      <StaleDataNotice />
     </HeaderBand>
   );
 }

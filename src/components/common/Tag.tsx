@@ -9,14 +9,20 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconDefinition;
+  numberOfLines?: number;
 }
 
-export function Tag({ label, tone = 'neutral', icon }: Props): ReactNode {
+export function Tag({ label, tone = 'neutral', icon, numberOfLines }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: colors[`${tone}Fill`] }]}>
       {icon && <Icon icon={icon} color={tone} size={13} />}
-      <AppText variant="captionStrong" color={tone} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={tone}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

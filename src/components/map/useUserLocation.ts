@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { LocationFix } from '../../services/platform/geolocation';
-import { useIsAppActive } from '../media/useIsAppActive';
+import { useIsAppActive } from '../useIsAppActive';
 import { usePlatform } from '../PlatformContext';
 
 export interface UserLocation {

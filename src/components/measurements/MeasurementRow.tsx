@@ -8,6 +8,7 @@ import { deleteMeasurement } from '../../services/actions/measurementActions';
 import { useMembership, useRunAction } from '../../store/hooks';
 import type { AuthoredMeasurement } from '../../store/queries/measurementQueries';
 import { ConfirmDialog, IconButton, ListRow, useToast } from '../common';
+import { formatColleagueName } from '../visits/names';
 import { formatMeasurement, MEASUREMENT_ICONS } from './measurementFormats';
 
 interface Props {
@@ -36,7 +37,7 @@ export function MeasurementRow({ measurement, isInVisit = false }: Props): React
     ...(isInVisit
       ? [labels.type, formatTime(measuredAt)]
       : [capitalize(formatRelativeDateTime(measuredAt))]),
-    authorName,
+    authorName && formatColleagueName(authorName),
     isExported && t('measurements.exported'),
   ];
 

@@ -45,7 +45,7 @@ function sumByteCounts(pages: Upload['pages']): number {
 export function UploadRow({ upload }: { upload: Upload }): ReactNode {
   const { id, record, patientName, pages } = upload;
   const { t, i18n } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const { formatDocument } = useMediaLabels();
   const sentByteCount = useSentByteCount(id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -67,7 +67,7 @@ export function UploadRow({ upload }: { upload: Upload }): ReactNode {
       : t('media.uploads.photo', { bodySite: record.bodySite });
   }
   const details = [
-    record && formatTime(getCaptureTime(record)),
+    record && formatRecentTime(getCaptureTime(record)),
     t('media.uploads.size', { size }),
     sentByteCount !== null && t('media.uploads.progress', { percent }),
   ];

@@ -12,7 +12,7 @@ import { IconButton, Touchable } from '../common';
 import { usePlatform } from '../PlatformContext';
 import { ErrorNotice } from './ErrorNotice';
 import { Stage } from './Stage';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../useIsAppActive';
 
 const SHUTTER_SIZE = 76;
 

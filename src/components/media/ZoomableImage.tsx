@@ -11,7 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common';
-import { Stage, useLayoutSize } from './Stage';
+import { useLayoutSize } from '../useLayoutSize';
+import { Stage } from './Stage';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -56,7 +57,14 @@ export function ZoomableImage({ uri, label }: Props): ReactNode {
       );
     }),
     Gesture.Pan()
+      .withTestId('image-pan')
       .averageTouches(true)
+      .onTouchesMove(({ numberOfTouches }, stateManager) => {
+        // An image that is not zoomed leaves the drag to the form's scroll and the back swipe.
+        if (numberOfTouches === 1 && scale.get() === 1) {
+          stateManager.fail();
+        }
+      })
       .onChange(({ changeX, changeY }) => moveBy(changeX, changeY)),
     Gesture.Tap()
       .numberOfTaps(2)
@@ -94,7 +102,7 @@ export function ZoomableImage({ uri, label }: Props): ReactNode {
           icon={faMagnifyingGlassPlus}
           label={t('media.viewer.toggleZoom')}
           color="onHeader"
-          fill="scrim"
+          fill="header"
           onPress={() => toggleZoomAt(width / 2, height / 2)}
         />
       </View>

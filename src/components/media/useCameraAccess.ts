@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { usePlatform } from '../PlatformContext';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../useIsAppActive';
 
 export type CameraAccess = 'pending' | 'granted' | 'denied';
 

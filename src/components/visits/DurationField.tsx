@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips, TextField } from '../common';
-import { useFormatters } from '../../i18n/useFormatters';
 
 const PRESET_DURATIONS_MIN = [10, 15, 20, 30];
 const OTHER = 'other';
@@ -16,12 +15,10 @@ interface Props {
 
 export function DurationField({ value, error, onChange, onBlur }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const [isOther, setIsOther] = useState(!PRESET_DURATIONS_MIN.includes(value));
-  const choice = isOther ? OTHER : value;
   const presets = PRESET_DURATIONS_MIN.map(minutes => ({
     value: minutes,
-    label: minutes === choice ? formatDuration(minutes) : String(minutes),
+    label: String(minutes),
   }));
 
   function selectChoice(newChoice: number | typeof OTHER): void {
@@ -36,7 +33,7 @@ export function DurationField({ value, error, onChange, onBlur }: Props): ReactN
       <ChoiceChips<number | typeof OTHER>
         label={t('newAppointment.duration')}
         options={[...presets, { value: OTHER, label: t('common.other') }]}
-        value={choice}
+        value={isOther ? OTHER : value}
         onChange={selectChoice}
       />
       {isOther && (

@@ -21,7 +21,7 @@ import { formatColleagueName } from './names';
 
 interface Props {
   item: RoundItem;
-  /** A row flags the highlighted notes. A card shows them, with the patient's alerts. */
+  /** A row flags the highlighted notes and abridges the patient's alerts. A card shows both. */
   variant: 'row' | 'card';
 }
 
@@ -30,13 +30,18 @@ export function VisitTags({ item, variant }: Props): ReactNode {
   const { formatTime } = useFormatters();
   const { formatEnding } = useSeriesLabels();
   const { visit, patient, colleagueVisit } = item;
-  const hasInstruction =
-    isOpenStatus(item.displayedStatus) &&
-    item.nextVisitNotes.some(note => note.visitId !== visit.id);
+  const isOpen = isOpenStatus(item.displayedStatus);
+  const hasInstruction = isOpen && item.nextVisitNotes.some(note => note.visitId !== visit.id);
 
   const tags = [
-    variant === 'card' && patient?.alerts && (
-      <Tag key="alerts" tone="danger" icon={faTriangleExclamation} label={patient.alerts} />
+    (variant === 'card' || isOpen) && patient?.alerts && (
+      <Tag
+        key="alerts"
+        tone="danger"
+        icon={faTriangleExclamation}
+        label={patient.alerts}
+        numberOfLines={variant === 'row' ? 1 : undefined}
+      />
     ),
     colleagueVisit && (
       <Tag
@@ -73,7 +78,7 @@ export function VisitTags({ item, variant }: Props): ReactNode {
         label={formatEnding(careItem)}
       />
     )),
-    patient && isOpenStatus(item.displayedStatus) && isCareSuspended(patient, visit.date) && (
+    patient && isOpen && isCareSuspended(patient, visit.date) && (
       <Tag
         key="suspended"
         tone="warning"

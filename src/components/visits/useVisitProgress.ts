@@ -22,6 +22,8 @@ export interface VisitProgress {
   start(item: RoundItem): void;
   complete(item: RoundItem, performedCare: CareItem[]): void;
   reopen(item: RoundItem): void;
+  /** Runs `showVisit` as a step, since it puts the next visit's Start under the finger. */
+  openNext(showVisit: () => void): void;
 }
 
 /** Describes a completion by what the screen shows, so that nothing is recorded unseen. */
@@ -73,6 +75,7 @@ export function useVisitProgress(): VisitProgress {
           onUndo: () => runAction(reopenVisit, { visitId: item.id }),
         }),
       reopen: item => runStep(() => runAction(reopenVisit, { visitId: item.id })),
+      openNext: showVisit => runStep(async () => showVisit()),
     };
   }, [isLocked, runAction, showError, showToast, t]);
 }

@@ -47,22 +47,4 @@ export const handOver = {
   takeBackMessage_one: '{{count}} visit that is still planned returns to {{name}}.',
   takeBackMessage_other: '{{count}} visits that are still planned return to {{name}}.',
   dismiss: 'Dismiss',
-  changes: {
-    title: 'Your round has changed',
-    acknowledge: 'Got it',
-    counts: {
-      added_one: '{{count}} visit added',
-      added_other: '{{count}} visits added',
-      moved_one: '{{count}} visit moved',
-      moved_other: '{{count}} visits moved',
-      removed_one: '{{count}} visit taken away',
-      removed_other: '{{count}} visits taken away',
-    },
-    added: 'added',
-    addedFrom: 'added, from {{name}}',
-    moved: 'moved from {{slot}}',
-    reassigned: 'now with {{name}}',
-    cancelled: 'cancelled',
-    deleted: 'removed',
-  },
 };

@@ -6,7 +6,6 @@ export const map = {
   showMyPosition: 'Go to my position',
   myPosition: 'Your position',
   visitLabel: 'Visit {{number}}, {{time}}, {{name}}, {{status}}',
-  unknownPatient: 'Patient',
   visitsAtAddress: '{{count}} visits at this address',
   unlocatedVisits_one: 'Address not located: {{count}} visit',
   unlocatedVisits_other: 'Address not located: {{count}} visits',

@@ -5,7 +5,7 @@ export const newAppointment = {
   date: 'Date',
   time: 'Time',
   pastDate: 'This day is over. The visit will show as missed until you record it as a late entry.',
-  duration: 'Duration',
+  duration: 'Duration (min)',
   durationInMinutes: 'Duration in minutes',
   care: 'Care',
   otherCare: 'Other care',

@@ -49,22 +49,4 @@ export const handOver: typeof english = {
   takeBackMessage_one: '{{count}} passage encore prévu revient à {{name}}.',
   takeBackMessage_other: '{{count}} passages encore prévus reviennent à {{name}}.',
   dismiss: 'Masquer',
-  changes: {
-    title: 'Votre tournée a changé',
-    acknowledge: 'Compris',
-    counts: {
-      added_one: '{{count}} passage ajouté',
-      added_other: '{{count}} passages ajoutés',
-      moved_one: '{{count}} passage déplacé',
-      moved_other: '{{count}} passages déplacés',
-      removed_one: '{{count}} passage retiré',
-      removed_other: '{{count}} passages retirés',
-    },
-    added: 'ajouté',
-    addedFrom: 'ajouté, à la place de {{name}}',
-    moved: 'déplacé (avant : {{slot}})',
-    reassigned: 'confié à {{name}}',
-    cancelled: 'annulé',
-    deleted: 'supprimé',
-  },
 };

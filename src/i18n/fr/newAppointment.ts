@@ -7,7 +7,7 @@ export const newAppointment: typeof english = {
   date: 'Date',
   time: 'Heure',
   pastDate: 'Cette journée est terminée. Le passage sera noté manqué jusqu’à sa saisie tardive.',
-  duration: 'Durée',
+  duration: 'Durée (min)',
   durationInMinutes: 'Durée en minutes',
   care: 'Soins',
   otherCare: 'Autre soin',

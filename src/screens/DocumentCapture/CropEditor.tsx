@@ -1,7 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { type Size, Stage, useLayoutSize } from '../../components/media/Stage';
+import { Stage } from '../../components/media/Stage';
+import { type Size, useLayoutSize } from '../../components/useLayoutSize';
 import type { ImageFile, Rectangle } from '../../services/platform/imageProcessor';
 import { darkColors } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';

@@ -13,7 +13,7 @@ import {
 import { CameraDeniedState } from '../../components/media/CameraDeniedState';
 import { ErrorNotice } from '../../components/media/ErrorNotice';
 import { useCameraAccess } from '../../components/media/useCameraAccess';
-import { usePatientTitle } from '../../components/media/usePatientTitle';
+import { usePatientTitle } from '../../components/usePatientTitle';
 import type { DocumentType } from '../../domain/media';
 import type { RootScreenProps } from '../../routes/types';
 import { saveDocument } from '../../services/media/mediaCommands';

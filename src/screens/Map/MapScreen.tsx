@@ -10,47 +10,32 @@ import {
   IconButton,
   Notice,
   Screen,
-  SegmentedControl,
   TwoPaneLayout,
   useIsTwoPane,
 } from '../../components/common';
 import { usePlatform } from '../../components/PlatformContext';
-import type { CivilDate } from '../../domain/civilDates';
-import { type DayPeriod, getDayPeriod } from '../../domain/visitSchedule';
 import type { TabScreenProps } from '../../routes/types';
-import { useRound } from '../../store/useRound';
-import { useToday } from '../../store/useToday';
 import { spacing } from '../../styles/tokens';
+import { PeriodControl } from '../Round/PeriodControl';
 import { RoundHeader } from '../Round/RoundHeader';
-import { getRoundLayout } from '../Round/roundLayout';
-import { RoundState } from '../Round/RoundPlaceholder';
+import { RoundState } from '../Round/RoundState';
+import { useSelectedRound } from '../Round/useSelectedRound';
 import { findCurrentVisit, numberVisits } from './mapStops';
 import { MapVisitList } from './MapVisitList';
 import { type MapVisitActions, MapVisitRow } from './MapVisitRow';
 import { RoundMap } from './RoundMap';
 
-const DAY_PERIODS: DayPeriod[] = ['morning', 'evening'];
 /** In a shorter window, the current visit's card would leave too little room for the map. */
 const MIN_HEIGHT_FOR_VISIT_CARD = 700;
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const isTwoPane = useIsTwoPane();
   const { height } = useWindowDimensions();
   const MapView = usePlatform().maps.View;
-  // A null date follows the calendar, and a null period follows the round's progress.
-  const [chosenDate, setChosenDate] = useState<CivilDate | null>(null);
-  const [chosenPeriod, setChosenPeriod] = useState<DayPeriod | null>(null);
   const [isListChosen, setIsListChosen] = useState(false);
-  const date = chosenDate ?? today;
-  const roundResult = useRound(date);
-  const items = roundResult.availability === 'ready' ? roundResult.round?.items : undefined;
-  const { period, periodCounts } = getRoundLayout(items ?? [], chosenPeriod);
-  const visits = useMemo(
-    () => numberVisits(items?.filter(({ visit }) => getDayPeriod(visit.time) === period) ?? []),
-    [items, period],
-  );
+  const { date, isToday, roundResult, layout, selectDate, selectPeriod } = useSelectedRound();
+  const visits = useMemo(() => numberVisits(layout.periodItems), [layout.periodItems]);
   const actions = useMemo<MapVisitActions>(
     () => ({
       onOpenVisit: visitId => navigation.navigate('VisitDetail', { visitId }),
@@ -60,26 +45,14 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   );
 
   const currentVisit =
-    date === today && height >= MIN_HEIGHT_FOR_VISIT_CARD ? findCurrentVisit(visits) : undefined;
+    isToday && height >= MIN_HEIGHT_FOR_VISIT_CARD ? findCurrentVisit(visits) : undefined;
   const canToggleList = MapView !== null && !isTwoPane;
   const map = MapView && <RoundMap MapView={MapView} visits={visits} {...actions} />;
-
-  function changeDate(newDate: CivilDate): void {
-    setChosenDate(newDate === today ? null : newDate);
-    setChosenPeriod(null);
-  }
 
   const toolbar = (
     <View style={styles.toolbar}>
       <View style={styles.fill}>
-        <SegmentedControl<DayPeriod>
-          options={DAY_PERIODS.filter(value => periodCounts[value] > 0).map(value => ({
-            value,
-            label: t(`round.periods.${value}`, { count: periodCounts[value] }),
-          }))}
-          value={period}
-          onChange={setChosenPeriod}
-        />
+        <PeriodControl layout={layout} onChange={selectPeriod} />
       </View>
       {canToggleList && (
         <IconButton
@@ -98,16 +71,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         {map}
         {currentVisit && (
           <Card isList style={styles.card}>
-            <MapVisitRow
-              item={currentVisit}
-              caption={t(
-                currentVisit.displayedStatus === 'inProgress' ? 'round.now' : 'round.next',
-                {
-                  time: currentVisit.visit.time,
-                },
-              )}
-              {...actions}
-            />
+            <MapVisitRow item={currentVisit} isCurrent {...actions} />
           </Card>
         )}
       </View>
@@ -123,7 +87,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const mainPane = (
     <Screen
       isScrollable={visits.length === 0}
-      header={<RoundHeader title={t('map.title')} date={date} onChange={changeDate} />}
+      header={<RoundHeader title={t('map.title')} date={date} onChange={selectDate} />}
     >
       {visits.length > 0 ? (
         <>
@@ -131,7 +95,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
           {body}
         </>
       ) : (
-        <RoundState {...roundResult} noNextRoundMessage={t('map.emptyMessage')} />
+        <RoundState roundResult={roundResult} noNextRoundMessage={t('map.emptyMessage')} />
       )}
     </Screen>
   );

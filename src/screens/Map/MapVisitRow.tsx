@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Touchable } from '../../components/common';
 import { VisitPin } from '../../components/map/MapPin';
+import { formatPatientName } from '../../components/visits/names';
 import { getLocationStatus } from '../../domain/patientLocation';
 import { spacing } from '../../styles/tokens';
-import { describeVisit, getVisitPatientName, type NumberedVisit } from './mapStops';
+import { describeVisit, type NumberedVisit } from './mapStops';
 
 export interface MapVisitActions {
   onOpenVisit(visitId: string): void;
@@ -15,17 +16,20 @@ export interface MapVisitActions {
 
 interface Props extends MapVisitActions {
   item: NumberedVisit;
-  /** Replaces the time and status above the name. */
-  caption?: string;
+  /** Says "Next" or "Now" in place of the status. */
+  isCurrent?: boolean;
 }
 
-export function MapVisitRow({ item, caption, onOpenVisit, onSetPin }: Props): ReactNode {
+export function MapVisitRow({ item, isCurrent = false, onOpenVisit, onSetPin }: Props): ReactNode {
   const { t } = useTranslation();
   const { displayedStatus, number, patient, visit } = item;
-  const name = getVisitPatientName(item);
+  const name = formatPatientName(patient);
   const status = patient && getLocationStatus(patient);
   const warning =
     status && status !== 'geocoded' && status !== 'manual' ? t(`map.status.${status}`) : null;
+  const caption = isCurrent
+    ? t(displayedStatus === 'inProgress' ? 'round.now' : 'round.next', { time: visit.time })
+    : `${visit.time} · ${t(`common.status.${displayedStatus}`)}`;
   return (
     <View style={styles.row}>
       <Touchable
@@ -35,8 +39,8 @@ export function MapVisitRow({ item, caption, onOpenVisit, onSetPin }: Props): Re
       >
         <VisitPin number={number} status={displayedStatus} />
         <View style={styles.text}>
-          <AppText variant="captionStrong" color={caption ? 'primary' : 'textMuted'}>
-            {caption ?? `${visit.time} · ${t(`common.status.${displayedStatus}`)}`}
+          <AppText variant="captionStrong" color={isCurrent ? 'primary' : 'textMuted'}>
+            {caption}
           </AppText>
           <AppText variant="bodyStrong">{name}</AppText>
           {patient?.address ? (

@@ -1,5 +1,5 @@
+import { formatPatientName } from '../../components/visits/names';
 import { groupBy } from '../../domain/collections';
-import { getPatientName } from '../../domain/entities';
 import { getPatientPosition, type Position } from '../../domain/patientLocation';
 import { isOpenStatus } from '../../domain/visitStatus';
 import { i18n } from '../../i18n/i18n';
@@ -45,15 +45,11 @@ export function groupStops(visits: readonly NumberedVisit[]): MapStop[] {
   });
 }
 
-export function getVisitPatientName({ patient }: RoundItem): string {
-  return patient ? getPatientName(patient) : i18n.t('map.unknownPatient');
-}
-
 export function describeVisit(item: NumberedVisit): string {
   return i18n.t('map.visitLabel', {
     number: item.number,
     time: item.visit.time,
-    name: getVisitPatientName(item),
+    name: formatPatientName(item.patient),
     status: i18n.t(`common.status.${item.displayedStatus}`),
   });
 }

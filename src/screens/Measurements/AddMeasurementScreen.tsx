@@ -1,9 +1,8 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  AppText,
   BackHeader,
   Button,
   Card,
@@ -21,19 +20,16 @@ import {
   MEASUREMENT_RULES,
   type MeasurementValues,
 } from '../../domain/measurements';
-import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/types';
 import { addMeasurement } from '../../services/actions/measurementActions';
 import { useMembership, useRunAction } from '../../store/hooks';
-import {
-  type AuthoredMeasurement,
-  useGetMeasurementsQuery,
-} from '../../store/queries/measurementQueries';
+import { useGetMeasurementsQuery } from '../../store/queries/measurementQueries';
 import { useGetVisitDetailQuery } from '../../store/queries/visitQueries';
 import { useToday } from '../../store/useToday';
 import { spacing } from '../../styles/tokens';
 import { Keypad } from './Keypad';
+import { PreviousValue } from './PreviousValue';
 import { useMeasurementForm } from './useMeasurementForm';
 import { ValueDisplay } from './ValueDisplay';
 
@@ -146,29 +142,6 @@ export function AddMeasurementScreen({
       )}
       {discardDialog}
     </Screen>
-  );
-}
-
-function PreviousValue({ measurement }: { measurement?: AuthoredMeasurement }): ReactNode {
-  const { t } = useTranslation();
-  const { formatRelativeDateTime } = useFormatters();
-  if (!measurement) {
-    return (
-      <AppText color="textMuted" isCentered>
-        {t('measurements.noPrevious')}
-      </AppText>
-    );
-  }
-  const time = capitalize(formatRelativeDateTime(measurement.measuredAt));
-  return (
-    <View accessible>
-      <AppText variant="bodyMedium" isCentered>
-        {t('measurements.previous', { value: formatMeasurement(measurement) })}
-      </AppText>
-      <AppText variant="caption" color="textMuted" isCentered>
-        {[time, measurement.authorName].filter(Boolean).join(' · ')}
-      </AppText>
-    </View>
   );
 }
 

@@ -15,7 +15,7 @@ import { MeasurementChart } from '../../components/measurements/MeasurementChart
 import { MeasurementRow } from '../../components/measurements/MeasurementRow';
 import { MeasurementTypeChips } from '../../components/measurements/MeasurementTypeChips';
 import { useMeasurementSeries } from '../../components/measurements/useMeasurementSeries';
-import { usePatientTitle } from '../../components/media/usePatientTitle';
+import { usePatientTitle } from '../../components/usePatientTitle';
 import type { RootScreenProps } from '../../routes/types';
 import { sizes, spacing } from '../../styles/tokens';
 

@@ -5,22 +5,23 @@ import { SegmentedControl } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientMediaQuery } from '../../store/queries/mediaQueries';
 import { sizes, spacing } from '../../styles/tokens';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { Pager } from './Pager';
 import { StoredImageView } from './StoredImageView';
-import { MissingRecordScreen, ViewerLayout } from './ViewerLayout';
+import { ViewerLayout } from './ViewerLayout';
 
 const VARIANTS = ['original', 'scor'] as const;
 type Variant = (typeof VARIANTS)[number];
 
 export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'>): ReactNode {
   const { t } = useTranslation();
-  const { data, isLoading } = useGetPatientMediaQuery(route.params.patientId);
+  const { data } = useGetPatientMediaQuery(route.params.patientId);
   const record = data?.documents.find(({ id }) => id === route.params.documentId);
   const [pageNumber, setPageNumber] = useState(1);
   const [variant, setVariant] = useState<Variant>('original');
 
   if (!record) {
-    return <MissingRecordScreen title={t('media.documents')} isLoading={isLoading} />;
+    return <MissingRecordScreen title={t('media.documents')} patientId={route.params.patientId} />;
   }
   const label = t('media.pageOfCount', { number: pageNumber, total: record.pages });
   const getPage = (number: number): number | undefined =>

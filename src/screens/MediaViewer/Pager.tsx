@@ -1,11 +1,8 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../components/common';
-import { useMediaLabels } from '../../components/media/useMediaLabels';
-import type { MedicalPhoto } from '../../domain/entities';
 
 interface Props<Target> {
   label: string;
@@ -33,27 +30,6 @@ export function Pager<Target>({ label, previous, next, onSelect }: Props<Target>
       </AppText>
       {nextButton}
     </View>
-  );
-}
-
-interface PhotoPagerProps {
-  photo: MedicalPhoto;
-  /** Newest first, including `photo`. */
-  photos: readonly MedicalPhoto[];
-  onSelect(photoId: string): void;
-}
-
-export function PhotoPager({ photo, photos, onSelect }: PhotoPagerProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatCaptureDate } = useMediaLabels();
-  const index = photos.indexOf(photo);
-  return (
-    <Pager
-      label={formatCaptureDate(photo)}
-      previous={{ label: t('media.viewer.olderPhoto'), target: photos[index + 1]?.id }}
-      next={{ label: t('media.viewer.newerPhoto'), target: photos[index - 1]?.id }}
-      onSelect={onSelect}
-    />
   );
 }
 

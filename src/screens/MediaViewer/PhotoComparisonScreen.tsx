@@ -3,23 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, BackHeader, Screen } from '../../components/common';
 import { useMediaLabels } from '../../components/media/useMediaLabels';
-import { usePatientTitle } from '../../components/media/usePatientTitle';
+import { usePatientTitle } from '../../components/usePatientTitle';
 import { countDaysBetween } from '../../domain/civilDates';
 import type { MedicalPhoto } from '../../domain/entities';
 import type { RootScreenProps } from '../../routes/types';
 import { useTheme } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
-import { PhotoPager } from './Pager';
+import { MissingRecordScreen } from './MissingRecordScreen';
+import { PhotoPager } from './PhotoPager';
 import { StoredImageView } from './StoredImageView';
 import { useSitePhotos } from './useSitePhotos';
-import { MissingRecordScreen } from './ViewerLayout';
 
 /** Two photos of one body site side by side, the older one first. */
 export function PhotoComparisonScreen({ route }: RootScreenProps<'PhotoComparison'>): ReactNode {
   const { patientId, photoId } = route.params;
   const { t } = useTranslation();
   const { getCaptureDate } = useMediaLabels();
-  const { photo, photos, isLoading } = useSitePhotos(patientId, photoId);
+  const { photo, photos } = useSitePhotos(patientId, photoId);
   const title = usePatientTitle(photo?.bodySite ?? t('media.photos'), patientId);
   const [selectedIds, setSelectedIds] = useState<[string, string] | null>(null);
 
@@ -29,7 +29,7 @@ export function PhotoComparisonScreen({ route }: RootScreenProps<'PhotoCompariso
     ? selectedIds.map(id => photos.find(candidate => candidate.id === id))
     : [photos[defaultIndex + 1], photos[defaultIndex]];
   if (!older || !newer) {
-    return <MissingRecordScreen title={title} isLoading={isLoading} />;
+    return <MissingRecordScreen title={title} patientId={patientId} />;
   }
 
   const dayCount = countDaysBetween(getCaptureDate(older), getCaptureDate(newer));

@@ -5,10 +5,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, Button } from '../../components/common';
 import { useMediaLabels } from '../../components/media/useMediaLabels';
 import type { RootScreenProps } from '../../routes/types';
-import { PhotoPager } from './Pager';
+import { MissingRecordScreen } from './MissingRecordScreen';
+import { PhotoPager } from './PhotoPager';
 import { StoredImageView } from './StoredImageView';
 import { useSitePhotos } from './useSitePhotos';
-import { MissingRecordScreen, ViewerLayout } from './ViewerLayout';
+import { ViewerLayout } from './ViewerLayout';
 
 export function PhotoViewerScreen({
   navigation,
@@ -16,10 +17,10 @@ export function PhotoViewerScreen({
 }: RootScreenProps<'PhotoViewer'>): ReactNode {
   const { t } = useTranslation();
   const { formatPhoto } = useMediaLabels();
-  const { photo, photos, isLoading } = useSitePhotos(route.params.patientId, route.params.photoId);
+  const { photo, photos } = useSitePhotos(route.params.patientId, route.params.photoId);
 
   if (!photo) {
-    return <MissingRecordScreen title={t('media.photos')} isLoading={isLoading} />;
+    return <MissingRecordScreen title={t('media.photos')} patientId={route.params.patientId} />;
   }
   return (
     <ViewerLayout

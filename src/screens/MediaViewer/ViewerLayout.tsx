@@ -1,21 +1,13 @@
-import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  BackHeader,
-  EmptyState,
-  IconButton,
-  LoadingState,
-  Screen,
-} from '../../components/common';
+import { AppText, BackHeader, IconButton, Screen } from '../../components/common';
 import { DeleteMediaDialog } from '../../components/media/DeleteMediaDialog';
 import { UploadStateTag } from '../../components/media/UploadStateTag';
 import { useMediaLabels } from '../../components/media/useMediaLabels';
-import { usePatientTitle } from '../../components/media/usePatientTitle';
+import { usePatientTitle } from '../../components/usePatientTitle';
 import { getMediaDeletionError, type MediaRecord } from '../../domain/media';
 import { useMembership } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
@@ -77,24 +69,6 @@ export function ViewerLayout({ title, record, controls, children }: Props): Reac
           entityId={record.id}
           onClose={() => setIsConfirmingDeletion(false)}
           onDeleted={navigation.goBack}
-        />
-      )}
-    </Screen>
-  );
-}
-
-/** Stands in for a viewer while its record loads, or after its author has deleted it. */
-export function MissingRecordScreen(props: { title: string; isLoading: boolean }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<BackHeader title={props.title} />}>
-      {props.isLoading ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon={faImage}
-          title={t('media.viewer.missingTitle')}
-          message={t('media.viewer.missingMessage')}
         />
       )}
     </Screen>

@@ -5,12 +5,11 @@ interface SitePhotos {
   photo: MedicalPhoto | undefined;
   /** The photos of the same body site, newest first, including `photo`. */
   photos: MedicalPhoto[];
-  isLoading: boolean;
 }
 
 export function useSitePhotos(patientId: string, photoId: string): SitePhotos {
-  const { data, isLoading } = useGetPatientMediaQuery(patientId);
+  const { data } = useGetPatientMediaQuery(patientId);
   const isRequested = ({ id }: MedicalPhoto): boolean => id === photoId;
   const photos = data?.sites.find(site => site.photos.some(isRequested))?.photos ?? [];
-  return { photo: photos.find(isRequested), photos, isLoading };
+  return { photo: photos.find(isRequested), photos };
 }

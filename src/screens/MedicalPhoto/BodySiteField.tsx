@@ -20,7 +20,9 @@ export function BodySiteField({ control, sites }: Props): ReactNode {
   const otherNames = Object.values(t('media.bodySites', { returnObjects: true })).filter(
     name => !usedNames.some(usedName => isSameBodySite(usedName, name)),
   );
-  const names = [...usedNames, ...otherNames];
+  // A follow-up lists only the patient's sites, which keeps the comment in view.
+  const [isFollowUp, setIsFollowUp] = useState(usedNames.includes(field.value));
+  const names = isFollowUp ? usedNames : [...usedNames, ...otherNames];
   const [isCustom, setIsCustom] = useState(field.value !== '' && !names.includes(field.value));
 
   function selectSite(name: string): void {
@@ -39,13 +41,21 @@ export function BodySiteField({ control, sites }: Props): ReactNode {
         value={isCustom ? null : field.value}
         onChange={selectSite}
       >
-        <Chip
-          role="radio"
-          icon={faPlus}
-          label={t('common.other')}
-          isSelected={isCustom}
-          onPress={() => !isCustom && selectSite('')}
-        />
+        {isFollowUp ? (
+          <Chip
+            icon={faPlus}
+            label={t('media.photo.newSite')}
+            onPress={() => setIsFollowUp(false)}
+          />
+        ) : (
+          <Chip
+            role="radio"
+            icon={faPlus}
+            label={t('common.other')}
+            isSelected={isCustom}
+            onPress={() => !isCustom && selectSite('')}
+          />
+        )}
       </ChoiceChips>
       {isCustom && (
         <FormTextField

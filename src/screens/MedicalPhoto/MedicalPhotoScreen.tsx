@@ -19,7 +19,7 @@ import {
 import { ErrorNotice } from '../../components/media/ErrorNotice';
 import { useCameraAccess } from '../../components/media/useCameraAccess';
 import { useImageTask } from '../../components/media/useImageTask';
-import { usePatientTitle } from '../../components/media/usePatientTitle';
+import { usePatientTitle } from '../../components/usePatientTitle';
 import { ZoomableImage } from '../../components/media/ZoomableImage';
 import { type PhotoDetails, photoDetailsSchema } from '../../domain/media';
 import type { RootScreenProps } from '../../routes/types';

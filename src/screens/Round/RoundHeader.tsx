@@ -1,17 +1,26 @@
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
-import { type ReactNode, useState } from 'react';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, DateTimePrompt, IconButton, TabHeader, Touchable } from '../../components/common';
-import { DateStrip } from '../../components/DateStrip';
+import {
+  AppText,
+  DateTimePrompt,
+  IconButton,
+  IconText,
+  TabHeader,
+  Touchable,
+} from '../../components/common';
 import type { CivilDate } from '../../domain/civilDates';
 import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useGetMissedCountsQuery } from '../../store/queries/roundQueries';
 import { useToday } from '../../store/useToday';
 import { sizes, spacing } from '../../styles/tokens';
+import { DateStrip, type DateStripHandle } from './DateStrip';
 
 interface Props {
-  title?: string;
+  title: string;
   date: CivilDate;
   onChange(date: CivilDate): void;
 }
@@ -21,20 +30,17 @@ export function RoundHeader({ title, date, onChange }: Props): ReactNode {
   const { formatDate } = useFormatters();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [jump, setJump] = useState<{ date: CivilDate | null; count: number }>({
-    date: null,
-    count: 0,
-  });
-  const anchorDate = jump.date ?? today;
+  const stripRef = useRef<DateStripHandle>(null);
+  const { data: missedCounts } = useGetMissedCountsQuery(today);
 
   function jumpToDate(newDate: CivilDate): void {
-    setJump({ date: newDate === today ? null : newDate, count: jump.count + 1 });
+    stripRef.current?.showDate(newDate);
     onChange(newDate);
   }
 
   return (
     <TabHeader
-      title={title ?? t('round.title')}
+      title={title}
       actions={
         <View style={styles.calendarButton}>
           <IconButton
@@ -48,8 +54,9 @@ export function RoundHeader({ title, date, onChange }: Props): ReactNode {
       }
     >
       <DateStrip
-        key={`${anchorDate}/${jump.count}`}
-        anchorDate={anchorDate}
+        key={today}
+        ref={stripRef}
+        missedCounts={missedCounts}
         selectedDate={date}
         onSelect={onChange}
       />
@@ -59,9 +66,12 @@ export function RoundHeader({ title, date, onChange }: Props): ReactNode {
             {capitalize(formatDate(date, 'long'))}
           </AppText>
           <Touchable onPress={() => jumpToDate(today)} style={styles.todayButton}>
-            <AppText variant="bodyStrong" color="onHeader" style={styles.todayLabel}>
-              {t('round.backToToday')}
-            </AppText>
+            <IconText
+              icon={faRotateLeft}
+              text={t('round.backToToday')}
+              variant="bodyStrong"
+              color="onHeader"
+            />
           </Touchable>
         </View>
       )}
@@ -88,5 +98,4 @@ const styles = StyleSheet.create({
   },
   date: { flex: 1 },
   todayButton: { justifyContent: 'center', minHeight: sizes.touchTarget },
-  todayLabel: { textDecorationLine: 'underline' },
 });

@@ -1,9 +1,8 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, SegmentedControl } from '../../components/common';
+import { FloatingButton, Notice } from '../../components/common';
 import { AddNoteSheet } from '../../components/notes/AddNoteSheet';
-import { ReorderableList, type ReorderableListHandle } from '../../components/ReorderableList';
 import { KeepOrderButton } from '../../components/series/KeepOrderButton';
 import { formatPatientName } from '../../components/visits/names';
 import { useVisitProgress } from '../../components/visits/useVisitProgress';
@@ -12,14 +11,15 @@ import type { DayPeriod } from '../../domain/visitSchedule';
 import type { Round, RoundItem } from '../../store/queries/roundQueries';
 import { sizes, spacing } from '../../styles/tokens';
 import { CurrentVisitCard } from './CurrentVisitCard';
+import { PeriodControl } from './PeriodControl';
+import { ReorderableList, type ReorderableListHandle } from './ReorderableList';
 import { ReorderRow } from './ReorderRow';
 import { RoundAlerts } from './RoundAlerts';
 import type { RoundLayout } from './roundLayout';
 import { RoundSummary } from './RoundSummary';
 import { RoundToolbar } from './RoundToolbar';
+import { useFloatingButtonFit } from './useFloatingButtonFit';
 import { useMoveVisit } from './useMoveVisit';
-
-const PERIODS = ['morning', 'evening'] as const;
 
 interface Props {
   round: Round;
@@ -30,8 +30,7 @@ interface Props {
   onOpenVisit(visitId: string): void;
   /** Called when a card's button starts or completes a visit. */
   onStep(): void;
-  /** Puts a "+" button in the toolbar. */
-  onAddAppointment?(): void;
+  onAddAppointment(): void;
 }
 
 export function RoundList({
@@ -45,7 +44,7 @@ export function RoundList({
   onAddAppointment,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { period, periodCounts, finishedItems, startedItems, plannedItems } = layout;
+  const { periodCounts, finishedItems, startedItems, plannedItems } = layout;
   const progress = useVisitProgress();
   const moveVisit = useMoveVisit(plannedItems);
   const [isReorderRequested, setIsReorderRequested] = useState(false);
@@ -65,6 +64,8 @@ export function RoundList({
   const isPeriodFinished = startedItems.length + plannedItems.length === 0;
   const isFinishedExpanded = !isReordering && (finishedExpansion ?? (isPeriodFinished || !isToday));
   const nextItem = startedItems.length === 0 ? plannedItems[0] : undefined;
+  const cardPosition = nextItem ? 'firstRow' : 'header';
+  const fit = useFloatingButtonFit(isToday && !isPeriodFinished ? cardPosition : null);
 
   function renderVisit(item: RoundItem, startDrag?: () => void): ReactNode {
     const isCurrent =
@@ -104,20 +105,11 @@ export function RoundList({
   }
 
   const header = (
-    <>
+    <View testID="round-header" onLayout={fit.onHeaderLayout}>
       <RoundSummary round={round} />
       <View style={styles.header}>
         <RoundAlerts unfinishedItems={round.unfinishedItems} onOpenVisit={onOpenVisit} />
-        {PERIODS.every(value => periodCounts[value] > 0) && (
-          <SegmentedControl
-            options={PERIODS.map(value => ({
-              value,
-              label: t(`round.periods.${value}`, { count: periodCounts[value] }),
-            }))}
-            value={period}
-            onChange={onChangePeriod}
-          />
-        )}
+        {periodCounts.length > 1 && <PeriodControl layout={layout} onChange={onChangePeriod} />}
         {isToday && isPeriodFinished && <Notice tone="success" message={t('round.allFinished')} />}
         <RoundToolbar
           finishedCount={finishedItems.length}
@@ -126,7 +118,7 @@ export function RoundList({
           canReorder={canReorder}
           isReordering={isReordering}
           onToggleReordering={() => setIsReorderRequested(!isReordering)}
-          onAddAppointment={onAddAppointment}
+          onAddAppointment={fit.isFitting ? undefined : onAddAppointment}
         />
         {isReordering && (
           <KeepOrderButton items={plannedItems} onKept={() => setIsReorderRequested(false)} />
@@ -134,17 +126,24 @@ export function RoundList({
         {isFinishedExpanded && finishedItems.map(item => renderVisit(item))}
         {!isReordering && startedItems.map(item => renderVisit(item))}
       </View>
-    </>
+    </View>
   );
 
   return (
     // A step shifts the layout, so the second tap of a double tap could land on any control.
-    <View collapsable={false} style={[styles.fill, progress.isLocked && styles.locked]}>
+    <View
+      collapsable={false}
+      onLayout={fit.onListLayout}
+      style={[styles.fill, progress.isLocked && styles.locked]}
+    >
       <ReorderableList
         ref={listRef}
         items={plannedItems}
         renderItem={(item, startDrag) => (
-          <View style={styles.cell}>
+          <View
+            onLayout={event => item === nextItem && fit.onFirstRowLayout(event)}
+            style={styles.cell}
+          >
             {(isReordering ? renderReorderRow : renderVisit)(item, startDrag)}
           </View>
         )}
@@ -152,6 +151,9 @@ export function RoundList({
         header={header}
         contentContainerStyle={styles.content}
       />
+      {fit.isFitting && !isReordering && (
+        <FloatingButton label={t('round.newAppointment')} onPress={onAddAppointment} />
+      )}
       {noteItem && (
         <AddNoteSheet
           patientId={noteItem.visit.patientId}

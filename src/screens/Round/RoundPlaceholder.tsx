@@ -1,71 +1,32 @@
-import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
-import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState, LoadingState } from '../../components/common';
-import { useFormatters } from '../../i18n/useFormatters';
-import { useAppSelector } from '../../store/hooks';
+import { FloatingButton } from '../../components/common';
 import type { RoundResult } from '../../store/useRound';
 import { sizes, spacing } from '../../styles/tokens';
 import { RoundAlerts } from './RoundAlerts';
+import { RoundState } from './RoundState';
 
-interface Props extends RoundResult {
+interface Props {
+  roundResult: RoundResult;
+  onAddAppointment(): void;
   onOpenVisit(visitId: string): void;
 }
 
-/** Takes the place of the list for a day that is loading, unavailable or without visits. */
-export function RoundPlaceholder({ onOpenVisit, ...roundResult }: Props): ReactNode {
-  return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <RoundAlerts
-        unfinishedItems={roundResult.round?.unfinishedItems ?? []}
-        onOpenVisit={onOpenVisit}
-      />
-      <RoundState {...roundResult} />
-    </ScrollView>
-  );
-}
-
-export function RoundState({
-  round,
-  availability,
-  retry,
-  noNextRoundMessage,
-}: RoundResult & { noNextRoundMessage?: string }): ReactNode {
+/** Replaces the list while there are no visits to show. */
+export function RoundPlaceholder({ roundResult, onAddAppointment, onOpenVisit }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDayInSentence } = useFormatters();
-  const isFirstSyncComplete = useAppSelector(state => state.sync.isFirstSyncComplete);
-
-  if (availability === 'loading') {
-    return <LoadingState message={isFirstSyncComplete ? undefined : t('round.firstSync')} />;
-  }
-  if (availability === 'unavailable') {
-    return (
-      <EmptyState
-        icon={faCloudArrowDown}
-        title={t('round.unavailable.title')}
-        message={t(
-          isFirstSyncComplete ? 'round.unavailable.message' : 'round.unavailable.firstSyncMessage',
-        )}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
-    );
-  }
-  const nextRound = round?.nextRound;
   return (
-    <EmptyState
-      icon={faMugHot}
-      title={t('round.empty.title')}
-      message={
-        nextRound
-          ? t('round.empty.nextRound', {
-              day: formatDayInSentence(nextRound.date),
-              time: nextRound.time,
-            })
-          : (noNextRoundMessage ?? t('round.empty.noNextRound'))
-      }
-    />
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <RoundAlerts
+          unfinishedItems={roundResult.round?.unfinishedItems ?? []}
+          onOpenVisit={onOpenVisit}
+        />
+        <RoundState roundResult={roundResult} noNextRoundMessage={t('round.empty.noNextRound')} />
+      </ScrollView>
+      <FloatingButton label={t('round.newAppointment')} onPress={onAddAppointment} />
+    </>
   );
 }
 

@@ -25,6 +25,11 @@ export function RoundToolbar(props: Props): ReactNode {
   if (finishedCount === 0 && !canReorder && !onAddAppointment) {
     return null;
   }
+  const addButton = onAddAppointment && {
+    icon: faPlus,
+    label: t('round.newAppointment'),
+    onPress: onAddAppointment,
+  };
   return (
     <View style={styles.toolbar}>
       <View style={styles.start}>
@@ -57,9 +62,8 @@ export function RoundToolbar(props: Props): ReactNode {
           onPress={props.onToggleReordering}
         />
       )}
-      {onAddAppointment && !isReordering && (
-        <IconButton icon={faPlus} label={t('round.newAppointment')} onPress={onAddAppointment} />
-      )}
+      {addButton && !canReorder && <Button variant="text" {...addButton} />}
+      {addButton && canReorder && !isReordering && <IconButton {...addButton} />}
     </View>
   );
 }

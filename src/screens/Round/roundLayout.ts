@@ -1,10 +1,15 @@
+import { groupBy } from '../../domain/collections';
 import { type DayPeriod, getDayPeriod } from '../../domain/visitSchedule';
 import { isOpenStatus } from '../../domain/visitStatus';
 import type { RoundItem } from '../../store/queries/roundQueries';
 
+const DAY_PERIODS: readonly DayPeriod[] = ['morning', 'evening'];
+
 export interface RoundLayout {
   period: DayPeriod;
-  periodCounts: Record<DayPeriod, number>;
+  /** The periods that have visits. */
+  periodCounts: { period: DayPeriod; count: number }[];
+  periodItems: RoundItem[];
   /** The period's done, missed and cancelled visits. */
   finishedItems: RoundItem[];
   startedItems: RoundItem[];
@@ -36,15 +41,16 @@ export function getRoundLayout(
   items: readonly RoundItem[],
   chosenPeriod: DayPeriod | null,
 ): RoundLayout {
-  const morning = items.filter(item => getPeriod(item) === 'morning');
-  const evening = items.filter(item => getPeriod(item) === 'evening');
-  const periodCounts = { morning: morning.length, evening: evening.length };
-  const period =
-    chosenPeriod && periodCounts[chosenPeriod] > 0 ? chosenPeriod : getCurrentPeriod(items);
-  const periodItems = period === 'morning' ? morning : evening;
+  const groups = groupBy(items, getPeriod);
+  const period = chosenPeriod && groups.has(chosenPeriod) ? chosenPeriod : getCurrentPeriod(items);
+  const periodItems = groups.get(period) ?? [];
   return {
     period,
-    periodCounts,
+    periodCounts: DAY_PERIODS.flatMap(value => {
+      const count = groups.get(value)?.length;
+      return count ? { period: value, count } : [];
+    }),
+    periodItems,
     finishedItems: periodItems.filter(item => !isOpenStatus(item.displayedStatus)),
     startedItems: periodItems.filter(item => item.displayedStatus === 'inProgress'),
     plannedItems: periodItems.filter(item => item.displayedStatus === 'planned'),

@@ -11,10 +11,11 @@ import { dismissConflict } from '../../services/actions/syncReviewActions';
 import { useMembership } from '../../store/hooks';
 import type { ConflictItem } from '../../store/queries/syncQueries';
 import { useToday } from '../../store/useToday';
-import { ReviewCard, VersionBox } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import { useConflictTitle } from './useConflictTitle';
 import { useDescribeFields } from './useDescribeFields';
 import { useReviewAction } from './useReviewAction';
+import { VersionBox } from './VersionBox';
 
 /** An edit of the user's that lost: hers beside the one that was kept. */
 export function ConflictCard({ item }: { item: ConflictItem }): ReactNode {

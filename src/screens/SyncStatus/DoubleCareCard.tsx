@@ -6,10 +6,11 @@ import type { Fields } from '../../domain/changes';
 import { useFormatters } from '../../i18n/useFormatters';
 import { dismissConflict } from '../../services/actions/syncReviewActions';
 import type { ConflictItem } from '../../store/queries/syncQueries';
-import { ReviewCard, VersionBox } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import { useConflictTitle } from './useConflictTitle';
 import { useDescribeFields } from './useDescribeFields';
 import { useReviewAction } from './useReviewAction';
+import { VersionBox } from './VersionBox';
 
 /** A completion that the server kept as a separate visit, beside the visit that it was meant for. */
 export function DoubleCareCard({ item }: { item: ConflictItem }): ReactNode {

@@ -7,44 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common';
 import { useCareChecklist } from '../../components/visits/useCareChecklist';
 import type { VisitProgress } from '../../components/visits/useVisitProgress';
-import type { CivilDate } from '../../domain/civilDates';
-import type { Member } from '../../domain/entities';
-import { getVisitPermissionError } from '../../domain/visitPermissions';
-import type { VisitDetail } from '../../store/queries/visitQueries';
 import { LateEntrySheet } from './LateEntrySheet';
+import type { PrimaryAction } from './primaryAction';
 import type { SectionProps } from './sectionProps';
-
-type PrimaryAction = 'start' | 'complete' | 'recordLateEntry' | 'reopen';
-
-/** Returns the step that `member` can take next on the visit, if there is one. */
-export function getPrimaryAction(
-  { visit, displayedStatus, isUnfinished }: VisitDetail,
-  member: Member,
-  today: CivilDate,
-): PrimaryAction | null {
-  if (
-    getVisitPermissionError(
-      displayedStatus === 'done' ? 'reopen' : 'complete',
-      visit,
-      member,
-      today,
-    )
-  ) {
-    return null;
-  }
-  switch (displayedStatus) {
-    case 'planned':
-      return visit.date === today ? 'start' : null;
-    case 'inProgress':
-      return isUnfinished ? 'recordLateEntry' : 'complete';
-    case 'missed':
-      return 'recordLateEntry';
-    case 'done':
-      return 'reopen';
-    case 'cancelled':
-      return null;
-  }
-}
 
 interface Props extends SectionProps {
   action: PrimaryAction;
@@ -74,6 +39,7 @@ export function PrimaryActionButton({ action, detail, progress }: Props): ReactN
     reopen: {
       icon: faRotateLeft,
       label: t('visit.actions.reopen'),
+      accessibilityLabel: t('visit.actions.reopenVisit'),
       onPress: () => progress.reopen(detail),
     },
   };

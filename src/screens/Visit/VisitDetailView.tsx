@@ -1,7 +1,15 @@
 import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHeader, EmptyState, ErrorState, LoadingState, Screen } from '../../components/common';
+import {
+  BackHeader,
+  Button,
+  ButtonRow,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+} from '../../components/common';
 import { VisitMeasurementsCard } from '../../components/measurements/VisitMeasurementsCard';
 import { DocumentList } from '../../components/media/DocumentList';
 import { PhotoGallery } from '../../components/media/PhotoGallery';
@@ -13,18 +21,28 @@ import { CareSection } from './CareSection';
 import { CommentSection } from './CommentSection';
 import { HighlightedNotesSection, LatestNotesSection } from './NoteSections';
 import { PatientSection } from './PatientSection';
-import { getPrimaryAction, PrimaryActionButton } from './PrimaryActionButton';
+import { getPrimaryAction } from './primaryAction';
+import { PrimaryActionButton } from './PrimaryActionButton';
 import { ProgressSection } from './ProgressSection';
 import { ShortcutSection } from './ShortcutSection';
+import { useNextVisitId } from './useNextVisitId';
 import { VisitHeader } from './VisitHeader';
 
+interface Props {
+  visitId: string;
+  /** Offers the round's next visit once this one is done. */
+  onOpenNextVisit?(visitId: string): void;
+}
+
 /** A visit's detail, as a screen of its own or in the detail pane of a tablet. */
-export function VisitDetailView({ visitId }: { visitId: string }): ReactNode {
+export function VisitDetailView({ visitId, onOpenNextVisit }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const member = useMembership();
   const progress = useVisitProgress();
   const { currentData: detail, error, refetch } = useGetVisitDetailQuery({ visitId, today });
+  const primaryAction = detail && getPrimaryAction(detail, member, today);
+  const nextVisitId = useNextVisitId(primaryAction === 'reopen' ? detail?.visit : undefined);
 
   if (!detail) {
     return (
@@ -42,14 +60,22 @@ export function VisitDetailView({ visitId }: { visitId: string }): ReactNode {
     );
   }
 
-  const primaryAction = getPrimaryAction(detail, member, today);
   return (
     <Screen
       key={visitId}
       header={<VisitHeader detail={detail} />}
       footer={
         primaryAction && (
-          <PrimaryActionButton action={primaryAction} detail={detail} progress={progress} />
+          <ButtonRow>
+            <PrimaryActionButton action={primaryAction} detail={detail} progress={progress} />
+            {nextVisitId && onOpenNextVisit && (
+              <Button
+                label={t('visit.actions.nextVisit')}
+                isDisabled={progress.isLocked}
+                onPress={() => progress.openNext(() => onOpenNextVisit(nextVisitId))}
+              />
+            )}
+          </ButtonRow>
         )
       }
     >

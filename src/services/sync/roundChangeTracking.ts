@@ -3,6 +3,7 @@ import { indexById } from '../../domain/collections';
 import {
   getRoundChangeType,
   isChangeOnOrAfter,
+  isSameSlot,
   type RoundChange,
   toRoundSlot,
 } from '../../domain/roundChanges';
@@ -39,13 +40,16 @@ export async function trackRoundChanges(
     const visit = currentVisits.get(id) ?? previousVisit;
     // A visit that is created far ahead, as by a series, is ordinary planning.
     const isDistantNewVisit = !previousVisit && visit && visit.date > lastDateForNewVisits;
-    if (visit && !isDistantNewVisit && previousVisit?.status !== 'done') {
-      const undismissedChange = changes.get(id);
+    const undismissedChange = changes.get(id);
+    const current = toRoundSlot(currentVisits.get(id));
+    const isRecorded = undismissedChange && isSameSlot(undismissedChange.current, current);
+    if (visit && !isDistantNewVisit && !isRecorded && previousVisit?.status !== 'done') {
       changes.set(id, {
         id,
         patientId: visit.patientId,
         previous: undismissedChange ? undismissedChange.previous : toRoundSlot(previousVisit),
-        current: toRoundSlot(currentVisits.get(id)),
+        current,
+        authorId: currentVisits.get(id)?.updatedBy ?? null,
       });
     }
   }

@@ -1,14 +1,6 @@
 import type { CivilDate } from '../../domain/civilDates';
 import { indexById } from '../../domain/collections';
-import type { Patient, Practitioner, Schemas } from '../../domain/entities';
-import {
-  getRoundChangeType,
-  isChangeOnOrAfter,
-  ROUND_CHANGE_TYPES,
-  type RoundChange,
-  type RoundChangeType,
-  type RoundSlot,
-} from '../../domain/roundChanges';
+import type { Practitioner, Schemas } from '../../domain/entities';
 import { recordReceipts } from '../../services/actions/handOverActions';
 import {
   type HandOver,
@@ -16,7 +8,6 @@ import {
   storedHandOvers,
 } from '../../services/database/repositories/handOvers';
 import { listRecords } from '../../services/database/repositories/records';
-import { storedRoundChanges } from '../../services/database/repositories/roundChanges';
 import { databaseApi, defineQuery, type QueryContext } from '../databaseApi';
 import { defineRequest, serverApi } from '../serverApi';
 
@@ -60,51 +51,10 @@ export async function readHandOvers(
   return items;
 }
 
-export interface RoundChangeItem {
-  id: string;
-  change: RoundChange;
-  type: RoundChangeType;
-  /** Where the visit is in the user's round, or where it was if it has been removed. */
-  slot: RoundSlot;
-  patient: Patient | null;
-  /** Who had the visit before it was added, or who has it since it was removed. */
-  colleagueName: string | null;
-}
-
-/** Returns the changes that concern `today` or a later day, by type and then by time. */
-export async function readRoundChanges(
-  { reader, member }: QueryContext,
-  today: CivilDate,
-): Promise<RoundChangeItem[]> {
-  const userId = member.practitioner.id;
-  const { changes } = await storedRoundChanges.read(reader);
-  const patientIds = changes.map(change => change.patientId);
-  const patients = indexById(await listRecords(reader, 'patient', patientIds));
-  const practitioners = indexById(await listRecords(reader, 'practitioner'));
-  const items = changes.flatMap(change => {
-    const { id, previous, current } = change;
-    const type = getRoundChangeType(change, userId);
-    const [slot, otherSlot] = type === 'removed' ? [previous, current] : [current, previous];
-    if (!type || !slot || !isChangeOnOrAfter(change, today)) {
-      return [];
-    }
-    const colleague = practitioners.get(otherSlot?.practitionerId ?? userId);
-    const colleagueName = colleague && colleague.id !== userId ? colleague.displayName : null;
-    const patient = patients.get(change.patientId) ?? null;
-    return [{ id, change, type, slot, patient, colleagueName }];
-  });
-  const getSortKey = ({ type, slot }: RoundChangeItem): string =>
-    `${ROUND_CHANGE_TYPES.indexOf(type)} ${slot.date} ${slot.time}`;
-  return items.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
-}
-
-export const { useGetHandOversQuery, useGetRoundChangesQuery } = databaseApi.injectEndpoints({
+export const { useGetHandOversQuery } = databaseApi.injectEndpoints({
   endpoints: build => ({
     getHandOvers: build.query(
       defineQuery(['keyValues', 'visits', 'changes', 'practitioners'], readHandOvers),
-    ),
-    getRoundChanges: build.query(
-      defineQuery(['keyValues', 'patients', 'practitioners'], readRoundChanges),
     ),
   }),
 });

@@ -52,7 +52,9 @@ async function readUploads({ reader }: QueryContext): Promise<Upload[]> {
   // Sync Status already lists these as refused changes.
   const rejectedChanges = await listChanges(reader, { states: ['rejected'] });
   rejectedChanges.forEach(change => pagesById.delete(change.entityId));
-  const uploads = [...pagesById].filter(([, pages]) => pages.some(p => p.state === 'pending'));
+  const uploads = [...pagesById].filter(([, pages]) =>
+    pages.some(page => page.state === 'pending'),
+  );
   const records = indexById(await listMediaRecords(reader, [...pagesById.keys()]));
   const patientIds = [...records.values()].map(record => record.patientId);
   const patients = indexById(await listRecords(reader, 'patient', patientIds));

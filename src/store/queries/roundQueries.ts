@@ -8,6 +8,7 @@ import {
   type RoundItem,
 } from '../../services/database/repositories/roundItems';
 import {
+  countMissedVisits,
   findNextPlannedVisit,
   listRoundVisits,
   listUnfinishedVisits,
@@ -16,6 +17,9 @@ import { storedSyncProgress } from '../../services/sync/syncProgress';
 import { databaseApi, defineQuery, type QueryContext } from '../databaseApi';
 
 export type { RoundItem };
+
+/** How many days back the date strip marks missed visits. */
+const MISSED_VISIT_DAY_COUNT = 7;
 
 export interface Round {
   items: RoundItem[];
@@ -47,10 +51,17 @@ export async function readRound(
   };
 }
 
-export const roundApi = databaseApi.injectEndpoints({
+function readMissedCounts(
+  { reader, member }: QueryContext,
+  today: CivilDate,
+): Promise<Record<CivilDate, number>> {
+  const startDate = addCivilDays(today, -MISSED_VISIT_DAY_COUNT);
+  return countMissedVisits(reader, member.practitioner.id, startDate, today);
+}
+
+export const { useGetRoundQuery, useGetMissedCountsQuery } = databaseApi.injectEndpoints({
   endpoints: build => ({
     getRound: build.query(defineQuery([...ROUND_ITEM_TABLES, 'noteReadMarks'], readRound)),
+    getMissedCounts: build.query(defineQuery(['visits'], readMissedCounts)),
   }),
 });
-
-export const { useGetRoundQuery } = roundApi;

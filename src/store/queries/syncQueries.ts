@@ -75,7 +75,7 @@ async function listQueueItems(reader: Reader): Promise<QueueItem[]> {
 }
 
 /** Returns the conflicts that the user has not dismissed, newest first. */
-export async function readConflicts({ reader }: QueryContext): Promise<ConflictItem[]> {
+async function readConflicts({ reader }: QueryContext): Promise<ConflictItem[]> {
   const rows = await reader.query
     .selectFrom('conflicts')
     .select('record')

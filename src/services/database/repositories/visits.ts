@@ -54,6 +54,26 @@ export async function listUnfinishedVisits(
   return parseRecords(rows);
 }
 
+/** Counts a practitioner's missed visits by date, from `startDate` until the day before `today`. */
+export async function countMissedVisits(
+  { query }: Reader,
+  practitionerId: string,
+  startDate: CivilDate,
+  today: CivilDate,
+): Promise<Record<CivilDate, number>> {
+  const rows = await query
+    .selectFrom('visits')
+    .select(({ fn }) => ['date', fn.countAll<number>().as('count')])
+    .where('practitionerId', '=', practitionerId)
+    .where('date', '>=', startDate)
+    .where('date', '<', today)
+    // A device that was offline at 23:59 still holds a missed visit as planned.
+    .where('status', 'in', ['planned', 'missed'])
+    .groupBy('date')
+    .execute();
+  return Object.fromEntries(rows.map(({ date, count }) => [date, count]));
+}
+
 /** Returns the first planned visit of the practitioner's first round on or after `startDate`. */
 export async function findNextPlannedVisit(
   reader: Reader,

@@ -1,48 +1,57 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { addCivilDays, type CivilDate } from '../domain/civilDates';
-import { capitalize } from '../i18n/formatters';
-import { useFormatters } from '../i18n/useFormatters';
-import { useToday } from '../store/useToday';
-import { useTheme } from '../styles/theme';
-import { radii, sizes, spacing } from '../styles/tokens';
-import { AppText, Touchable, useIsTwoPane } from './common';
+import { AppText, Touchable, useIsTwoPane } from '../../components/common';
+import { addCivilDays, type CivilDate } from '../../domain/civilDates';
+import { capitalize } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
+import { useTheme } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/tokens';
 
 const VISIBLE_DAY_COUNT = 7;
 const DAYS_AROUND_ANCHOR = 90;
 const MAX_FONT_SCALE = 1.3;
 
+export interface DateStripHandle {
+  showDate(date: CivilDate): void;
+}
+
 interface Props {
-  /** The strip opens with this date second, and scrolls three months either way. */
-  anchorDate: CivilDate;
+  ref: Ref<DateStripHandle>;
   selectedDate: CivilDate;
+  missedCounts: Record<CivilDate, number> | undefined;
   onSelect(date: CivilDate): void;
 }
 
-/** A row of days for a `TabHeader`. Give it a new `key` to return to `anchorDate`. */
-export function DateStrip({ anchorDate, selectedDate, onSelect }: Props): ReactNode {
+/** A row of days. It opens with its anchor date second, and scrolls three months either way. */
+export function DateStrip({ ref, selectedDate, missedCounts, onSelect }: Props): ReactNode {
+  const [anchor, setAnchor] = useState({ date: selectedDate, jumpCount: 0 });
+  useImperativeHandle(ref, () => ({
+    showDate: date => setAnchor({ date, jumpCount: anchor.jumpCount + 1 }),
+  }));
   const { width } = useWindowDimensions();
   const headerWidth = useIsTwoPane() ? sizes.listPaneWidth : width;
   const dayWidth = (headerWidth - 2 * spacing.md) / VISIBLE_DAY_COUNT;
   const dates = useMemo(
     () =>
       Array.from({ length: 2 * DAYS_AROUND_ANCHOR }, (_, index) =>
-        addCivilDays(anchorDate, index - DAYS_AROUND_ANCHOR),
+        addCivilDays(anchor.date, index - DAYS_AROUND_ANCHOR),
       ),
-    [anchorDate],
+    [anchor.date],
   );
   return (
     <FlatList
-      key={dayWidth}
+      key={`${dayWidth}/${anchor.jumpCount}`}
       horizontal
       data={dates}
-      extraData={selectedDate}
       keyExtractor={date => date}
       renderItem={({ item: date }) => (
         <Day
           date={date}
           width={dayWidth}
           isSelected={date === selectedDate}
+          missedCount={missedCounts?.[date]}
           onPress={() => onSelect(date)}
         />
       )}
@@ -61,17 +70,22 @@ interface DayProps {
   date: CivilDate;
   width: number;
   isSelected: boolean;
+  missedCount: number | undefined;
   onPress(): void;
 }
 
-function Day({ date, width, isSelected, onPress }: DayProps): ReactNode {
+function Day({ date, width, isSelected, missedCount, onPress }: DayProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const isToday = useToday() === date;
+  const label = formatDate(date, 'long');
   const color = isSelected ? 'header' : 'onHeader';
   return (
     <Touchable
-      aria-label={formatDate(date, 'long')}
+      aria-label={
+        missedCount ? `${label}, ${t('round.missedVisits', { count: missedCount })}` : label
+      }
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.day, { width }]}
@@ -90,6 +104,13 @@ function Day({ date, width, isSelected, onPress }: DayProps): ReactNode {
           {formatDate(date, 'dayOfMonth')}
         </AppText>
       </View>
+      {missedCount !== undefined && (
+        <View style={[styles.badge, { backgroundColor: colors.dangerFill }]}>
+          <AppText variant="captionStrong" color="danger" allowFontScaling={false}>
+            {missedCount}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -98,6 +119,14 @@ const styles = StyleSheet.create({
   // Seven touch targets need more width than a small phone has between the header's margins.
   strip: { flexGrow: 0, marginHorizontal: -spacing.xs },
   day: { paddingHorizontal: 2 },
+  badge: {
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    bottom: 0,
+    minWidth: 18,
+    position: 'absolute',
+    right: 0,
+  },
   tile: {
     alignItems: 'center',
     borderRadius: radii.card,

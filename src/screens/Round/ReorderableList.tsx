@@ -14,7 +14,7 @@ import DraggableFlatList, {
   ScaleDecorator,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { sizes, spacing } from '../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 
 /** A shorter pan scrolls the list. Without it, the drag gesture would capture every touch. */
 const DRAG_ACTIVATION_DISTANCE = 12;

@@ -11,8 +11,7 @@ import type { RoundSlot } from '../../domain/roundChanges';
 import { useFormatters } from '../../i18n/useFormatters';
 import { dismissRoundChanges } from '../../services/actions/roundChangeActions';
 import { useRunAction } from '../../store/hooks';
-import { type RoundChangeItem, useGetRoundChangesQuery } from '../../store/queries/handOverQueries';
-import { useToday } from '../../store/useToday';
+import type { RoundChangeItem } from '../../store/queries/roundChangeQueries';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 
@@ -21,21 +20,20 @@ const PREVIEW_COUNT = 3;
 const TYPE_ICONS = { added: faCirclePlus, moved: faClock, removed: faCircleMinus };
 
 /** What others added to, moved in or took from the user's rounds, until she dismisses it. */
-export function RoundChangesCard(): ReactNode {
+export function RoundChangesCard({ items }: { items: readonly RoundChangeItem[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { showError } = useToast();
   const runAction = useRunAction();
-  const { data: items = [] } = useGetRoundChangesQuery(useToday());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (items.length === 0) {
-    return null;
-  }
 
-  const title = t('handOver.changes.title');
+  const title = t('round.changes.title');
   const summary = [...groupBy(items, item => item.type)]
-    .map(([type, group]) => t(`handOver.changes.counts.${type}`, { count: group.length }))
+    .map(([type, group]) => t(`round.changes.counts.${type}`, { count: group.length }))
     .join(' · ');
+  const authorNames = new Set(
+    items.flatMap(({ authorName }) => (authorName ? formatColleagueName(authorName) : [])),
+  );
 
   function dismissChanges(): void {
     setIsSheetOpen(false);
@@ -55,16 +53,20 @@ export function RoundChangesCard(): ReactNode {
         <ChangeLine key={item.id} item={item} variant="caption" />
       ))}
       <View style={styles.actions}>
+        <AppText variant="caption" color="colleague" style={styles.authors}>
+          {authorNames.size > 0 &&
+            t('round.changes.authors', { names: [...authorNames].join(', ') })}
+        </AppText>
         {items.length > PREVIEW_COUNT && (
           <Button variant="text" label={t('common.seeAll')} onPress={() => setIsSheetOpen(true)} />
         )}
-        <Button variant="text" label={t('handOver.changes.acknowledge')} onPress={dismissChanges} />
+        <Button variant="text" label={t('round.changes.acknowledge')} onPress={dismissChanges} />
       </View>
       {isSheetOpen && (
         <BottomSheet
           title={title}
           onClose={() => setIsSheetOpen(false)}
-          footer={<Button label={t('handOver.changes.acknowledge')} onPress={dismissChanges} />}
+          footer={<Button label={t('round.changes.acknowledge')} onPress={dismissChanges} />}
         >
           {items.map(item => (
             <ChangeLine key={item.id} item={item} variant="body" />
@@ -89,19 +91,18 @@ function ChangeLine({ item, variant }: LineProps): ReactNode {
   function describeChange(): string {
     const name = formatColleagueName(colleagueName);
     if (type === 'added') {
-      return colleagueName
-        ? t('handOver.changes.addedFrom', { name })
-        : t('handOver.changes.added');
+      return colleagueName ? t('round.changes.addedFrom', { name }) : t('round.changes.added');
     }
     if (type === 'moved' && change.previous) {
-      return t('handOver.changes.moved', { slot: formatSlot(change.previous) });
+      const isSameDate = change.previous.date === slot.date;
+      return t('round.changes.moved', {
+        slot: isSameDate ? change.previous.time : formatSlot(change.previous),
+      });
     }
     if (change.current?.isCancelled) {
-      return t('handOver.changes.cancelled');
+      return t('round.changes.cancelled');
     }
-    return change.current
-      ? t('handOver.changes.reassigned', { name })
-      : t('handOver.changes.deleted');
+    return change.current ? t('round.changes.reassigned', { name }) : t('round.changes.deleted');
   }
 
   return (
@@ -116,8 +117,10 @@ function ChangeLine({ item, variant }: LineProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: 0, paddingTop: spacing.md },
+  authors: { flexBasis: 120, flexGrow: 1 },
   actions: {
-    columnGap: spacing.lg,
+    alignItems: 'center',
+    columnGap: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
