@@ -15,7 +15,7 @@ beforeEach(() => {
   practice = new TestPractice();
 });
 
-function handOver(device, visits) {
+function handOverToColleague(device, visits) {
   return device.run(handOverVisits, {
     sourceId: practice.nurse.id,
     recipientId: practice.colleague.id,
@@ -47,7 +47,7 @@ test('a hand-over keeps the order of the round', async () => {
   const visits = addReorderedRound();
   const device = await createOfflineDevice(practice, practice.coordinator);
 
-  await handOver(device, visits);
+  await handOverToColleague(device, visits);
 
   expect(await listTimes(device, practice.colleague)).toEqual(['10:00', '08:00', '09:00']);
 });
@@ -59,7 +59,7 @@ test('a visit that was started meanwhile stays with its practitioner', async () 
   ];
   const device = await createOfflineDevice(practice, practice.coordinator);
 
-  await handOver(device, visits);
+  await handOverToColleague(device, visits);
 
   expect(await listTimes(device, practice.nurse)).toEqual(['08:15']);
 });
@@ -68,7 +68,7 @@ test('Undo restores the round and removes the hand-over', async () => {
   const visits = addReorderedRound();
   const device = await createOfflineDevice(practice);
 
-  await device.run(undoHandOver, await handOver(device, visits));
+  await device.run(undoHandOver, await handOverToColleague(device, visits));
 
   expect(await listTimes(device, practice.nurse)).toEqual(['10:00', '08:00', '09:00']);
   expect(await getStatus(device)).toBeUndefined();
@@ -77,7 +77,7 @@ test('Undo restores the round and removes the hand-over', async () => {
 test('Undo leaves a visit that the recipient has done', async () => {
   const visits = [practice.addVisit(), practice.addVisit({ time: '09:00' })];
   const device = await createSignedInDevice(practice, practice.coordinator);
-  const result = await handOver(device, visits);
+  const result = await handOverToColleague(device, visits);
   const { records } = practice.server;
   records.save('visit', { ...records.get('visit', visits[0].id), status: 'done' });
   await device.sync();
@@ -90,7 +90,7 @@ test('Undo leaves a visit that the recipient has done', async () => {
 test('a hand-over that is still queued is waiting, whatever the recipient holds', async () => {
   const visit = practice.addVisit();
   const device = await createOfflineDevice(practice, practice.coordinator);
-  await handOver(device, [visit]);
+  await handOverToColleague(device, [visit]);
 
   await reportProgress(device, '999');
 
@@ -105,7 +105,7 @@ describe('once it is on the server', () => {
     const visits = addReorderedRound();
     previousRevision = practice.server.records.revision;
     device = await createSignedInDevice(practice, practice.coordinator);
-    await handOver(device, visits);
+    await handOverToColleague(device, visits);
     await device.sync();
   });
 

@@ -54,26 +54,36 @@ test.each([
   });
 });
 
+test('following visits cannot go to a locum whose access has ended by then', async () => {
+  addSeries(practice);
+  const practitionerId = practice.addMember({ accessEndDate: getDate(1) }).id;
+  device = await createOfflineDevice(practice);
+
+  const moving = device.run(moveFollowingVisits, { visitId: getVisitId(2), practitionerId });
+
+  await expect(moving).rejects.toMatchObject({ code: 'practitioner_access_ends' });
+});
+
 describe('a new series', () => {
   beforeEach(async () => {
     device = await createOfflineDevice(practice);
   });
 
-  const create = (fields: Partial<SeriesInput> = {}) =>
+  const createPatientSeries = (fields: Partial<SeriesInput> = {}) =>
     device.run(createSeries, {
       ...buildSeriesInput(practice, fields),
       patientId: practice.patient.id,
     });
 
   test('shows its first week offline, for one pending change', async () => {
-    await create();
+    await createPatientSeries();
 
     expect(await device.list('visit')).toHaveLength(14);
     expect(await listPendingEdits()).toEqual(['create visitSeries']);
   });
 
   test('keeps its visits across a restart', async () => {
-    await create();
+    await createPatientSeries();
 
     await device.restart();
 
@@ -81,7 +91,7 @@ describe('a new series', () => {
   });
 
   test('sends the creation of a visit before the care that was given at it', async () => {
-    const visitId = getOccurrenceId((await create()).id, getDate(0), 0);
+    const visitId = getOccurrenceId((await createPatientSeries()).id, getDate(0), 0);
 
     await device.run(startVisit, { visitId });
     await device.run(completeVisit, { visitId });
@@ -91,7 +101,7 @@ describe('a new series', () => {
   });
 
   test('gives way to the visits that the server generated', async () => {
-    const { id: seriesId } = await create();
+    const { id: seriesId } = await createPatientSeries();
     const visit = practice.addVisit({ id: getOccurrenceId(seriesId, getDate(0), 0), seriesId });
 
     await device.reconnect();
@@ -101,7 +111,7 @@ describe('a new series', () => {
 
   test('is sent again after a server restore', async () => {
     const backupRevision = practice.server.records.revision;
-    const series = await create();
+    const series = await createPatientSeries();
     await device.reconnect();
 
     practice.server.restoreBackup(backupRevision);
@@ -120,11 +130,13 @@ describe('a new series', () => {
     [{ endDate: getDate(-1) }, 'end_before_start'],
     [{ startDate: getDate(-1) }, 'end_date_in_past'],
   ])('with %j is refused', async (fields, code) => {
-    await expect(create(fields)).rejects.toMatchObject({ code });
+    await expect(createPatientSeries(fields)).rejects.toMatchObject({ code });
   });
 
   test('for a colleague needs the planning right', async () => {
-    await expect(create({ practitionerId: practice.colleague.id })).rejects.toMatchObject({
+    await expect(
+      createPatientSeries({ practitionerId: practice.colleague.id }),
+    ).rejects.toMatchObject({
       code: 'planning_right_required',
     });
   });
@@ -136,7 +148,7 @@ describe('an edit of this and the following visits', () => {
     device = await createOfflineDevice(practice);
   });
 
-  const edit = (dayOffset: number, fields: Partial<SeriesInput>) =>
+  const editSeries = (dayOffset: number, fields: Partial<SeriesInput>) =>
     device.run(updateSeries, {
       ...buildSeriesInput(practice, {
         startDate: getDate(dayOffset),
@@ -154,7 +166,7 @@ describe('an edit of this and the following visits', () => {
   });
 
   test('keeps a visit that was added from a later day', async () => {
-    await edit(5, { times: ['08:00', '12:00', '18:00'] });
+    await editSeries(5, { times: ['08:00', '12:00', '18:00'] });
 
     await device.run(moveFollowingVisits, { visitId: getVisitId(2), time: '07:30' });
 
@@ -163,7 +175,7 @@ describe('an edit of this and the following visits', () => {
   });
 
   test('does not bring back a visit that was removed from a later day', async () => {
-    await edit(5, { times: ['18:00'] });
+    await editSeries(5, { times: ['18:00'] });
 
     await device.run(moveFollowingVisits, { visitId: getVisitId(2), time: '07:30' });
 
@@ -180,7 +192,7 @@ describe('an edit of this and the following visits', () => {
     await device.run(startVisit, { visitId: getVisitId(0) });
     await device.run(completeVisit, { visitId: getVisitId(0) });
 
-    await edit(0, { times: ['18:00'] });
+    await editSeries(0, { times: ['18:00'] });
 
     expect((await listDayVisits(device, 0)).map(visit => visit.status)).toEqual([
       'done',
@@ -197,7 +209,7 @@ describe('an edit of this and the following visits', () => {
     });
     await device.run(cancelVisit, { visitId: getVisitId(3), reason: 'Absent' });
 
-    await edit(0, { times: ['07:30'] });
+    await editSeries(0, { times: ['07:30'] });
 
     expect(await listDayVisits(device, 1)).toMatchObject([{ time: '10:00' }]);
     expect(await listDayVisits(device, 2)).toMatchObject([
@@ -215,15 +227,15 @@ describe('an edit of this and the following visits', () => {
   });
 
   test('brings back a time that an earlier edit removed, once', async () => {
-    await edit(1, { times: ['18:00'] });
+    await editSeries(1, { times: ['18:00'] });
 
-    await edit(1, { times: ['09:00', '18:00'] });
+    await editSeries(1, { times: ['09:00', '18:00'] });
 
     expect(await listDayTimes(device, 5)).toEqual(['09:00', '18:00']);
   });
 
   test('that only changes the last day leaves the rule out', async () => {
-    await edit(2, { endDate: getDate(11) });
+    await editSeries(2, { endDate: getDate(11) });
 
     const [change] = await device.listChanges('pending');
     expect(change?.changedFields).toEqual({ endDate: getDate(11) });

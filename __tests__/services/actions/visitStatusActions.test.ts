@@ -144,12 +144,12 @@ describe('a note for the next visit', () => {
     return (await readDetail(device, nextVisit.id)).nextVisitNotes.length;
   }
 
-  const noFields = () => ({});
+  const getNoFields = () => ({});
   const completeWithNote = (device: TestDevice, visitId: string, noteId: string) =>
     device.run(completeVisit, { visitId, displayedNoteIds: [noteId] });
 
   test('is cleared by a completed visit that displayed it', async () => {
-    expect(await countHighlightsAfter(noFields, completeWithNote)).toBe(0);
+    expect(await countHighlightsAfter(getNoFields, completeWithNote)).toBe(0);
   });
 
   test('is not cleared by the visit during which it was written', async () => {
@@ -158,7 +158,7 @@ describe('a note for the next visit', () => {
 
   test('is not cleared by a visit that did not display it', async () => {
     expect(
-      await countHighlightsAfter(noFields, (device, visitId) =>
+      await countHighlightsAfter(getNoFields, (device, visitId) =>
         device.run(completeVisit, { visitId }),
       ),
     ).toBe(1);
@@ -166,7 +166,7 @@ describe('a note for the next visit', () => {
 
   test('is not cleared by a cancelled visit', async () => {
     expect(
-      await countHighlightsAfter(noFields, (device, visitId) =>
+      await countHighlightsAfter(getNoFields, (device, visitId) =>
         device.run(cancelVisit, { visitId, reason: 'Absent' }),
       ),
     ).toBe(1);
@@ -183,10 +183,13 @@ describe('a note for the next visit', () => {
   });
 
   test('is highlighted again when that visit is reopened', async () => {
-    const highlightCount = await countHighlightsAfter(noFields, async (device, visitId, noteId) => {
-      await completeWithNote(device, visitId, noteId);
-      await device.run(reopenVisit, { visitId });
-    });
+    const highlightCount = await countHighlightsAfter(
+      getNoFields,
+      async (device, visitId, noteId) => {
+        await completeWithNote(device, visitId, noteId);
+        await device.run(reopenVisit, { visitId });
+      },
+    );
 
     expect(highlightCount).toBe(1);
   });

@@ -71,18 +71,18 @@ async function runTransfer<Body>(
   config: AxiosRequestConfig,
 ): Promise<Body> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
+  const abortTransfer = (): void => controller.abort();
   let isSettled = false;
-  let cancelStallTimer = clock.startTimer(abort, STALL_TIMEOUT_MS);
+  let cancelStallTimer = clock.startTimer(abortTransfer, STALL_TIMEOUT_MS);
 
   function restartStallTimer(timeoutMs: number): void {
     cancelStallTimer();
     if (!isSettled) {
-      cancelStallTimer = clock.startTimer(abort, timeoutMs);
+      cancelStallTimer = clock.startTimer(abortTransfer, timeoutMs);
     }
   }
 
-  signal?.addEventListener('abort', abort);
+  signal?.addEventListener('abort', abortTransfer);
   try {
     return await api.request<Body>({
       ...config,
@@ -102,6 +102,6 @@ async function runTransfer<Body>(
   } finally {
     isSettled = true;
     cancelStallTimer();
-    signal?.removeEventListener('abort', abort);
+    signal?.removeEventListener('abort', abortTransfer);
   }
 }
