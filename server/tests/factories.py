@@ -6,10 +6,11 @@ from datetime import date
 from tournelle.clock import get_civil_date, get_current_time
 from tournelle.notes.models import Note
 from tournelle.patients.models import CarePlanItem, Patient
+from tournelle.practices.join_codes import generate_join_code
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.sync.authorship import Author
 from tournelle.sync.writer import get_practice_column, open_writer
-from tournelle.visits.models import Visit
+from tournelle.visits.models import Visit, VisitStatus
 
 
 def get_today(time_zone="Europe/Paris"):
@@ -44,8 +45,7 @@ def reload_row(session, row):
 
 
 def create_practice(session, **values):
-    join_code = "".join(secrets.choice("ABCDEFGHJKMNPQRSTUVWXYZ") for _ in range(8))
-    defaults = {"name": "Cabinet des Lilas", "join_code": join_code, "postcode": "75011"}
+    defaults = {"name": "Cabinet des Lilas", "join_code": generate_join_code(), "postcode": "75011"}
     return create_row(session, Practice(**defaults | values))
 
 
@@ -89,3 +89,14 @@ def create_note(session, patient, author, **values):
         "created_at": get_current_time(),
     }
     return create_row(session, Note(practice_id=patient.practice_id, **defaults | values))
+
+
+def create_done_visit(session, patient, practitioner, **values):
+    care = {"label": "Pansement", "actCode": "AMI 2", "instructions": None, "isPerformed": True}
+    defaults = {
+        "status": VisitStatus.DONE,
+        "started_at": get_current_time(),
+        "completed_at": get_current_time(),
+        "performed_care": [care],
+    }
+    return create_visit(session, patient, practitioner, **defaults | values)

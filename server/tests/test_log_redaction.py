@@ -30,15 +30,15 @@ def raise_group(session):
     raise ExceptionGroup("group", [ValueError(PATIENT_DATA)])
 
 
-def log_failure(fail, session):
+def log_exception(raise_error, session):
     try:
-        fail(session)
+        raise_error(session)
     except Exception:
         logging.getLogger("uvicorn.error").exception("Exception in ASGI application")
 
 
 @pytest.mark.parametrize(
-    ("fail", "expected_text"),
+    ("raise_error", "expected_text"),
     [
         (violate_constraint, "NotNullViolation notes"),
         (cast_invalid_json, "InvalidTextRepresentation"),
@@ -47,10 +47,12 @@ def log_failure(fail, session):
         (raise_group, "ValueError"),
     ],
 )
-def test_traceback_names_the_error_without_its_data(app, session, caplog, fail, expected_text):
-    log_failure(fail, session)
+def test_traceback_names_the_error_without_its_data(
+    app, session, caplog, raise_error, expected_text
+):
+    log_exception(raise_error, session)
 
-    assert f"in {fail.__name__}" in caplog.text
+    assert f"in {raise_error.__name__}" in caplog.text
     assert expected_text in caplog.text
     assert PATIENT_DATA not in caplog.text
 

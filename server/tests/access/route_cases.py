@@ -9,7 +9,7 @@ from enum import Enum, auto
 from openpyxl import load_workbook
 
 from tests import factories
-from tests.access.target import Target
+from tests.access.target import TargetPractice
 from tests.changes import build_note_create, build_update
 from tests.connector.samples import PATIENTS_CSV
 from tests.fixtures.accounts import PASSWORD
@@ -30,8 +30,8 @@ class Level(Enum):
 @dataclass(frozen=True)
 class Case:
     level: Level
-    # Returns httpx's keyword arguments. Path parameters come from `Target.get_path_values`.
-    build_arguments: Callable[[Target], dict] = lambda target: {}
+    # Returns httpx's keyword arguments. Path parameters come from `TargetPractice.get_path_values`.
+    build_arguments: Callable[[TargetPractice], dict] = lambda target: {}
     # Returns the response's content as text, for a format that would hide a leak.
     decode_response: Callable = lambda response: response.text
     # The route is meant to change the caller's own practitioner row.

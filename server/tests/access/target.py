@@ -1,4 +1,4 @@
-"""The practice whose data the route walk tries to reach."""
+"""The practice whose data the access tests try to reach."""
 
 from dataclasses import dataclass
 
@@ -7,8 +7,9 @@ from sqlmodel import SQLModel
 
 from tests import factories
 from tests.changes import pull_page
+from tests.factories import create_done_visit
 from tests.fixtures.accounts import SignedInClient
-from tests.fixtures.connector import Software, create_done_visit
+from tests.fixtures.connector import SoftwareClient
 from tests.media.uploads import upload_page
 from tournelle.clock import get_current_time
 from tournelle.config import get_settings
@@ -18,12 +19,12 @@ from tournelle.patients.models import Patient
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.visits.models import Visit
 
-# Every text of the practice's records holds this word, and no request of the walk does.
+# Every text of the practice's records holds this word, and no request of the tests does.
 MARKER = "Zyxwvu"
 
 
 @dataclass
-class Target:
+class TargetPractice:
     practice: Practice
     nurse: Practitioner
     patient: Patient
@@ -31,7 +32,7 @@ class Target:
     document: Document
     # The nurse's device. She has the planning right, so every route accepts her.
     client: SignedInClient
-    software: Software
+    software: SoftwareClient
     export_id: str
 
     def get_path_values(self):
@@ -42,7 +43,6 @@ class Target:
             "export_id": self.export_id,
             "pageNumber": 1,
             "partNumber": 1,
-            "patient_id": self.patient.id,
             "practitioner_id": self.nurse.id,
             "visit_id": self.visit.id,
         }
@@ -72,7 +72,7 @@ def create_target(session, practice, software, sign_in_as, enqueued_job_ids):
     run_media_job(str(enqueued_job_ids.pop()))
     pull_page(client, since=pull_page(client)["rev"])
     export_id = software.list_exports()[0]["exportId"]
-    return Target(practice, nurse, patient, visit, document, client, software, export_id)
+    return TargetPractice(practice, nurse, patient, visit, document, client, software, export_id)
 
 
 def read_snapshot(engine, target, *, ignored_table_names=()):

@@ -15,3 +15,8 @@ def get_membership(client):
 
 def build_headers(tokens):
     return {"Authorization": f"Bearer {tokens['accessToken']}"}
+
+
+def invite_member(client, email, **fields):
+    body = {"email": email, "displayName": "Nora", **fields}
+    return client.post("/practices/invitations", json=body)

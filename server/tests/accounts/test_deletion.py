@@ -2,7 +2,7 @@ import pytest
 from sqlmodel import select
 
 from tests import factories
-from tests.accounts.requests import get_membership, join_practice, sign_in
+from tests.accounts.requests import get_membership, invite_member, join_practice, sign_in
 from tests.changes import pull_record
 from tests.fixtures.accounts import PASSWORD, create_account
 from tests.responses import get_error
@@ -79,13 +79,8 @@ def test_nobody_is_invited_into_the_row_of_a_deleted_account(
     session, coordinator_client, nurse, nurse_client
 ):
     delete_account(nurse_client)
-    invitation = {
-        "email": "nora@example.com",
-        "displayName": "Nora",
-        "practitionerId": str(nurse.id),
-    }
 
-    response = coordinator_client.post("/practices/invitations", json=invitation)
+    response = invite_member(coordinator_client, "nora@example.com", practitionerId=str(nurse.id))
 
     assert get_error(response) == (409, "record_deleted")
     assert factories.reload_row(session, nurse).display_name == "Léa Martin"
@@ -120,8 +115,7 @@ def test_nurse_who_works_alone_can_delete_her_account(coordinator_client):
 def test_invitation_lapses_with_the_last_member(
     coordinator_client, account, account_client, practice
 ):
-    invitation = {"email": account.email, "displayName": "Nora"}
-    coordinator_client.post("/practices/invitations", json=invitation)
+    invite_member(coordinator_client, account.email)
 
     delete_account(coordinator_client)
 

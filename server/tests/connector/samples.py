@@ -28,9 +28,7 @@ def build_workbook(**sheets):
         sheet = workbook.create_sheet(title)
         for row in rows:
             sheet.append(row)
-    output = io.BytesIO()
-    workbook.save(output)
-    return output.getvalue()
+    return save_workbook(workbook)
 
 
 def build_patient(**elements):
@@ -91,3 +89,9 @@ def list_rows(session, model):
 
 def list_codes(problems):
     return [problem.code for problem in problems]
+
+
+def save_workbook(workbook):
+    output = io.BytesIO()
+    workbook.save(output)
+    return output.getvalue()

@@ -2,17 +2,17 @@
 
 import json
 import os
-import socket
 
 import pytest
 
 from tests import factories
 from tests.connector.samples import PATIENTS_CSV, build_schedule, list_rows
 from tests.fixtures.connector import get_resource
-from tests.live_server import get_url, serve_app
+from tests.live_server import serve_app
 from tournelle.clock import get_current_time
 from tournelle.connector import agent
 from tournelle.connector.access import set_key
+from tournelle.connector.imports.service import MAX_IMPORT_BYTES
 from tournelle.connector.state import load_state
 from tournelle.patients.models import Patient
 from tournelle.visits.models import Visit, VisitStatus
@@ -22,13 +22,6 @@ from tournelle.visits.models import Visit, VisitStatus
 def server_url(migrated_engine):
     with serve_app() as url:
         yield url
-
-
-@pytest.fixture
-def stopped_server_url():
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield get_url(bound_socket)
 
 
 @pytest.fixture
@@ -62,7 +55,7 @@ def write_old_file(path, text):
     os.utime(path, (0, 0))
 
 
-def take_resources(output_directory):
+def consume_exports(output_directory):
     paths = sorted(output_directory.glob("*.json"))
     resources = [get_resource(json.loads(path.read_bytes())) for path in paths]
     for path in paths:
@@ -80,7 +73,7 @@ def test_an_imported_visit_returns_to_the_software_once_done(
     factories.update_row(session, visit, status=VisitStatus.DONE, completed_at=get_current_time())
 
     run_agent()
-    [encounter] = take_resources(output_directory)
+    [encounter] = consume_exports(output_directory)
     run_agent()
 
     assert encounter["subject"]["identifier"] == {"value": "P1"}
@@ -95,6 +88,17 @@ def test_a_refused_file_is_moved_aside_with_the_cause(run_agent, input_directory
 
     [report_path] = input_directory.glob("rejected/*.report.json")
     assert json.loads(report_path.read_bytes())["problem"]["code"] == "missing_column"
+
+
+def test_an_oversized_file_is_rejected_without_a_request(
+    run_agent, closed_address, input_directory
+):
+    write_old_file(input_directory / "patients.csv", " " * (MAX_IMPORT_BYTES + 1))
+
+    run_agent(f"http://{closed_address}")
+
+    [report_path] = input_directory.glob("rejected/*.report.json")
+    assert json.loads(report_path.read_bytes())["errorCode"] == "payload_too_large"
 
 
 def test_a_file_that_is_being_written_waits(session, run_agent, input_directory):
@@ -129,12 +133,12 @@ def test_a_crash_before_the_file_appears_confirms_nothing(
 
 
 def test_a_confirmation_survives_a_server_outage(
-    session, run_agent, stopped_server_url, output_directory, note
+    session, run_agent, closed_address, output_directory, note
 ):
     run_agent()
-    take_resources(output_directory)
+    consume_exports(output_directory)
 
-    assert run_agent(stopped_server_url) == 1
+    assert run_agent(f"http://{closed_address}") == 1
     assert run_agent() == 0
     assert factories.reload_row(session, note).export_state == "exported"
 
@@ -147,7 +151,7 @@ def test_a_delete_while_the_file_waits_is_followed_by_its_retraction(
 
     run_agent()
 
-    statuses = [resource["status"] for resource in take_resources(output_directory)]
+    statuses = [resource["status"] for resource in consume_exports(output_directory)]
     assert statuses == ["current", "entered-in-error"]
 
 

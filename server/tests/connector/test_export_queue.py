@@ -1,28 +1,21 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from uuid import uuid4
 
 import time_machine
 
 from tests import factories
-from tests.fixtures.connector import Software, create_done_visit, get_resource
-from tournelle.clock import format_instant, get_current_time
+from tests.changes import build_delete, push_change
+from tests.factories import create_done_visit
+from tests.fixtures.connector import SoftwareClient, get_resource
+from tournelle.clock import get_current_time
+from tournelle.connector import state
 from tournelle.connector.access import set_key
+from tournelle.connector.exports import queue
 from tournelle.visits.models import VisitStatus
 
 
 def push_note_deletion(client, note):
-    change = {
-        "id": str(uuid4()),
-        "entity": "note",
-        "entityId": str(note.id),
-        "op": "delete",
-        "rev": str(note.rev),
-        "updatedAt": format_instant(get_current_time()),
-        "changedFields": {},
-    }
-    body = {"deviceId": str(client.device_id), "changes": [change]}
-    return client.post("/sync/changes", json=body).status_code
+    return push_change(client, build_delete(note))["statusCode"]
 
 
 def list_statuses(resources):
@@ -50,7 +43,7 @@ def test_an_unconfirmed_item_is_delivered_again_with_the_same_ids(session, softw
 
 
 def test_confirmation_reaches_devices_as_exported(software, nurse_client, note):
-    software.take_resources()
+    software.consume_exports()
 
     [record] = nurse_client.get("/sync", params={"since": 0}).json()["notes"]
     assert record["exportState"] == "exported"
@@ -82,7 +75,7 @@ def test_a_note_deleted_before_delivery_never_leaves(software, nurse_client, not
 
 
 def test_a_delete_after_the_confirmation_is_refused(software, nurse_client, note):
-    software.take_resources()
+    software.consume_exports()
 
     assert push_note_deletion(nurse_client, note) == 409
 
@@ -93,7 +86,7 @@ def test_a_delete_between_delivery_and_confirmation_is_retracted(software, nurse
     assert push_note_deletion(nurse_client, note) == 200
     software.confirm_bundle(bundle)
 
-    assert list_statuses(software.take_resources()) == ["entered-in-error"]
+    assert list_statuses(software.consume_exports()) == ["entered-in-error"]
 
 
 def test_a_delete_that_races_the_confirmation_is_refused_or_retracted(
@@ -106,18 +99,18 @@ def test_a_delete_that_races_the_confirmation_is_refused_or_retracted(
         with ThreadPoolExecutor() as executor:
             deletion = executor.submit(push_note_deletion, nurse_client, note)
             executor.submit(software.confirm_bundle, bundle).result()
-        outcomes.add((deletion.result(), *list_statuses(software.take_resources())))
+        outcomes.add((deletion.result(), *list_statuses(software.consume_exports())))
 
     assert outcomes <= {(409,), (200, "entered-in-error")}
 
 
 def test_a_reopened_visit_is_retracted_and_no_longer_exported(session, software, patient, nurse):
     visit = create_done_visit(session, patient, nurse)
-    software.take_resources()
+    software.consume_exports()
 
     factories.update_row(session, visit, status=VisitStatus.IN_PROGRESS)
 
-    assert list_statuses(software.take_resources()) == ["entered-in-error"]
+    assert list_statuses(software.consume_exports()) == ["entered-in-error"]
     assert factories.reload_row(session, visit).export_state == "pending"
 
 
@@ -134,7 +127,7 @@ def test_a_change_after_delivery_is_an_amendment_of_the_same_resource(session, s
 
 def test_reordering_an_exported_visit_exports_nothing(session, software, patient, nurse):
     visit = create_done_visit(session, patient, nurse)
-    software.take_resources()
+    software.consume_exports()
 
     factories.update_row(session, visit, order=5)
 
@@ -143,10 +136,34 @@ def test_reordering_an_exported_visit_exports_nothing(session, software, patient
 
 def test_another_practice_key_reaches_no_export(client, session, software, note):
     set_key(session, practice_id=factories.create_practice(session).id, key="other-key")
-    other_software = Software(client, "other-key")
+    other_software = SoftwareClient(client, "other-key")
     [bundle] = software.fetch_bundles()
 
     other_software.confirm_bundle(bundle)
 
     assert other_software.send_request("GET", f"exports/{bundle['id']}").status_code == 404
     assert factories.reload_row(session, note).export_state == "pending"
+
+
+def test_items_beyond_the_list_limit_come_in_the_next_list(
+    session, software, patient, nurse, monkeypatch
+):
+    monkeypatch.setattr(queue, "MAX_LISTED_ITEM_COUNT", 2)
+    for _ in range(3):
+        factories.create_note(session, patient, nurse)
+
+    assert [len(software.consume_exports()) for _ in range(2)] == [2, 1]
+
+
+def test_failures_beyond_the_list_limit_are_only_counted(
+    session, software, practice, patient, nurse, monkeypatch
+):
+    monkeypatch.setattr(state, "MAX_LISTED_FAILURE_COUNT", 2)
+    for _ in range(3):
+        factories.create_note(session, patient, nurse)
+    for bundle in software.fetch_bundles():
+        software.send_request("POST", f"exports/{bundle['id']}/failure")
+
+    connector_state = state.load_state(session, practice_id=practice.id)
+
+    assert (len(connector_state.failed_exports), connector_state.failed_count) == (2, 3)

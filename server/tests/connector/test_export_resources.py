@@ -7,7 +7,8 @@ from fhir.resources.R4B.bundle import Bundle
 
 from tests import factories
 from tests.connector.samples import build_patient, list_rows
-from tests.fixtures.connector import create_done_visit, get_resource
+from tests.factories import create_done_visit
+from tests.fixtures.connector import get_resource
 from tournelle.clock import get_current_time
 from tournelle.media.models import Document, DocumentType, MedicalPhoto, UploadState
 from tournelle.media.service import locate_files
@@ -138,7 +139,7 @@ def test_a_retraction_is_valid_and_has_no_content(request, session, software, na
 def test_confirmation_sets_the_upload_state(request, session, software, name):
     record = request.getfixturevalue(name)
 
-    software.take_resources()
+    software.consume_exports()
 
     assert factories.reload_row(session, record).upload_state == UploadState.EXPORTED
 

@@ -1,12 +1,10 @@
 """The export task runs against an HTTPS server, on a local port."""
 
 import json
-import ssl
 import threading
 from http.server import BaseHTTPRequestHandler, HTTPServer
 
 import pytest
-import trustme
 
 from tests import factories
 from tests.fixtures.connector import get_resource
@@ -25,17 +23,10 @@ class SoftwareHandler(BaseHTTPRequestHandler):
 
 
 @pytest.fixture
-def certificate_authority():
-    return trustme.CA()
-
-
-@pytest.fixture
-def endpoint(session, software, practice, certificate_authority, monkeypatch):
+def endpoint(session, software, practice, server_tls_context, monkeypatch):
     monkeypatch.setenv("no_proxy", "127.0.0.1")
-    context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    certificate_authority.issue_cert("127.0.0.1").configure_cert(context)
     with HTTPServer(("127.0.0.1", 0), SoftwareHandler) as server:
-        server.socket = context.wrap_socket(server.socket, server_side=True)
+        server.socket = server_tls_context.wrap_socket(server.socket, server_side=True)
         server.deliveries = []
         url = f"https://127.0.0.1:{server.server_port}/fhir"
         set_endpoint(session, practice_id=practice.id, url=url, token="secret")
@@ -47,11 +38,9 @@ def endpoint(session, software, practice, certificate_authority, monkeypatch):
 
 
 def test_an_item_is_posted_with_the_token_and_confirmed(
-    session, practice, note, endpoint, certificate_authority, monkeypatch
+    session, practice, note, endpoint, trust_certificate
 ):
-    with certificate_authority.cert_pem.tempfile() as path:
-        monkeypatch.setenv("SSL_CERT_FILE", path)
-        export_practice(str(practice.id))
+    export_practice(str(practice.id))
 
     assert endpoint.deliveries == [("Bearer secret", str(note.id))]
     assert factories.reload_row(session, note).export_state == "exported"

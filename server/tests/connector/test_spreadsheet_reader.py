@@ -1,5 +1,4 @@
 import datetime as dt
-import io
 
 import pytest
 from openpyxl import Workbook
@@ -10,6 +9,7 @@ from tests.connector.samples import (
     build_workbook,
     list_codes,
     read_content,
+    save_workbook,
 )
 from tournelle.connector.problems import FileError, Problem, Source
 
@@ -18,12 +18,6 @@ def read_refusal(content):
     with pytest.raises(FileError) as error:
         read_content(content)
     return error.value.problem
-
-
-def save_workbook(workbook):
-    output = io.BytesIO()
-    workbook.save(output)
-    return output.getvalue()
 
 
 def read_patient_cell(header, cell, **options):
@@ -88,6 +82,16 @@ def test_a_decimal_time_is_rejected_with_its_row_and_value():
 
 def test_a_birth_year_that_fits_a_child_and_a_centenarian_is_rejected():
     assert list_codes(read_patient_cell("DDN", "03/04/24").rejections) == ["ambiguous_year"]
+
+
+@pytest.mark.parametrize(("cell", "patient_count"), [("03/04/1912", 1), ("03/04/1911", 0)])
+def test_a_patient_is_at_most_115_years_old(cell, patient_count):
+    assert len(read_patient_cell("DDN", cell).patients) == patient_count
+
+
+@pytest.mark.parametrize(("year", "visit_count"), [(1899, 0), (1900, 1), (2099, 1), (2100, 0)])
+def test_a_date_is_between_1900_and_2099(year, visit_count):
+    assert len(read_content(build_schedule(f"V1;P1;12/01/{year};8h")).visits) == visit_count
 
 
 def test_month_first_dates_refuse_the_file():

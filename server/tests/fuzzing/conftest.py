@@ -3,14 +3,7 @@ from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
 
 from tests import factories
-from tests.access.target import create_target
 from tests.fixtures.accounts import PASSWORD
-from tournelle.config import get_settings
-
-
-@pytest.fixture
-def target(session, practice, software, sign_in_as, enqueued_job_ids, inbox):
-    return create_target(session, practice, software, sign_in_as, enqueued_job_ids)
 
 
 @pytest.fixture
@@ -28,14 +21,6 @@ def known_ids(session, target, sign_in_as):
         "visitId": target.visit.id,
     }
     return {name: str(row_id) for name, row_id in ids.items()}
-
-
-@pytest.fixture(autouse=True)
-def lift_rate_limits(monkeypatch):
-    """A 429 would hide the code behind it."""
-    for name in type(get_settings()).model_fields:
-        if name.startswith("rate_limit_"):
-            monkeypatch.setattr(get_settings(), name, "1000000/second")
 
 
 @pytest.fixture(autouse=True)

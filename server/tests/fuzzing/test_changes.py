@@ -52,11 +52,11 @@ def push_changes(client, changes):
     return client.post("/sync/changes", content=content, headers=headers).json()["results"]
 
 
-def read_everything(target):
+def run_readers(target):
     PullResponse.model_validate(pull_page(target.client))
     run_generation_job()
     run_missed_job()
-    target.software.take_resources()
+    target.software.consume_exports()
     period = {"startDate": TODAY, "endDate": TODAY}
     target.client.get("/connector/billing", params=period).raise_for_status()
     target.client.get("/visits", params=period).raise_for_status()
@@ -86,4 +86,4 @@ def test_generated_fields_break_neither_the_push_nor_a_reader(entity, target, kn
         assert max(result["statusCode"] for result in results) < 500
 
     push_fields()
-    read_everything(target)
+    run_readers(target)

@@ -1,17 +1,15 @@
 """Sends valid and invalid requests, generated from the OpenAPI file, to every route."""
 
-import threading
 from pathlib import Path
 
 import pytest
 import schemathesis
-import uvicorn
 from hypothesis import given
 from hypothesis import strategies as st
 from schemathesis import GenerationMode
 
 from tests.fuzzing.generation import FUZZ_SETTINGS, insert_known_ids
-from tournelle.main import create_app
+from tests.live_server import serve_app
 
 # A generated Authorization header would replace the valid one.
 CONFIG = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
@@ -23,14 +21,8 @@ OPERATIONS = [result.ok() for result in SCHEMA.exclude(path="/events").get_all_o
 @pytest.fixture(scope="module")
 def api_url(migrated_engine):
     """A real server, since the HTTP parser decides which bytes can reach a route."""
-    server = uvicorn.Server(uvicorn.Config(create_app(), port=0, log_config=None))
-    with server.config.bind_socket() as socket:
-        socket.listen()
-        thread = threading.Thread(target=server.run, args=([socket],))
-        thread.start()
-        yield f"http://127.0.0.1:{socket.getsockname()[1]}"
-        server.should_exit = True
-        thread.join()
+    with serve_app() as url:
+        yield url
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)

@@ -8,12 +8,12 @@ from tournelle.geocoding.repository import AddressRepository
 
 
 @pytest.fixture
-def locate(session, loaded_addresses):
-    def locate_near(address, practice_postcode="75011"):
+def geocode_address(session, loaded_addresses):
+    def geocode_near_practice(address, practice_postcode="75011"):
         repository = AddressRepository(session)
         return locate_address(repository, address=address, practice_postcode=practice_postcode)
 
-    return locate_near
+    return geocode_near_practice
 
 
 @pytest.mark.parametrize(
@@ -33,8 +33,8 @@ def locate(session, loaded_addresses):
         ("25 rue d'Amiens Aulnay", "amiens"),
     ],
 )
-def test_accepts_usual_address_formats(locate, address, label):
-    assert locate(address) == get_position(label)
+def test_accepts_usual_address_formats(geocode_address, address, label):
+    assert geocode_address(address) == get_position(label)
 
 
 @pytest.mark.parametrize(
@@ -49,8 +49,8 @@ def test_accepts_usual_address_formats(locate, address, label):
         ("12 Oberkampf Paris", "oberkampf"),
     ],
 )
-def test_expands_abbreviated_streets(locate, address, label):
-    assert locate(address) == get_position(label)
+def test_expands_abbreviated_streets(geocode_address, address, label):
+    assert geocode_address(address) == get_position(label)
 
 
 @pytest.mark.parametrize(
@@ -64,8 +64,8 @@ def test_expands_abbreviated_streets(locate, address, label):
         "12 rue Oberkampf 7011",
     ],
 )
-def test_tolerates_a_typo(locate, address):
-    assert locate(address) == get_position("oberkampf")
+def test_tolerates_a_typo(geocode_address, address):
+    assert geocode_address(address) == get_position("oberkampf")
 
 
 @pytest.mark.parametrize(
@@ -77,8 +77,8 @@ def test_tolerates_a_typo(locate, address):
         ("12 r Oberkampf Paris", "oberkampf"),
     ],
 )
-def test_distinguishes_house_number_suffixes(locate, address, label):
-    assert locate(address) == get_position(label)
+def test_distinguishes_house_number_suffixes(geocode_address, address, label):
+    assert geocode_address(address) == get_position(label)
 
 
 @pytest.mark.parametrize(
@@ -95,8 +95,8 @@ def test_distinguishes_house_number_suffixes(locate, address, label):
         "12 rue Oberkampf, 75011 Paris, sonner fort",
     ],
 )
-def test_ignores_building_details(locate, address):
-    assert locate(address) == get_position("oberkampf")
+def test_ignores_building_details(geocode_address, address):
+    assert geocode_address(address) == get_position("oberkampf")
 
 
 @pytest.mark.parametrize(
@@ -113,8 +113,8 @@ def test_ignores_building_details(locate, address):
         "12 rue Oberkampf 44000 Paris",
     ],
 )
-def test_rejects_a_town_that_is_not_loaded(locate, address):
-    assert locate(address) is None
+def test_rejects_a_town_that_is_not_loaded(geocode_address, address):
+    assert geocode_address(address) is None
 
 
 @pytest.mark.parametrize(
@@ -132,47 +132,49 @@ def test_rejects_a_town_that_is_not_loaded(locate, address):
         "",
     ],
 )
-def test_rejects_a_weak_match(locate, address):
-    assert locate(address) is None
+def test_rejects_a_weak_match(geocode_address, address):
+    assert geocode_address(address) is None
 
 
 @pytest.mark.parametrize(
     "address",
     ["35 rue Durantn Paris", "23 rue Jules Guesde", "2 rue de l'Église, Tourouvre-au-Perche"],
 )
-def test_rejects_an_ambiguous_match(locate, address):
-    assert locate(address) is None
+def test_rejects_an_ambiguous_match(geocode_address, address):
+    assert geocode_address(address) is None
 
 
 @pytest.mark.parametrize(
     ("practice_postcode", "label"), [("75011", "pasteur paris"), ("93140", "pasteur bondy")]
 )
-def test_prefers_the_practice_postcode_when_no_town_is_named(locate, practice_postcode, label):
-    assert locate("4 rue Pasteur", practice_postcode) == get_position(label)
+def test_prefers_the_practice_postcode_when_no_town_is_named(
+    geocode_address, practice_postcode, label
+):
+    assert geocode_address("4 rue Pasteur", practice_postcode) == get_position(label)
 
 
-def test_searches_the_neighbouring_towns_when_no_town_is_named(locate):
-    assert locate("25 rue d'Amiens", "93140") == get_position("amiens")
+def test_searches_the_neighbouring_towns_when_no_town_is_named(geocode_address):
+    assert geocode_address("25 rue d'Amiens", "93140") == get_position("amiens")
 
 
-def test_does_not_search_far_from_the_practice_when_no_town_is_named(locate):
-    assert locate("25 rue d'Amiens", "61190") is None
+def test_does_not_search_far_from_the_practice_when_no_town_is_named(geocode_address):
+    assert geocode_address("25 rue d'Amiens", "61190") is None
 
 
-def test_accepts_the_postcode_of_another_district(locate):
-    assert locate("12 rue Oberkampf 75009 Paris") == get_position("oberkampf")
+def test_accepts_the_postcode_of_another_district(geocode_address):
+    assert geocode_address("12 rue Oberkampf 75009 Paris") == get_position("oberkampf")
 
 
-def test_uses_the_former_municipality_to_settle_homonymous_streets(locate):
-    assert locate("2 rue de l'Église 61190 Randonnai") == get_position("church randonnai")
+def test_uses_the_former_municipality_to_settle_homonymous_streets(geocode_address):
+    assert geocode_address("2 rue de l'Église 61190 Randonnai") == get_position("church randonnai")
 
 
-def test_locates_a_hamlet_without_a_number(locate):
-    assert locate("Lieu-dit La Grande Bruyère, 61190 Tourouvre") == get_position("farm")
+def test_locates_a_hamlet_without_a_number(geocode_address):
+    assert geocode_address("Lieu-dit La Grande Bruyère, 61190 Tourouvre") == get_position("farm")
 
 
 @settings(suppress_health_check=[HealthCheck.function_scoped_fixture], deadline=None)
 @given(st.text(max_size=80) | st.from_regex(r"((12|bis|rue|chez|75011|ld|paris|,) ){1,8}"))
 @example("lieu dit")
-def test_returns_only_loaded_positions_for_arbitrary_text(locate, address):
-    assert locate(address) in (None, *map(get_position, ADDRESSES))
+def test_returns_only_loaded_positions_for_arbitrary_text(geocode_address, address):
+    assert geocode_address(address) in (None, *map(get_position, ADDRESSES))

@@ -25,7 +25,7 @@ def load_file(engine, tmp_path):
     return run_command
 
 
-def locate(session, address):
+def geocode_address(session, address):
     return locate_address(AddressRepository(session), address=address, practice_postcode="")
 
 
@@ -38,13 +38,13 @@ def test_reports_the_loaded_counts(load_file):
 def test_reads_gzip(session, load_file):
     load_file(gzip.compress(format_ban_file().encode()), "adresses.csv.gz")
 
-    assert locate(session, OBERKAMPF) == get_position("oberkampf")
+    assert geocode_address(session, OBERKAMPF) == get_position("oberkampf")
 
 
 def test_reads_a_file_saved_by_a_spreadsheet(session, load_file):
     load_file(f"\ufeff{HEADER}\r\n1;7;;Rue Neuve;1000;1053;Bourg-en-Bresse;;5,22;46,2\r\n;;;\r\n")
 
-    assert locate(session, "7 rue Neuve 01000") == (46.2, 5.22)
+    assert geocode_address(session, "7 rue Neuve 01000") == (46.2, 5.22)
 
 
 def test_loading_twice_adds_nothing(session, load_file):
@@ -56,18 +56,18 @@ def test_loading_twice_adds_nothing(session, load_file):
 
 def test_a_reload_removes_the_streets_that_its_municipality_lost(session, load_file):
     load_file(format_ban_file())
-    assert locate(session, OBERKAMPF)
+    assert geocode_address(session, OBERKAMPF)
 
     load_file(format_ban_file(["faubourg"]))
 
-    assert locate(session, OBERKAMPF) is None
+    assert geocode_address(session, OBERKAMPF) is None
 
 
 def test_a_load_keeps_the_other_municipalities(session, load_file):
     load_file(format_ban_file(["oberkampf"]))
     load_file(format_ban_file(["amiens"]))
 
-    assert locate(session, OBERKAMPF) == get_position("oberkampf")
+    assert geocode_address(session, OBERKAMPF) == get_position("oberkampf")
 
 
 def test_counts_the_rows_without_a_position(load_file):
@@ -98,7 +98,7 @@ def test_a_wrong_file_is_explained_and_changes_nothing(
 
     assert result.exit_code == 1
     assert expected_message in result.output
-    assert locate(session, OBERKAMPF) == get_position("oberkampf")
+    assert geocode_address(session, OBERKAMPF) == get_position("oberkampf")
 
 
 def test_a_load_makes_unlocated_patients_eligible_again(session, practice, load_file):

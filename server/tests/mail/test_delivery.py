@@ -1,17 +1,14 @@
 from string import Formatter
 
 import pytest
-from kombu import Connection
 from pydantic import AnyUrl
 
 from tests.fixtures.accounts import PASSWORD
-from tests.fixtures.mail import find_free_port
 from tests.responses import get_error
 from tournelle.config import get_settings
 from tournelle.mail.smtp import build_connection_config, deliver_mail
 from tournelle.mail.tasks import DELIVERY_ERRORS
 from tournelle.mail.templates import TEMPLATES
-from tournelle.worker import app as celery_app
 
 pytestmark = pytest.mark.usefixtures("reset_rate_limits")
 
@@ -23,16 +20,8 @@ def list_placeholders(text):
 
 
 @pytest.fixture
-def unreachable_smtp(monkeypatch):
-    monkeypatch.setattr(get_settings(), "smtp_url", AnyUrl(f"smtp://127.0.0.1:{find_free_port()}"))
-
-
-@pytest.fixture
-def unreachable_broker(monkeypatch, unreachable_smtp):
-    url = f"redis://127.0.0.1:{find_free_port()}"
-    monkeypatch.setattr(
-        celery_app, "connection_for_write", lambda **options: Connection(url, **options)
-    )
+def unreachable_smtp(monkeypatch, closed_address):
+    monkeypatch.setattr(get_settings(), "smtp_url", AnyUrl(f"smtp://{closed_address}"))
 
 
 @pytest.mark.parametrize("template_name", TEMPLATES)
@@ -75,13 +64,15 @@ def test_sign_up_names_the_missing_settings(client, monkeypatch):
     assert (response.status_code, "SMTP_URL" in response.json()["message"]) == (503, True)
 
 
-def test_sign_up_reports_an_unreachable_broker(client, unreachable_broker):
+def test_sign_up_reports_an_unreachable_broker(client, unreachable_smtp, unreachable_broker):
     response = client.post("/auth/sign-up", json={"email": EMAIL})
 
     assert get_error(response) == (503, "service_unavailable")
 
 
-def test_password_change_succeeds_without_the_broker(account_client, unreachable_broker):
+def test_password_change_succeeds_without_the_broker(
+    account_client, unreachable_smtp, unreachable_broker
+):
     body = {"currentPassword": PASSWORD, "newPassword": "un tout autre secret"}
 
     assert account_client.post("/auth/change-password", json=body).status_code == 204

@@ -1,32 +1,19 @@
-import socket
 from io import BytesIO
 from unittest.mock import Mock
 
 import pikepdf
 import pytest
-from kombu import Connection
 from sqlmodel import select
 
 from tests.media.uploads import upload_document, upload_page
 from tournelle.media.models import MediaJob
 from tournelle.media.service import locate_files
 from tournelle.media.tasks import run_media_job, sweep_media_jobs
-from tournelle.worker import app
 
 
 @pytest.fixture(autouse=True)
 def run_delayed_jobs_inline(monkeypatch):
     monkeypatch.setattr(run_media_job, "delay", run_media_job)
-
-
-@pytest.fixture
-def unreachable_broker(monkeypatch):
-    """Point the broker at a port that this test holds and does not listen on."""
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        url = f"redis://127.0.0.1:{closed_socket.getsockname()[1]}"
-        monkeypatch.setattr(app, "connection_for_write", lambda: Connection(url))
-        yield
 
 
 @pytest.fixture

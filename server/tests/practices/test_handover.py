@@ -10,7 +10,7 @@ from tournelle.visits.models import VisitStatus
 
 
 @pytest.fixture
-def hand_over(coordinator_client, nurse, colleague):
+def deactivate_with_successor(coordinator_client, nurse, colleague):
     body = {"successorId": str(colleague.id)}
     return lambda: coordinator_client.post(f"/practices/members/{nurse.id}/deactivate", json=body)
 
@@ -27,36 +27,38 @@ def hand_over(coordinator_client, nurse, colleague):
     ],
 )
 def test_only_upcoming_planned_visits_move(
-    session, hand_over, patient, nurse, colleague, day_offset, status, is_moved
+    session, deactivate_with_successor, patient, nurse, colleague, day_offset, status, is_moved
 ):
     date = factories.get_today() + timedelta(days=day_offset)
     visit = factories.create_visit(session, patient, nurse, date=date, status=status)
 
-    hand_over()
+    deactivate_with_successor()
 
     assert (factories.reload_row(session, visit).practitioner_id == colleague.id) == is_moved
 
 
-def test_visit_is_inserted_by_time(session, hand_over, patient, nurse, colleague):
+def test_visit_is_inserted_by_time(session, deactivate_with_successor, patient, nurse, colleague):
     factories.create_visit(session, patient, colleague, time="07:00", order=1000)
     factories.create_visit(session, patient, colleague, time="09:00", order=2000)
     visit = factories.create_visit(session, patient, nurse, time="08:00", order=5)
 
-    hand_over()
+    deactivate_with_successor()
 
     assert 1000 < factories.reload_row(session, visit).order < 2000
 
 
-def test_round_keeps_its_sequence_on_a_free_day(session, hand_over, patient, nurse):
+def test_round_keeps_its_sequence_on_a_free_day(session, deactivate_with_successor, patient, nurse):
     first = factories.create_visit(session, patient, nurse, time="09:00", order=1)
     second = factories.create_visit(session, patient, nurse, time="08:00", order=2)
 
-    hand_over()
+    deactivate_with_successor()
 
     assert factories.reload_row(session, first).order < factories.reload_row(session, second).order
 
 
-def test_series_moves_with_the_visits(session, hand_over, patient, nurse, colleague):
+def test_series_moves_with_the_visits(
+    session, deactivate_with_successor, patient, nurse, colleague
+):
     series = VisitSeries(
         practice_id=patient.practice_id,
         patient_id=patient.id,
@@ -68,15 +70,17 @@ def test_series_moves_with_the_visits(session, hand_over, patient, nurse, collea
     )
     factories.create_row(session, series)
 
-    hand_over()
+    deactivate_with_successor()
 
     assert factories.reload_row(session, series).practitioner_id == colleague.id
 
 
-def test_inactive_successor_cancels_the_whole_request(session, hand_over, nurse, colleague):
+def test_inactive_successor_cancels_the_whole_request(
+    session, deactivate_with_successor, nurse, colleague
+):
     factories.update_row(session, colleague, active=False)
 
-    assert get_error(hand_over()) == (422, "practitioner_inactive")
+    assert get_error(deactivate_with_successor()) == (422, "practitioner_inactive")
     assert factories.reload_row(session, nurse).active
 
 
@@ -90,21 +94,23 @@ def test_member_list_counts_upcoming_visits(session, coordinator_client, patient
 
 
 @pytest.fixture
-def hand_over_locum(session, coordinator_client, nurse, colleague):
+def hand_over_locum_visits(session, coordinator_client, nurse, colleague):
     factories.update_row(session, nurse, access_end_date=factories.get_today() - timedelta(days=1))
     body = {"successorId": str(colleague.id)}
     return lambda: coordinator_client.post(f"/practices/members/{nurse.id}/hand-over", json=body)
 
 
-def test_visits_of_an_expired_locum_move(session, hand_over_locum, patient, nurse, colleague):
+def test_visits_of_an_expired_locum_move(
+    session, hand_over_locum_visits, patient, nurse, colleague
+):
     visit = factories.create_visit(session, patient, nurse)
 
-    hand_over_locum()
+    hand_over_locum_visits()
 
     assert factories.reload_row(session, visit).practitioner_id == colleague.id
 
 
-def test_locum_keeps_her_grace_period_after_a_hand_over(nurse_client, hand_over_locum):
-    hand_over_locum().raise_for_status()
+def test_locum_keeps_her_grace_period_after_a_hand_over(nurse_client, hand_over_locum_visits):
+    hand_over_locum_visits().raise_for_status()
 
     assert get_membership(nurse_client)["status"] == "pushOnly"

@@ -5,7 +5,7 @@ from uuid import UUID
 
 import pytest
 
-from tests.visits.test_rules import load_cases
+from tests.rule_cases import load_cases
 from tournelle.patients.models import Patient
 from tournelle.patients.schemas import PatientFields
 from tournelle.series.models import VisitSeries

@@ -78,7 +78,7 @@ def import_files(server: Server, input_directory: Path) -> None:
 
 
 class Outbox:
-    """The output directory. The software takes an export by deleting or moving its file.
+    """The output directory. The software consumes an export by deleting or moving its file.
 
     A marker in `.tournelle` records each file that was written and is not yet confirmed.
     """
@@ -92,7 +92,7 @@ class Outbox:
         return sorted(self.marker_directory.glob("*.marker"))
 
     def write_export(self, name: str, bundle: bytes) -> None:
-        """Stage the file before its marker, so that a crash can never pass for a taken export."""
+        """Stage the file before its marker, so that a crash never looks like a consumed export."""
         marker = self.marker_directory / f"{name}.marker"
         with marker.with_suffix(".staged").open("wb") as file:
             file.write(bundle)
@@ -110,7 +110,7 @@ def get_export_id(marker: Path) -> str:
     return marker.stem.partition("_")[2]
 
 
-def report_taken_exports(server: Server, outbox: Outbox) -> None:
+def report_consumed_exports(server: Server, outbox: Outbox) -> None:
     for marker in outbox.list_markers():
         outbox.publish_export(marker)
         if (outbox.directory / f"{marker.stem}.json").exists():
@@ -141,7 +141,7 @@ def write_due_exports(server: Server, outbox: Outbox) -> None:
 
 def export_files(server: Server, output_directory: Path) -> None:
     outbox = Outbox(output_directory)
-    report_taken_exports(server, outbox)
+    report_consumed_exports(server, outbox)
     write_due_exports(server, outbox)
 
 

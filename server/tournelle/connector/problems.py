@@ -1,4 +1,4 @@
-"""What an import reports about a file, a row or a resource. The app words each code."""
+"""What an import reports about a file, a row or a resource. The app translates each code."""
 
 from dataclasses import dataclass
 from enum import StrEnum

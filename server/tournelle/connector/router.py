@@ -15,7 +15,7 @@ from tournelle.connector.imports.http import (
     IMPORT_ROUTE_OPTIONS,
     FileContent,
     IsDryRun,
-    answer_import,
+    build_import_response,
 )
 from tournelle.connector.imports.report import ImportReport
 from tournelle.connector.state import ConnectorState, load_state
@@ -71,7 +71,7 @@ def import_practice_file(
     session: DatabaseSession,
     is_dry_run: IsDryRun = False,
 ) -> ImportReport | Response:
-    return answer_import(
+    return build_import_response(
         session, practice_id=member.practice.id, content=content, is_dry_run=is_dry_run
     )
 

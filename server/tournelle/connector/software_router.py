@@ -13,7 +13,7 @@ from tournelle.connector.imports.http import (
     IMPORT_ROUTE_OPTIONS,
     FileContent,
     IsDryRun,
-    answer_import,
+    build_import_response,
 )
 from tournelle.connector.imports.report import ImportReport
 from tournelle.connector.models import Connector
@@ -52,7 +52,9 @@ def import_software_file(
     session: DatabaseSession,
     is_dry_run: IsDryRun = False,
 ) -> ImportReport | Response:
-    return answer_import(session, practice_id=practice_id, content=content, is_dry_run=is_dry_run)
+    return build_import_response(
+        session, practice_id=practice_id, content=content, is_dry_run=is_dry_run
+    )
 
 
 @router.get("/exports")

@@ -66,11 +66,11 @@ def _find_best_matches(
     if cutoff == Similarity.KEYING_ERROR:
         # Any other name at the same distance makes the match ambiguous.
         cutoff = Similarity.ONE_TYPO
-    return [match for match in matches if match.similarity <= cutoff and _is_credible(match)]
+    return [match for match in matches if match.similarity <= cutoff and _is_reliable(match)]
 
 
-def _is_credible(match: _StreetMatch) -> bool:
-    """Return False when a doubt about the street adds to a doubt about the town."""
+def _is_reliable(match: _StreetMatch) -> bool:
+    """Return False when both the street name and the town are inexact."""
     if match.contradicts_postcode:
         return match.similarity.is_exact
     return match.area.is_town_stated or match.similarity <= Similarity.KEYING_ERROR

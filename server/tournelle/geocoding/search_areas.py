@@ -101,10 +101,10 @@ class SearchAreaFinder:
 
     def _find_towns(self, words: Words, *, allow_typos: bool = True) -> Localities:
         """Return the localities named `words` that agree with the address's postcode."""
-        local = self._postcode_localities or self._nearby_localities
-        localities = self._towns.find_by_name(words, local)
+        preferred_localities = self._postcode_localities or self._nearby_localities
+        localities = self._towns.find_by_name(words, preferred_localities)
         if not localities and words[-1] == "france":
-            localities = self._towns.find_by_name(words[:-1], local)
+            localities = self._towns.find_by_name(words[:-1], preferred_localities)
         if not localities and allow_typos:
             localities = self._towns.find_by_misspelled_name(words)
         postcode = self._address.postcode

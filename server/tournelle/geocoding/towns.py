@@ -62,7 +62,7 @@ def _list_short_name_keys(name: str) -> set[str]:
     return set()
 
 
-def _list_edges(key: str) -> tuple[str, str]:
+def _list_affixes(key: str) -> tuple[str, str]:
     """A typo leaves the start or the end of a name intact, which narrows the search for it."""
     return f"^{key[:2]}", f"{key[-2:]}$"
 
@@ -84,16 +84,20 @@ class TownIndex:
                 self._by_short_name[key].add(locality)
         self._name_keys_by_bucket: dict[tuple[str, int], list[str]] = defaultdict(list)
         for key in self._by_name:
-            for edge in _list_edges(key):
-                self._name_keys_by_bucket[edge, len(key)].append(key)
+            for affix in _list_affixes(key):
+                self._name_keys_by_bucket[affix, len(key)].append(key)
 
     def find_by_postcode(self, postcode: str) -> Localities:
         return frozenset(self._by_postcode.get(postcode, ()))
 
-    def find_by_truncated_postcode(self, digits: str, local: Localities) -> Localities:
+    def find_by_truncated_postcode(
+        self, digits: str, preferred_localities: Localities
+    ) -> Localities:
         """Return the localities whose postcode is `digits` with one more digit."""
         return self.find_by_postcode(f"0{digits}") | {
-            locality for locality in local if Indel.distance(digits, locality.postcode) == 1
+            locality
+            for locality in preferred_localities
+            if Indel.distance(digits, locality.postcode) == 1
         }
 
     def expand_to_towns(self, localities: Localities) -> Localities:
@@ -101,38 +105,40 @@ class TownIndex:
 
     def find_nearby(self, postcode: str) -> Localities:
         """Return the towns of `postcode` and the localities closest to them."""
-        home = self.find_by_postcode(postcode)
-        if home and postcode not in self._nearby_by_postcode:
-            center = get_center([locality.position for locality in home])
+        postcode_localities = self.find_by_postcode(postcode)
+        if postcode_localities and postcode not in self._nearby_by_postcode:
+            center = get_center([locality.position for locality in postcode_localities])
             distances = {
                 locality: get_distance_meters(center, locality.position)
                 for locality in self._localities
             }
             closest = heapq.nsmallest(MAX_NEARBY_LOCALITY_COUNT, distances, distances.__getitem__)
-            self._nearby_by_postcode[postcode] = self.expand_to_towns(home) | {
+            self._nearby_by_postcode[postcode] = self.expand_to_towns(postcode_localities) | {
                 locality for locality in closest if distances[locality] <= NEARBY_RADIUS_METERS
             }
         return self._nearby_by_postcode.get(postcode, frozenset())
 
-    def find_by_name(self, words: Words, local: Localities) -> Localities:
-        """Return the localities named `words`, preferring those in `local` to their homonyms.
+    def find_by_name(self, words: Words, preferred_localities: Localities) -> Localities:
+        """Return the localities named `words`. One in `preferred_localities` hides its homonyms.
 
-        Only a locality in `local` is recognised by its short name, such as "Aulnay".
+        Only a preferred locality is recognised by its short name, such as "Aulnay".
         """
         key = _build_name_key(words)
         named = frozenset(self._by_name.get(key, ()))
-        local_named = (named & local) or (local & self._by_short_name.get(key, set()))
-        if local_named:
-            return (named & self.expand_to_towns(local_named)) | local_named
+        preferred_matches = (named & preferred_localities) or (
+            preferred_localities & self._by_short_name.get(key, set())
+        )
+        if preferred_matches:
+            return (named & self.expand_to_towns(preferred_matches)) | preferred_matches
         return named
 
     def find_by_misspelled_name(self, words: Words) -> Localities:
         key = _build_name_key(words)
         candidates = [
             name_key
-            for edge in _list_edges(key)
+            for affix in _list_affixes(key)
             for length in range(len(key) - 2, len(key) + 3)
-            for name_key in self._name_keys_by_bucket.get((edge, length), ())
+            for name_key in self._name_keys_by_bucket.get((affix, length), ())
         ]
         results = process.extract(key, candidates, scorer=OSA.distance, score_cutoff=2, limit=None)
         return frozenset(

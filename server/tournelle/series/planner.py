@@ -59,7 +59,7 @@ def get_rule_values(occurrence: Occurrence) -> Values:
 
 
 class Planner:
-    """Plans the visits from `first_date` to the horizon. Earlier ones are history."""
+    """Plans the visits from `first_date` to the horizon. Earlier ones are not changed."""
 
     def __init__(
         self, writer: Writer, *, today: dt.date, first_date: dt.date, author: Author

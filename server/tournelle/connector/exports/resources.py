@@ -116,7 +116,7 @@ def build_encounter(visit: Visit, context: ResourceContext) -> JsonObject:
 
 def _build_document_reference(
     record: Note | Document,
-    kind: JsonObject,
+    document_type: JsonObject,
     attachments: list[JsonObject],
     context: ResourceContext,
 ) -> JsonObject:
@@ -124,22 +124,24 @@ def _build_document_reference(
         "resourceType": "DocumentReference",
         "status": context.get_status("current"),
         "docStatus": context.get_status("final", "amended"),
-        "type": kind,
+        "type": document_type,
         "subject": context.subject,
         "date": format_instant(record.created_at),
         "author": [context.practitioner],
         "content": [
             {"attachment": attachment}
-            for attachment in ([{"title": kind["text"]}] if context.is_retraction else attachments)
+            for attachment in (
+                [{"title": document_type["text"]}] if context.is_retraction else attachments
+            )
         ],
         "context": {"encounter": [_build_visit_reference(record.visit_id)]},
     }
 
 
 def build_note_reference(note: Note, context: ResourceContext) -> JsonObject:
-    kind = _build_concept("Transmission", LOINC, "34746-8")
+    document_type = _build_concept("Transmission", LOINC, "34746-8")
     attachment = _build_attachment("text/plain; charset=utf-8", note.text.encode())
-    return _build_document_reference(note, kind, [attachment], context)
+    return _build_document_reference(note, document_type, [attachment], context)
 
 
 def build_document_reference(
@@ -151,8 +153,8 @@ def build_document_reference(
         _build_attachment("application/pdf", content, f"{title} {index + 1}/{len(scor_files)}")
         for index, content in enumerate(scor_files)
     ]
-    kind = _build_concept(title, LOINC, code)
-    return _build_document_reference(document, kind, attachments, context)
+    document_type = _build_concept(title, LOINC, code)
+    return _build_document_reference(document, document_type, attachments, context)
 
 
 def build_media(photo: MedicalPhoto, jpeg: bytes, context: ResourceContext) -> JsonObject:

@@ -38,7 +38,7 @@ FileContent = Annotated[bytes, Depends(read_body)]
 IsDryRun = Annotated[bool, Query(alias="dryRun")]
 
 
-def answer_import(
+def build_import_response(
     session: Session, *, practice_id: UUID, content: bytes, is_dry_run: bool
 ) -> ImportReport | Response:
     try:

@@ -67,11 +67,11 @@ class PractitionerImporter(Importer[PractitionerRow, Practitioner]):
         check_length(row.email or "", MAX_EMAIL_LENGTH, ImportField.PRACTITIONER)
         row.aliases = (*row.aliases, normalize_key(row.external_ref))
         exists = writer.get_row(Practitioner, record_id) is not None
-        if not exists and (namesake := self._find_by_name(row.display_name)):
+        if not exists and (name_match := self._find_by_name(row.display_name)):
             # As in a spreadsheet, the name assigns this file's visits. It links no record.
             code = ProblemCode.PRACTITIONER_NAME_ONLY
             self.add_warning(row, code, ImportField.PRACTITIONER, row.display_name)
-            self.ids_by_alias.update(dict.fromkeys(row.aliases, namesake.id))
+            self.ids_by_alias.update(dict.fromkeys(row.aliases, name_match.id))
             return Outcome.UNCHANGED
         self.save_link(row, record_id, {})
         if exists:

@@ -8,6 +8,8 @@ from tournelle.connector.readers.cells import Cell
 from tournelle.connector.readers.text import fold_text
 
 MAX_TITLE_ROW_COUNT = 30
+# Longer than any known header. It bounds the time spent on a file that is not a table.
+MAX_HEADER_LENGTH = 100
 
 # Where a table has several headers of one field, the first listed here has priority.
 _HEADERS = {
@@ -60,7 +62,8 @@ _FILLER_WORDS = {"d", "de", "du", "des", "of"}
 
 def _normalize_header(header: str) -> str:
     """Give `Date de naissance`, `DATE_NAISSANCE` and `dateNaissance` the same form."""
-    return "".join(word for word in fold_text(header).split() if word not in _FILLER_WORDS)
+    words = fold_text(header[:MAX_HEADER_LENGTH]).split()
+    return "".join(word for word in words if word not in _FILLER_WORDS)
 
 
 _FIELDS_BY_HEADER = {

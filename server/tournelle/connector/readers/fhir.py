@@ -15,7 +15,11 @@ from tournelle.connector.readers.fhir_elements import (
     Reference,
 )
 from tournelle.connector.readers.fhir_people import read_patient, read_practitioner
-from tournelle.connector.readers.rows import MAX_RECORD_COUNT, ImportRows, ReadContext
+from tournelle.connector.readers.rows import (
+    ImportRows,
+    ReadContext,
+    check_record_count,
+)
 from tournelle.connector.readers.text import clean_text
 
 
@@ -36,6 +40,12 @@ def _iterate_resources(content: object, full_url: str = "") -> Iterator[tuple[di
                 yield from _iterate_resources(entry["resource"], str(entry.get("fullUrl", "")))
 
 
+def _count_records(content: dict[str, Any]) -> int:
+    """Each activity of a CarePlan becomes a record."""
+    activities = content.get("activity")
+    return len(activities) if activities and isinstance(activities, list) else 1
+
+
 def _create_entry(index: int, content: dict[str, Any], full_url: str) -> Entry:
     resource_type, resource_id = content["resourceType"], content.get("id")
     reference = clean_text(f"{resource_type}/{resource_id}") if resource_id else ""
@@ -52,8 +62,7 @@ def read_fhir(text: str, context: ReadContext, result: ImportRows) -> None:
         raise FileError(ProblemCode.UNREADABLE_FILE, Source(row_number=error.lineno)) from error
     except RecursionError as error:
         raise FileError(ProblemCode.UNSUPPORTED_FORMAT) from error
-    if len(resources) > MAX_RECORD_COUNT:
-        raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))
+    check_record_count(sum(_count_records(content) for content, _ in resources))
 
     entries = [_create_entry(index, *resource) for index, resource in enumerate(resources)]
     types_by_alias = {

@@ -1,4 +1,4 @@
-"""Words a FHIR Timing as the frequency of a care plan item, in French like the practice's data."""
+"""Formats a FHIR Timing as the frequency of a care plan item, in French."""
 
 from tournelle.connector.readers.fhir_elements import (
     CodeableConcept,

@@ -5,7 +5,7 @@ from collections import Counter
 from dataclasses import dataclass, field
 from zoneinfo import ZoneInfo
 
-from tournelle.connector.problems import Problem, Source
+from tournelle.connector.problems import FileError, Problem, ProblemCode, Source
 
 MAX_RECORD_COUNT = 100_000
 
@@ -110,3 +110,8 @@ class ImportRows:
     skipped_resource_types: Counter[str] = field(default_factory=Counter)
     ignored_columns: list[str] = field(default_factory=list)
     ignored_sheets: list[str] = field(default_factory=list)
+
+
+def check_record_count(record_count: int) -> None:
+    if record_count > MAX_RECORD_COUNT:
+        raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))

@@ -4,7 +4,6 @@ import csv
 import datetime as dt
 import io
 import re
-import zipfile
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
@@ -17,12 +16,11 @@ from tournelle.connector.readers.cells import Cell
 from tournelle.connector.readers.columns import MAX_TITLE_ROW_COUNT, count_known_headers
 from tournelle.connector.readers.rows import MAX_RECORD_COUNT
 from tournelle.connector.readers.text import clean_text
-from tournelle.connector.readers.worksheet_size import count_grid_cells
+from tournelle.connector.readers.workbook_size import check_workbook_size
 
-MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
 MAX_COLUMN_COUNT = 256
-MAX_WORKSHEET_ROW_COUNT = 1_048_576
-MAX_WORKBOOK_CELL_COUNT = 10_000_000
+# The height of a worksheet, empty rows included.
+MAX_LINE_COUNT = 1_048_576
 
 # Exports write ="0612345678" or '0612345678 to keep a leading zero.
 _TEXT_FORMULA = re.compile(r"""="(.*)"|'([\d+].*)""")
@@ -56,7 +54,7 @@ def _convert_rows(rows: Iterable[Iterable[object]]) -> list[list[Cell]]:
         cells = list(map(convert_cell, islice(values, MAX_COLUMN_COUNT)))
         converted_rows.append(cells if any(cells) else [])
         record_count += any(cells)
-        if record_count > MAX_RECORD_COUNT or len(converted_rows) > MAX_WORKSHEET_ROW_COUNT:
+        if record_count > MAX_RECORD_COUNT or len(converted_rows) > MAX_LINE_COUNT:
             raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))
     return converted_rows
 
@@ -85,17 +83,6 @@ def read_csv_table(text: str) -> Table:
         raise FileError(ProblemCode.UNREADABLE_FILE, Source(row_number=reader.line_num)) from error
 
 
-def _check_workbook_size(content: bytes) -> None:
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        names = archive.namelist()
-        if "xl/workbook.xml" not in names:
-            raise FileError(ProblemCode.UNSUPPORTED_FORMAT)
-        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-            raise FileError(ProblemCode.TOO_MANY_RECORDS, value=str(MAX_RECORD_COUNT))
-        if sum(count_grid_cells(archive.read(name)) for name in names) > MAX_WORKBOOK_CELL_COUNT:
-            raise FileError(ProblemCode.TOO_MANY_CELLS)
-
-
 def _read_sheet(sheet: CalamineSheet) -> Table:
     rows = _convert_rows(
         [value.value if isinstance(value, CellError) else value for value in values]
@@ -112,7 +99,7 @@ def _read_sheet(sheet: CalamineSheet) -> Table:
 
 def read_workbook_tables(content: bytes) -> list[Table]:
     try:
-        _check_workbook_size(content)
+        check_workbook_size(content)
         with CalamineWorkbook.from_filelike(io.BytesIO(content)) as workbook:
             return [
                 _read_sheet(workbook.get_sheet_by_name(name, load_merged_cells=True))

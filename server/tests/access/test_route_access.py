@@ -6,17 +6,16 @@ import pytest
 
 from tests import factories
 from tests.access.route_cases import CASES, Level
-from tests.access.target import MARKER, create_target, read_snapshot
+from tests.access.target import MARKER, read_snapshot
 from tests.accounts.requests import join_practice
 from tests.fixtures.accounts import create_account
-from tournelle.config import get_settings
 from tournelle.connector.access import generate_key, set_key
 from tournelle.sync import events
 
 MISSING_CASE_MESSAGE = """These routes have no access check. Add a line for each to CASES in
 tests/access/route_cases.py, with its level and a request that the practice's own nurse can send:
     "POST /things/{thing_id}": Case(Level.MEMBER, send_json(name="A")),
-A new path parameter also needs a value in Target.get_path_values (tests/access/target.py)."""
+A new path parameter also needs a value in get_path_values (tests/access/target.py)."""
 
 MEMBERSHIP_TABLE_NAMES = ("practitioners", "change_log", "revision_counters")
 
@@ -44,19 +43,6 @@ def end_streams_after_one_event(monkeypatch):
         await stream.aclose()
 
     monkeypatch.setattr(events, "stream_events", stream_first_event)
-
-
-@pytest.fixture(autouse=True)
-def raise_rate_limits(monkeypatch):
-    """A 429 would pass for a refusal."""
-    for name in type(get_settings()).model_fields:
-        if name.startswith("rate_limit_"):
-            monkeypatch.setattr(get_settings(), name, "1000/second")
-
-
-@pytest.fixture
-def target(session, practice, software, sign_in_as, enqueued_job_ids, coordinator_client, inbox):
-    return create_target(session, practice, software, sign_in_as, enqueued_job_ids)
 
 
 @pytest.fixture
