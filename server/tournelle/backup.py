@@ -56,7 +56,14 @@ def restore_backup(backup_directory: Path) -> None:
 def copy_media(source_directory: Path, target_directory: Path) -> None:
     source_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
     temporary_files = shutil.ignore_patterns("*.tmp")
-    shutil.copytree(source_directory, target_directory, ignore=temporary_files, dirs_exist_ok=True)
+    try:
+        shutil.copytree(
+            source_directory, target_directory, ignore=temporary_files, dirs_exist_ok=True
+        )
+    except shutil.Error as error:
+        # A job may erase the files of a deleted item during the copy.
+        if any(Path(source).exists() for source, _target, _reason in error.args[0]):
+            raise
 
 
 def run_postgres_tool(program: str, *arguments: str) -> None:

@@ -64,7 +64,7 @@ def _check_quotas(limiter: RateLimiter, quotas: tuple[Quota, ...], *, is_counted
     secret_key = get_settings().secret_key.get_secret_value().encode()
     check_rate = limiter.hit if is_counted else limiter.test
     for quota in quotas:
-        # Subjects are e-mail and IP addresses, which have no place in Redis.
+        # Subjects are e-mail and IP addresses, which must not be stored in Redis.
         subject_hash = hmac.digest(secret_key, quota.subject.encode(), "sha256").hex()
         for rate in parse_many(quota.rates):
             if not check_rate(rate, quota.name, subject_hash):
