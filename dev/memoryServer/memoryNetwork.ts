@@ -1,4 +1,5 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import type { ChangeEvent } from '../../src/services/api/syncApi';
 import type { Clock } from '../../src/services/clock';
 import { Emitter } from '../../src/services/emitter';
 import type { EventStreamOptions, OpenEventStream } from '../../src/services/platform/eventStream';
@@ -103,9 +104,12 @@ export class MemoryNetwork {
   }
 
   sendHeartbeat(): void {
+    this.sendEvent({ rev: this.server.records.revision, delta: null });
+  }
+
+  sendEvent(event: ChangeEvent): void {
     if (!this.isOffline && !this.isStreamBuffered) {
-      const data = JSON.stringify({ rev: this.server.records.revision });
-      this.openStreams.forEach(stream => stream.onChange(data));
+      this.openStreams.forEach(stream => stream.onChange(JSON.stringify(event)));
     }
   }
 

@@ -162,6 +162,7 @@ export class MemoryServer {
     const author = this.authorize(accessToken, 'pushOnly');
     this.assertCheckpoint(query.checkpoint);
     const { changes } = body as { changes: SyncChange[] };
+    const baseRev = this.records.revision;
     const results = changes
       .map(change => ({ change, outcome: this.applyChangeOnce(change, author) }))
       .map(({ change, outcome: { statusCode, errorCode } }) => ({
@@ -172,7 +173,12 @@ export class MemoryServer {
         record: this.records.find(change.entity, change.entityId) ?? null,
       }));
     const status = results.find(result => result.statusCode !== 200)?.statusCode ?? 200;
-    return { status, body: { results, checkpoint: this.records.checkpoint } };
+    const hasEveryWrite = this.records
+      .listEntriesSince(Number(baseRev))
+      .every(({ record }) => results.some(result => result.record?.id === record.id));
+    const rev = hasEveryWrite && query.since === baseRev ? this.records.revision : null;
+    const serverTime = new Date(this.getTime()).toISOString();
+    return { status, body: { results, rev, checkpoint: this.records.checkpoint, serverTime } };
   }
 
   private applyChangeOnce(change: SyncChange, author: Author): Outcome {

@@ -28,6 +28,8 @@ export class SimulatedDevice implements Link {
   clockErrorMs = 0;
   /** Once this many more SQL statements have run, none reaches the database until a restart. */
   statementCountUntilCrash = Infinity;
+  /** How many of the server's events have reached the device or were lost. */
+  pastEventCount = 0;
   private platform: Platform;
   private readonly databases = new Map<string, Database>();
 

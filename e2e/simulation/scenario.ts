@@ -8,6 +8,7 @@ import type { World } from './world';
 const STEP_COUNT = 36;
 const MAX_ACTION_ATTEMPT_COUNT = 5;
 const OFFLINE_PROBABILITY = 0.6;
+const EVENT_LOSS_PROBABILITY = 0.2;
 const HOUR_MS = 60 * MINUTE_MS;
 
 const INITIAL_ACTIONS: UserActionName[] = [
@@ -98,6 +99,7 @@ export async function runScenario(world: World): Promise<void> {
     await world.skipTime(random.drawInteger(1, 10_000));
     world.log(`${device.name} ${stepName}`);
     await STEPS[stepName](world, device);
+    await deliverEvents(world, random.pickItem(devices));
     // The messages that remain are in flight during the next steps.
     await network.deliverMessages(device, random.pickItem([0, 1, 2, 3, Infinity, Infinity]));
   }
@@ -132,6 +134,18 @@ async function setUpPractice(world: World): Promise<void> {
   for (const device of world.devices) {
     await world.network.deliverReliably(device, device.workspace.engine.syncAll());
     device.isOffline = world.random.drawBoolean(OFFLINE_PROBABILITY);
+  }
+}
+
+/** Hands `device` the events that the server has sent since the last call, and loses some. */
+async function deliverEvents(world: World, device: SimulatedDevice): Promise<void> {
+  const events = (await world.server.listEvents()).slice(device.pastEventCount);
+  device.pastEventCount += events.length;
+  for (const event of events) {
+    if (!device.isOffline && !world.random.drawBoolean(EVENT_LOSS_PROBABILITY)) {
+      world.log(`  ${device.name} gets the event of rev ${event.rev}`);
+      void device.workspace.engine.handleServerEvent(event);
+    }
   }
 }
 

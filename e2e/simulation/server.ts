@@ -1,6 +1,8 @@
 import axios, { AxiosHeaders, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { Client } from 'pg';
 import { queryDatabase } from '../../dev/stack/database';
 import { createTemporaryStack, type TemporaryStack } from '../../dev/stack/temporaryStack';
+import type { ChangeEvent } from '../../src/services/api/syncApi';
 import type { TestPractice } from '../support/practice';
 
 /** A row of the server's change log. */
@@ -15,11 +17,19 @@ const sendOverHttp = axios.getAdapter('http');
 
 /** The real API and PostgreSQL, started through `dev/simulation_api.py`. */
 export class SimulationServer {
+  private events: ChangeEvent[] = [];
+
   private constructor(
     private readonly stack: TemporaryStack,
+    private readonly listener: Client,
     readonly url: string,
     readonly sampleJpeg: ArrayBuffer,
-  ) {}
+  ) {
+    listener.on('notification', ({ payload }) => {
+      const [, rev, deltaJson] = /^\S+ (\d+) (.*)$/s.exec(payload!)!;
+      this.events.push({ rev: rev!, delta: deltaJson ? JSON.parse(deltaJson) : null });
+    });
+  }
 
   static async start(): Promise<SimulationServer> {
     const stack = await createTemporaryStack();
@@ -33,7 +43,10 @@ export class SimulationServer {
       );
       await stack.start([{ name: 'api', command }], [`${url}/health`]);
       const response = await fetch(`${url}/simulation/jpeg`);
-      return new SimulationServer(stack, url, await response.arrayBuffer());
+      const listener = new Client(stack.databaseUrl);
+      await listener.connect();
+      await listener.query('LISTEN revisions');
+      return new SimulationServer(stack, listener, url, await response.arrayBuffer());
     } catch (error) {
       await stack.destroy();
       throw error;
@@ -41,11 +54,23 @@ export class SimulationServer {
   }
 
   async stop(): Promise<void> {
-    await this.deleteAllData().finally(() => this.stack.destroy());
+    await this.deleteAllData().finally(async () => {
+      await this.listener.end();
+      await this.stack.destroy();
+    });
   }
 
   async deleteAllData(): Promise<void> {
     await axios.delete(`${this.url}/simulation/data`);
+    await this.listEvents();
+    this.events = [];
+  }
+
+  /** Returns the event of each commit so far. Unlike a stream, it does not depend on timing. */
+  async listEvents(): Promise<readonly ChangeEvent[]> {
+    // PostgreSQL sends the pending notifications before it answers.
+    await this.listener.query('SELECT');
+    return this.events;
   }
 
   async createPractice(timeZone: string, instant: string): Promise<TestPractice> {

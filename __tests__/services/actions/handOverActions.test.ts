@@ -115,6 +115,18 @@ describe('once it is on the server', () => {
     expect(await getStatus(device)).toBe('received');
   });
 
+  test('it stays received when the recipient then starts one of its visits', async () => {
+    const { records } = practice.server;
+    const receivedRev = records.revision;
+    const fields = { status: 'inProgress', updatedBy: practice.colleague.id } as const;
+    records.update('visit', records.list('visit')[0]!.id, fields);
+    await device.sync();
+
+    await reportProgress(device, receivedRev);
+
+    expect(await getStatus(device)).toBe('received');
+  });
+
   test('it is only sent while the recipient lacks one visit', async () => {
     await reportProgress(device, String(Number(practice.server.records.revision) - 1));
 

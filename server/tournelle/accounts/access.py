@@ -1,8 +1,11 @@
 """Who a token belongs to and what she may do. It is read from PostgreSQL on every request."""
 
+from collections.abc import Sequence, Set
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -14,6 +17,7 @@ from tournelle.clock import get_civil_date, get_current_time
 from tournelle.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from tournelle.practices.models import Practice, Practitioner
 from tournelle.sync.authorship import Author
+from tournelle.sync.bulk import format_ids, get_table, match_ids
 
 PUSH_GRACE_PERIOD = timedelta(days=7)
 
@@ -63,19 +67,24 @@ class Caller:
     member: Member | None
 
 
-SELECT_CALLER = (
+SELECT_CALLERS = (
     select(Device, Account, Practitioner, Practice, col(JoinRequest.practitioner_id).is_not(None))
     .join(Account, col(Account.id) == Device.account_id)
     .outerjoin(Practitioner, col(Practitioner.id) == Account.practitioner_id)
     .outerjoin(Practice, col(Practice.id) == Practitioner.practice_id)
     .outerjoin(JoinRequest, col(JoinRequest.practitioner_id) == Practitioner.id)
-    .where(col(Device.id) == bindparam("device_id"))
     .execution_options(populate_existing=True)
 )
+SELECT_CALLER = SELECT_CALLERS.where(col(Device.id) == bindparam("device_id"))
 
 
 def load_caller(session: Session, claims: Claims) -> Caller:
     row = session.execute(SELECT_CALLER, {"device_id": claims.device_id}).first()
+    return build_caller(row, claims)
+
+
+def build_caller(row: Sequence[Any] | None, claims: Claims) -> Caller:
+    """`row` is the result of `SELECT_CALLERS` for the device of `claims`."""
     if row is None:
         raise build_revocation_error(claims)
     device, account, practitioner, practice, has_join_request = row
@@ -98,6 +107,20 @@ def load_member(session: Session, claims: Claims, *, allows_push_only: bool = Fa
     if not (allows_push_only and member.is_push_only):
         check_active_status(member.status)
     return member
+
+
+def load_active_members(session: Session, all_claims: Set[Claims]) -> dict[Claims, Member]:
+    """Like `load_member` for many tokens, in one query. Tokens without access are left out."""
+    statement = SELECT_CALLERS.where(match_ids(get_table(Device).columns.id))
+    parameters = {"ids": format_ids(claims.device_id for claims in all_claims)}
+    rows = {row.Device.id: row for row in session.execute(statement, parameters)}
+    members: dict[Claims, Member] = {}
+    for claims in all_claims:
+        with suppress(UnauthorizedError):
+            member = build_caller(rows.get(claims.device_id), claims).member
+            if member and member.status is MembershipStatus.ACTIVE:
+                members[claims] = member
+    return members
 
 
 def check_device(device: Device | None, claims: Claims) -> Device:

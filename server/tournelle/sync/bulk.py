@@ -26,8 +26,13 @@ def format_ids(ids: Iterable[UUID]) -> str:
     return "{" + ",".join(row_id.hex for row_id in ids) + "}"
 
 
+def format_rows(rows: Sequence[Mapping[str, Any]]) -> str:
+    return orjson.dumps(rows, option=orjson.OPT_UTC_Z).decode()
+
+
 @cache
-def build_insert_statement(table: Table, replaces_existing: bool) -> TextClause:
+def build_insert_statement(table: Table, replaces_existing: bool = False) -> TextClause:
+    """Insert the rows in the `rows` parameter, whose value comes from `format_rows`."""
     statement = (
         f"INSERT INTO {table.name} "
         f"SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:rows AS json))"
@@ -52,5 +57,4 @@ def insert_rows(
     """Insert `rows`, each of which maps every column's name to its value."""
     if rows:
         statement = build_insert_statement(get_table(model), replaces_existing)
-        rows_json = orjson.dumps(rows, option=orjson.OPT_UTC_Z).decode()
-        session.connection().execute(statement, {"rows": rows_json})
+        session.connection().execute(statement, {"rows": format_rows(rows)})

@@ -1,39 +1,39 @@
-"""The stream that prompts a device to pull. It holds no database connection while it waits."""
+"""The stream of a practice's commits. It holds no database connection while it waits."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import suppress
-from time import monotonic
+import logging
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 from uuid import UUID
 
 import anyio
 from fastapi import FastAPI
-from sqlalchemy.exc import OperationalError
+from orjson import Fragment
+from sqlalchemy.exc import SQLAlchemyError
 from sse_starlette import ServerSentEvent
 
-from tournelle.accounts.access import load_member
+from tournelle.accounts.access import load_active_members
 from tournelle.accounts.tokens import Claims
 from tournelle.database import create_session
-from tournelle.errors import TournelleError
-from tournelle.sync.notifications import NotificationListener
-from tournelle.sync.revisions import check_cursor
-from tournelle.sync.schemas import ChangeEvent
+from tournelle.sync.notifications import forward_notifications
+from tournelle.sync.revisions import read_latest_revs
+from tournelle.sync.serialization import encode_json
+from tournelle.sync.subscriptions import Subscription, SubscriptionRegistry
+
+logger = logging.getLogger(__name__)
 
 HEARTBEAT_INTERVAL_SECONDS = 15.0
 
 
-def read_revision(claims: Claims, practice_id: UUID) -> int | None:
-    """Return the practice's latest `rev`, or None if the caller's access cannot be confirmed."""
-    try:
-        with create_session() as session:
-            if load_member(session, claims).practice.id != practice_id:
-                return None
-            rev, _checkpoint = check_cursor(session, practice_id=practice_id)
-            # A rollback would make psycopg discard the connection's prepared statements.
-            session.commit()
-            return rev
-    except (TournelleError, OperationalError):
-        return None
+@asynccontextmanager
+async def feed_streams(app: FastAPI) -> AsyncIterator[None]:
+    """Run the tasks that the process's streams share."""
+    app.state.subscriptions = SubscriptionRegistry()
+    async with anyio.create_task_group() as tasks:
+        tasks.start_soon(forward_notifications, app.state.subscriptions)
+        tasks.start_soon(send_heartbeats, app)
+        yield
+        tasks.cancel_scope.cancel()
 
 
 async def stream_events(
@@ -44,22 +44,62 @@ async def stream_events(
     Access is checked at each heartbeat and when a member or a device changes. The stream ends
     with the access; the device learns the reason when it reconnects.
     """
-    listener: NotificationListener = app.state.notification_listener
-    with listener.subscribe(practice_id) as subscription:
-        heartbeat_time = monotonic()
+    registry: SubscriptionRegistry = app.state.subscriptions
+    with registry.subscribe(claims, practice_id) as subscription:
         while True:
-            subscription.wakeup.clear()
-            if subscription.needs_refresh or monotonic() >= heartbeat_time:
-                subscription.needs_refresh = False
-                async with app.state.session_semaphore:
-                    rev = await anyio.to_thread.run_sync(read_revision, claims, practice_id)
-                if rev is None:
+            # Access can end during a check, and an event may hold patient data.
+            while subscription.needs_access_check:
+                subscription.needs_access_check = False
+                revs = await load_permitted_revs(app, [subscription])
+                if subscription not in revs:
                     return
-                subscription.rev = max(subscription.rev, rev)
-                heartbeat_time = monotonic() + HEARTBEAT_INTERVAL_SECONDS
+                subscription.publish_revision(revs[subscription])
+            yield pop_event(subscription)
+            await subscription.wakeup.wait()
 
-            data = ChangeEvent(rev=subscription.rev).model_dump_json()
-            yield ServerSentEvent(data, event="change")
-            with suppress(TimeoutError):
-                async with asyncio.timeout(heartbeat_time - monotonic()):
-                    await subscription.wakeup.wait()
+
+def pop_event(subscription: Subscription) -> ServerSentEvent:
+    """Return the subscription's `ChangeEvent`, and mark it as sent."""
+    event = {"rev": str(subscription.rev), "delta": Fragment(subscription.delta_json or "null")}
+    subscription.delta_json = ""
+    subscription.wakeup.clear()
+    return ServerSentEvent(encode_json(event).decode(), event="change")
+
+
+async def send_heartbeats(app: FastAPI) -> None:
+    """Check all the streams together, which costs far less than one check for each."""
+    registry: SubscriptionRegistry = app.state.subscriptions
+    while True:
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+        subscriptions = registry.list_all()
+        revs = await load_permitted_revs(app, subscriptions) if subscriptions else {}
+        for subscription in subscriptions:
+            if subscription in revs:
+                subscription.publish_revision(revs[subscription])
+            else:
+                subscription.request_access_check()
+
+
+async def load_permitted_revs(
+    app: FastAPI, subscriptions: Sequence[Subscription]
+) -> dict[Subscription, int]:
+    """Return the practice's latest `rev` for each subscription whose access is confirmed."""
+    try:
+        async with app.state.session_semaphore:
+            return await anyio.to_thread.run_sync(read_permitted_revs, subscriptions)
+    except SQLAlchemyError as error:
+        logger.warning("Cannot check the access of %d streams: %s", len(subscriptions), error)
+        return {}
+
+
+def read_permitted_revs(subscriptions: Sequence[Subscription]) -> dict[Subscription, int]:
+    with create_session() as session:
+        members = load_active_members(session, {item.claims for item in subscriptions})
+        revs = read_latest_revs(session, {member.practice.id for member in members.values()})
+        # A rollback would make psycopg discard the connection's prepared statements.
+        session.commit()
+    return {
+        item: revs[item.practice_id]
+        for item in subscriptions
+        if item.claims in members and members[item.claims].practice.id == item.practice_id
+    }

@@ -2,101 +2,75 @@
 
 import asyncio
 import logging
-from collections import defaultdict
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
-from dataclasses import dataclass, field
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import func, select
+from sqlalchemy import text
 from sqlmodel import Session
 
 from tournelle.database import CONNECT_TIMEOUT_SECONDS, get_engine
+from tournelle.schemas import JsonObject
+from tournelle.sync.serialization import encode_json
+from tournelle.sync.subscriptions import SubscriptionRegistry
 
 logger = logging.getLogger(__name__)
 
-# The payload is "<practice id> <rev>".
+# The payload is "<practice id> <rev> <delta>", where the delta is JSON or empty.
 REVISION_CHANNEL = "revisions"
 # The payload is "<practice id>".
 ACCESS_CHANNEL = "access"
 RECONNECT_DELAY_SECONDS = 1
+# PostgreSQL refuses a payload of 8,000 bytes.
+MAX_DELTA_BYTES = 7900
+
+# PostgreSQL delivers notifications at the commit, in commit order.
+NOTIFY = text("SELECT pg_notify(:channel, :payload)")
+
+
+def notify_revision(
+    session: Session, *, practice_id: UUID, rev: int, delta: JsonObject | None
+) -> None:
+    """Send `rev` to the practice's streams once `session` commits, with `delta` if it fits."""
+    delta_json = encode_json(delta) if delta else b""
+    if len(delta_json) > MAX_DELTA_BYTES:
+        delta_json = b""
+    payload = f"{practice_id} {rev} {delta_json.decode()}"
+    session.connection().execute(NOTIFY, {"channel": REVISION_CHANNEL, "payload": payload})
 
 
 def notify_access_change(session: Session, *, practice_id: UUID) -> None:
     """Make the practice's streams check their member's access once `session` commits."""
-    session.connection().execute(select(func.pg_notify(ACCESS_CHANNEL, str(practice_id))))
+    session.connection().execute(NOTIFY, {"channel": ACCESS_CHANNEL, "payload": str(practice_id)})
 
 
-@dataclass(eq=False)
-class Subscription:
-    """One stream's pending news. Commits that it has not yet read collapse into the latest."""
-
-    rev: int = 0
-    needs_refresh: bool = True
-    wakeup: asyncio.Event = field(default_factory=asyncio.Event)
-
-    def publish_revision(self, rev: int) -> None:
-        self.rev = max(self.rev, rev)
-        self.wakeup.set()
-
-    def request_refresh(self) -> None:
-        self.needs_refresh = True
-        self.wakeup.set()
-
-
-class NotificationListener:
-    """The one LISTEN connection of an API process, and the streams that it feeds."""
-
-    def __init__(self) -> None:
-        self._subscriptions: dict[UUID, set[Subscription]] = defaultdict(set)
-
-    @contextmanager
-    def subscribe(self, practice_id: UUID) -> Iterator[Subscription]:
-        subscription = Subscription()
-        self._subscriptions[practice_id].add(subscription)
+async def forward_notifications(registry: SubscriptionRegistry) -> None:
+    """Hold the process's one LISTEN connection, and feed its streams until cancelled."""
+    while True:
         try:
-            yield subscription
-        finally:
-            self._subscriptions[practice_id].remove(subscription)
-
-    async def listen_forever(self) -> None:
-        while True:
-            try:
-                await self._listen()
-            except psycopg.Error as error:
-                logger.warning("LISTEN connection lost: %s", error)
-            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
-
-    async def _listen(self) -> None:
-        url = get_engine().url.set(drivername="postgresql").render_as_string(hide_password=False)
-        async with await psycopg.AsyncConnection.connect(
-            url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS, keepalives_idle=30
-        ) as connection:
-            await connection.execute(f"LISTEN {REVISION_CHANNEL}; LISTEN {ACCESS_CHANNEL}")
-            # Notifications sent while the connection was down are lost.
-            for subscriptions in self._subscriptions.values():
-                for subscription in subscriptions:
-                    subscription.request_refresh()
-            async for notification in connection.notifies():
-                self._dispatch_notification(notification)
-
-    def _dispatch_notification(self, notification: psycopg.Notify) -> None:
-        practice_id, _, rev = notification.payload.partition(" ")
-        for subscription in self._subscriptions.get(UUID(practice_id), ()):
-            if notification.channel == REVISION_CHANNEL:
-                subscription.publish_revision(int(rev))
-            else:
-                subscription.request_refresh()
+            await _listen(registry)
+        except psycopg.Error as error:
+            logger.warning("LISTEN connection lost: %s", error)
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-@asynccontextmanager
-async def run_listener() -> AsyncIterator[NotificationListener]:
-    listener = NotificationListener()
-    task = asyncio.create_task(listener.listen_forever())
-    try:
-        yield listener
-    finally:
-        task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task
+async def _listen(registry: SubscriptionRegistry) -> None:
+    url = get_engine().url.set(drivername="postgresql").render_as_string(hide_password=False)
+    async with await psycopg.AsyncConnection.connect(
+        url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS, keepalives_idle=30
+    ) as connection:
+        await connection.execute(f"LISTEN {REVISION_CHANNEL}; LISTEN {ACCESS_CHANNEL}")
+        # Notifications sent while the connection was down are lost.
+        for subscription in registry.list_all():
+            subscription.request_access_check()
+        async for notification in connection.notifies():
+            _dispatch_notification(registry, notification)
+
+
+def _dispatch_notification(registry: SubscriptionRegistry, notification: psycopg.Notify) -> None:
+    practice_id, _, revision = notification.payload.partition(" ")
+    rev, _, delta_json = revision.partition(" ")
+    for subscription in registry.list_by_practice(UUID(practice_id)):
+        if notification.channel == REVISION_CHANNEL:
+            subscription.publish_revision(int(rev), delta_json)
+        else:
+            subscription.request_access_check()

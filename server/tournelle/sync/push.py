@@ -1,17 +1,14 @@
 """Applies a device's queued changes: read in bulk, merge in memory, write in bulk."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
-from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
 from orjson import Fragment
 from pydantic import ValidationError
-from sqlalchemy import bindparam
-from sqlmodel import Session, select
+from sqlmodel import Session
 
 from tournelle.accounts.access import Member
 from tournelle.clock import get_civil_date
@@ -26,50 +23,49 @@ from tournelle.errors import (
 from tournelle.schemas import JsonObject
 from tournelle.sync.authorship import MAX_CLOCK_LEAD, Author
 from tournelle.sync.base import EntityName, SyncedRow
-from tournelle.sync.bulk import format_ids, get_table, insert_rows, match_ids
 from tournelle.sync.edit import Edit, PushContext
 from tournelle.sync.entities import ENTITIES_BY_NAME, MODELS_BY_TABLE_NAME
-from tournelle.sync.models import ChangeOutcome, Operation
+from tournelle.sync.models import Conflict, Operation
+from tournelle.sync.outcomes import Outcome, claim_change_ids, store_failures
 from tournelle.sync.policy import Policy
 from tournelle.sync.records import select_records_by_id
-from tournelle.sync.revisions import check_checkpoint
+from tournelle.sync.revisions import check_cursor
 from tournelle.sync.schemas import MalformedChange, SyncChange
-from tournelle.sync.writer import Writer, open_writer
+from tournelle.sync.writer import RowKey, Writer
 
 PushedChange = SyncChange | MalformedChange
 
-SELECT_OUTCOMES = select(ChangeOutcome).where(
-    ChangeOutcome.practice_id == bindparam("practice_id"),
-    match_ids(get_table(ChangeOutcome).columns.change_id),
-)
-
-
-@dataclass(frozen=True, slots=True)
-class Outcome:
-    status_code: int = HTTPStatus.OK
-    error_code: ErrorCode | None = None
-    message: str | None = None
-
 
 def push_changes(
-    session: Session, *, member: Member, changes: Sequence[PushedChange], checkpoint: UUID | None
+    session: Session,
+    *,
+    member: Member,
+    changes: Sequence[PushedChange],
+    since: int | None,
+    checkpoint: UUID | None,
 ) -> JsonObject:
     """Apply `changes` in order and return a `PushResponse` body. The caller commits."""
-    practice_id = member.practice.id
-    check_checkpoint(session, practice_id=practice_id, checkpoint=checkpoint)
-    with open_writer(session, practice_id=practice_id) as writer:
-        # Read under the lock: a concurrent copy of this batch has then committed its outcomes.
-        outcomes = load_outcomes(writer, changes)
-        new_changes = {change.id: change for change in changes if change.id not in outcomes}
-        new_outcomes = apply_changes(writer, member, new_changes.values())
-        store_outcomes(writer, new_outcomes)
+    writer = Writer(session, practice_id=member.practice.id)
+    if checkpoint not in (None, writer.checkpoint):
+        check_cursor(session, practice_id=writer.practice_id, checkpoint=checkpoint)
 
+    # Read under the lock: a concurrent copy of this batch has then committed its outcomes.
+    outcomes = claim_change_ids(writer, {change.id for change in changes})
+    new_changes = {change.id: change for change in changes if change.id not in outcomes}
+    new_outcomes = apply_changes(writer, member, new_changes.values())
+    store_failures(writer, new_outcomes)
     outcomes |= new_outcomes
+    writer.flush()
+
     records = load_records(session, member, changes)
-    results = [
-        build_result(change, outcomes[change.id], records.get(change.id)) for change in changes
-    ]
-    return {"results": results, "checkpoint": writer.checkpoint}
+    has_every_write = not member.is_push_only and writer.written_keys <= records.keys()
+    writer.close(delta=build_delta(writer, records) if has_every_write else None)
+    return {
+        "results": [build_result(change, outcomes[change.id], records) for change in changes],
+        "rev": str(writer.rev) if has_every_write and since == writer.base_rev else None,
+        "checkpoint": writer.checkpoint,
+        "serverTime": writer.received_at,
+    }
 
 
 def apply_changes(
@@ -178,52 +174,44 @@ def load_rows(writer: Writer, edits: Iterable[Edit]) -> None:
         writer.load_rows(model, row_ids)
 
 
-def load_outcomes(writer: Writer, changes: Sequence[PushedChange]) -> dict[UUID, Outcome]:
-    change_ids = format_ids(change.id for change in changes)
-    parameters = {"practice_id": writer.practice_id, "ids": change_ids}
+def load_records(
+    session: Session, member: Member, changes: Sequence[PushedChange]
+) -> dict[RowKey, Fragment]:
+    """Return the records that the changes concern, except those that the member could not pull."""
+    if member.is_push_only:
+        return {}
+    ids_by_entity_name: dict[EntityName, list[UUID]] = defaultdict(list)
+    for change in changes:
+        if isinstance(change, SyncChange) and ENTITIES_BY_NAME[change.entity].policy:
+            ids_by_entity_name[change.entity].append(change.entity_id)
     return {
-        stored.change_id: Outcome(stored.status_code, stored.error_code, stored.message)
-        for stored in writer.session.connection().execute(SELECT_OUTCOMES, parameters)
+        (ENTITIES_BY_NAME[entity_name].model, row_id): record
+        for entity_name, row_ids in ids_by_entity_name.items()
+        for row_id, record in select_records_by_id(session, member, entity_name, row_ids).items()
     }
 
 
-def store_outcomes(writer: Writer, outcomes: dict[UUID, Outcome]) -> None:
-    rows = [
-        {
-            "practice_id": writer.practice_id,
-            "change_id": change_id,
-            "status_code": outcome.status_code,
-            "error_code": outcome.error_code,
-            "message": outcome.message,
-        }
-        for change_id, outcome in outcomes.items()
-        if outcome.status_code != HTTPStatus.FAILED_DEPENDENCY
-    ]
-    insert_rows(writer.session, ChangeOutcome, rows)
+def build_delta(writer: Writer, records: Mapping[RowKey, Fragment]) -> JsonObject | None:
+    """Return the `Delta` of the writer's rows, unless one of them is not for every member."""
+    if any(model is Conflict for model, _row_id in writer.written_keys):
+        return None
+    return {
+        "baseRev": str(writer.base_rev),
+        "baseCheckpoint": writer.base_checkpoint,
+        "checkpoint": writer.checkpoint,
+        "items": [
+            {"entity": model.entity_name, "record": records[model, row_id]}
+            for model, row_id in writer.written_keys
+        ],
+    }
 
 
-def load_records(
-    session: Session, member: Member, changes: Sequence[PushedChange]
-) -> dict[UUID, Fragment]:
-    """Return each change's record by change id, unless the member could not pull it."""
-    if member.is_push_only:
-        return {}
-    changes_by_entity: dict[EntityName, list[SyncChange]] = defaultdict(list)
-    for change in changes:
-        if isinstance(change, SyncChange) and ENTITIES_BY_NAME[change.entity].policy:
-            changes_by_entity[change.entity].append(change)
-
-    records: dict[UUID, Fragment] = {}
-    for entity_name, entity_changes in changes_by_entity.items():
-        row_ids = [change.entity_id for change in entity_changes]
-        records_by_row_id = select_records_by_id(session, member, entity_name, row_ids)
-        for change in entity_changes:
-            if record := records_by_row_id.get(change.entity_id):
-                records[change.id] = record
-    return records
-
-
-def build_result(change: PushedChange, outcome: Outcome, record: Fragment | None) -> JsonObject:
+def build_result(
+    change: PushedChange, outcome: Outcome, records: Mapping[RowKey, Fragment]
+) -> JsonObject:
+    record = None
+    if isinstance(change, SyncChange):
+        record = records.get((ENTITIES_BY_NAME[change.entity].model, change.entity_id))
     return {
         "changeId": change.id,
         "statusCode": outcome.status_code,

@@ -1,17 +1,22 @@
 """A practice's newest revision, and the check that detects a restored server."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import text
 from sqlmodel import Session
 
 from tournelle.errors import ErrorCode, GoneError
+from tournelle.sync.bulk import format_ids
 
 SELECT_COUNTER = text("""
     SELECT rev, checkpoint, EXISTS (
         SELECT FROM change_log WHERE id = :checkpoint AND practice_id = :practice_id
     ) AS has_checkpoint
     FROM revision_counters WHERE practice_id = :practice_id
+""")
+SELECT_LATEST_REVS = text("""
+    SELECT practice_id, rev FROM revision_counters WHERE practice_id = ANY(CAST(:ids AS uuid[]))
 """)
 
 
@@ -33,6 +38,6 @@ def check_cursor(
     return counter.rev, counter.checkpoint
 
 
-def check_checkpoint(session: Session, *, practice_id: UUID, checkpoint: UUID | None) -> None:
-    if checkpoint:
-        check_cursor(session, practice_id=practice_id, checkpoint=checkpoint)
+def read_latest_revs(session: Session, practice_ids: Iterable[UUID]) -> dict[UUID, int]:
+    rows = session.connection().execute(SELECT_LATEST_REVS, {"ids": format_ids(practice_ids)})
+    return {row.practice_id: row.rev for row in rows}

@@ -37,8 +37,7 @@ def pull_records(
     checkpoint: UUID | None = None,
 ) -> Response:
     """Return the records that changed after `since`. 410 means that the server was restored."""
-    # Each commit prompts a pull from every device of the practice. Reading the member here, not
-    # in a dependency, lets the whole request run in one transaction and one thread.
+    # The member is read here, not in a dependency, so that it is part of the page's snapshot.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     member = load_member(session, claims)
     page = pull.pull_records(
@@ -57,10 +56,13 @@ def push_changes(
     session: DatabaseSession,
     member: PushingMember,
     body: PushRequest,
+    since: Annotated[Revision | None, Query()] = None,
     checkpoint: UUID | None = None,
 ) -> Response:
     """Apply changes in order. The status is that of the first change not applied, or 200."""
-    content = push.push_changes(session, member=member, changes=body.changes, checkpoint=checkpoint)
+    content = push.push_changes(
+        session, member=member, changes=body.changes, since=since, checkpoint=checkpoint
+    )
     session.commit()
     status_codes = (result["statusCode"] for result in content["results"])
     status_code = next((code for code in status_codes if code != HTTPStatus.OK), HTTPStatus.OK)

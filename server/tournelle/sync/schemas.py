@@ -151,11 +151,30 @@ class ChangeResult(ApiModel):
 
 class PushResponse(ApiModel):
     results: list[ChangeResult]
+    rev: Revision | None = Field(
+        description="The next `since`, if `results` hold every record that changed after `since`."
+    )
     checkpoint: UUID | None
+    server_time: Instant
+
+
+class DeltaItem(ApiModel):
+    entity: EntityName
+    record: AnyRecord
+
+
+class Delta(ApiModel):
+    """Every record that one commit wrote. A device that holds its base state needs no pull."""
+
+    base_rev: Revision
+    base_checkpoint: UUID | None
+    checkpoint: UUID
+    items: list[DeltaItem]
 
 
 class ChangeEvent(ApiModel):
     rev: Revision
+    delta: Delta | None
 
 
 class SyncProgress(ApiModel):

@@ -19,11 +19,19 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from tournelle.clock import get_current_time
 from tournelle.practices.models import Practitioner
+from tournelle.schemas import JsonObject
 from tournelle.sync.authorship import Author, FieldWrite
 from tournelle.sync.base import SyncedRow, Values
-from tournelle.sync.bulk import format_ids, get_table, insert_rows, match_ids
+from tournelle.sync.bulk import (
+    build_insert_statement,
+    format_ids,
+    format_rows,
+    get_table,
+    insert_rows,
+    match_ids,
+)
 from tournelle.sync.models import ChangeLogEntry, Operation
-from tournelle.sync.notifications import REVISION_CHANNEL, notify_access_change
+from tournelle.sync.notifications import notify_access_change, notify_revision
 
 Row = TypeVar("Row", bound=SyncedRow)
 RowKey = tuple[type[SyncedRow], UUID]
@@ -35,11 +43,10 @@ LOCK_COUNTER = text("""
     ON CONFLICT (practice_id) DO UPDATE SET rev = revision_counters.rev
     RETURNING rev, checkpoint
 """)
-# PostgreSQL delivers the notification when the transaction commits, and only then.
-ADVANCE_COUNTER = text(f"""
+APPEND_TO_LOG = text(f"""
+    WITH entries AS ({build_insert_statement(get_table(ChangeLogEntry)).text})
     UPDATE revision_counters SET rev = :rev, checkpoint = :checkpoint
     WHERE practice_id = :practice_id
-    RETURNING pg_notify('{REVISION_CHANNEL}', practice_id || ' ' || rev)
 """)
 
 
@@ -75,8 +82,12 @@ class Writer:
         counter = session.connection().execute(LOCK_COUNTER, {"practice_id": practice_id}).one()
         self.session = session
         self.practice_id = practice_id
-        self.rev: int = counter.rev
-        self.checkpoint: UUID | None = counter.checkpoint
+        # The practice's state before the first write.
+        self.base_rev: int = counter.rev
+        self.base_checkpoint: UUID | None = counter.checkpoint
+        self.rev = self.base_rev
+        self.checkpoint = self.base_checkpoint
+        self.written_keys: set[RowKey] = set()
         self.received_at = get_current_time()
         self._rows: dict[RowKey, SyncedRow | None] = {}
         self._staged_rows: dict[type[SyncedRow], dict[UUID, SyncedRow]] = defaultdict(dict)
@@ -165,15 +176,26 @@ class Writer:
         for model, rows in self._staged_rows.items():
             row_values = [get_column_values(row) for row in rows.values()]
             insert_rows(self.session, model, row_values, replaces_existing=True)
-        insert_rows(self.session, ChangeLogEntry, self._staged_log_entries)
+            self.written_keys.update((model, row_id) for row_id in rows)
         self.session.connection().execute(
-            ADVANCE_COUNTER,
-            {"practice_id": self.practice_id, "rev": self.rev, "checkpoint": self.checkpoint},
+            APPEND_TO_LOG,
+            {
+                "rows": format_rows(self._staged_log_entries),
+                "practice_id": self.practice_id,
+                "rev": self.rev,
+                "checkpoint": self.checkpoint,
+            },
         )
         if Practitioner in self._staged_rows:
             notify_access_change(self.session, practice_id=self.practice_id)
         self._staged_rows.clear()
         self._staged_log_entries.clear()
+
+    def close(self, *, delta: JsonObject | None = None) -> None:
+        """Flush, and notify the practice's streams once the session commits."""
+        self.flush()
+        if self.rev > self.base_rev:
+            notify_revision(self.session, practice_id=self.practice_id, rev=self.rev, delta=delta)
 
     def _get_locked_row(self, row: Row) -> Row:
         locked_row = self.get_row(type(row), row.id)
@@ -224,7 +246,7 @@ class Writer:
 
 @contextmanager
 def open_writer(session: Session, *, practice_id: UUID) -> Iterator[Writer]:
-    """Yield a `Writer` and flush it. The practice stays locked until the caller commits."""
+    """Yield a `Writer` and close it. The practice stays locked until the caller commits."""
     writer = Writer(session, practice_id=practice_id)
     yield writer
-    writer.flush()
+    writer.close()

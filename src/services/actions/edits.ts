@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import type { Change, Fields } from '../../domain/changes';
 import { type Entities, type EntityFields, UNSENT_REV } from '../../domain/entities';
-import { rebuildChangedRecords } from '../database/recordStorage';
+import { rebuildVisibleRecords } from '../database/recordStorage';
 import { insertChange, listChanges } from '../database/repositories/changes';
 import { queueProjectedVisit } from '../database/repositories/projections';
 import { findRecord, getRecord } from '../database/repositories/records';
@@ -68,7 +68,7 @@ async function queueEdit(context: ActionContext, edit: Edit, record: Fields): Pr
     errorCode: null,
     answeredAt: null,
   });
-  await rebuildChangedRecords(context.transaction, [edit]);
+  await rebuildVisibleRecords(context.transaction, edit.entity, [edit.entityId]);
 }
 
 /** A pending change hides later server values, so its revision is the one that the user saw. */

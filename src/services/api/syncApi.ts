@@ -6,6 +6,7 @@ import { ApiError } from './apiError';
 
 export type PullPage = Schemas['PullResponse'];
 export type PushResponse = Schemas['PushResponse'];
+export type ChangeEvent = Schemas['ChangeEvent'];
 export type ChangeResult = Schemas['ChangeResult'];
 
 export interface VisitFilter {
@@ -24,7 +25,7 @@ export function fetchPage(
 
 export async function postChanges(
   api: ApiClient,
-  batch: { deviceId: string; checkpoint: string | null; changes: readonly Change[] },
+  batch: { deviceId: string; since: string; checkpoint: string | null; changes: readonly Change[] },
   signal: AbortSignal,
 ): Promise<PushResponse> {
   const changes = batch.changes.map(
@@ -42,7 +43,7 @@ export async function postChanges(
     return await api.request({
       method: 'POST',
       url: '/sync/changes',
-      params: { checkpoint: batch.checkpoint },
+      params: { since: batch.since, checkpoint: batch.checkpoint },
       data: { deviceId: batch.deviceId, changes },
       signal,
     });

@@ -18,7 +18,10 @@ export class StoredValue<Value extends object> {
   }
 
   async update(transaction: Transaction, fields: Partial<Value>): Promise<Value> {
-    const value = { ...(await this.read(transaction)), ...fields };
+    return this.write(transaction, { ...(await this.read(transaction)), ...fields });
+  }
+
+  async write(transaction: Transaction, value: Value): Promise<Value> {
     await transaction.query
       .replaceInto('keyValues')
       .values({ key: this.key, value: JSON.stringify(value) })

@@ -86,7 +86,8 @@ export async function rebuildChangedRecords(
   }
 }
 
-async function rebuildVisibleRecords(
+/** Updates those of `ids` that have pending changes. It is enough after a change was queued. */
+export async function rebuildVisibleRecords(
   transaction: Transaction,
   entity: EntityName,
   ids: readonly string[],

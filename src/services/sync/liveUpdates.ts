@@ -1,4 +1,5 @@
 import type { ApiClient } from '../api/apiClient';
+import type { ChangeEvent } from '../api/syncApi';
 import type { Clock } from '../clock';
 import type { OpenEventStream } from '../platform/eventStream';
 import { getBackoffDelayMs } from './backoff';
@@ -13,13 +14,13 @@ export const STREAM_LIFETIME_MS = 300_000;
 interface LiveUpdatesOptions {
   api: ApiClient;
   clock: Clock;
-  engine: Pick<SyncEngine, 'sync' | 'handleServerRevision'>;
+  engine: Pick<SyncEngine, 'sync' | 'handleServerEvent'>;
   openEventStream: OpenEventStream;
 }
 
 type TimerName = 'poll' | 'silence' | 'connect';
 
-/** Prompts the engine to pull: at each event, and every 20 s for as long as no event arrives. */
+/** Hands each event to the engine, and has it sync every 20 s for as long as no event arrives. */
 export class LiveUpdates {
   private readonly timers = new Map<TimerName, () => void>();
   /** Identifies the current connection, so that callbacks of an earlier one are ignored. */
@@ -78,7 +79,7 @@ export class LiveUpdates {
     this.failureCount = 0;
     this.schedulePoll();
     this.setTimer('silence', SILENCE_TIMEOUT_MS, () => this.scheduleReconnect());
-    void this.options.engine.handleServerRevision((JSON.parse(data) as { rev: string }).rev);
+    void this.options.engine.handleServerEvent(JSON.parse(data) as ChangeEvent);
   }
 
   private schedulePoll(): void {

@@ -1,10 +1,10 @@
 import { fetchPage, type PullPage } from '../api/syncApi';
 import type { Transaction } from '../database/database';
 import { deleteServerRecords, storeServerRecords } from '../database/recordStorage';
-import { deleteSettledProjections } from '../database/repositories/projections';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../database/tables';
-import { finishRestore } from './restore';
-import { trackRoundChanges } from './roundChangeTracking';
+import { advanceCursor } from './cursor';
+import { isReceiptDue } from './receipts';
+import { listVisitIdsChangedByOthers, trackRoundChanges } from './roundChangeTracking';
 import type { SyncContext } from './syncContext';
 import { storedSyncProgress, type SyncProgress } from './syncProgress';
 
@@ -24,19 +24,18 @@ export async function pullChanges(
 
   const { cursor, checkpoint } = await database.read(reader => storedSyncProgress.read(reader));
   let page = await requestPage(cursor, checkpoint);
-  let isReceiptDue = false;
+  let needsReceipt = false;
   for (;;) {
     // The server builds the next page while this one is stored.
     const nextPage = page.hasMore ? requestPage(page.rev, page.checkpoint) : null;
     // If storing fails, nothing awaits `nextPage`, and its failure would be an unhandled rejection.
     nextPage?.catch(() => {});
     onPageStored(await storePage(context, page), page.hasMore);
-    isReceiptDue ||= page.visits.some(visit => visit.practitionerId === practitionerId);
+    needsReceipt ||= isReceiptDue(page.visits, practitionerId);
     if (nextPage) {
       page = await nextPage;
-    } else if (isReceiptDue) {
-      // The `since` of one more pull tells the server that a hand-over has been received.
-      isReceiptDue = false;
+    } else if (needsReceipt) {
+      needsReceipt = false;
       page = await requestPage(page.rev, page.checkpoint);
     } else {
       return;
@@ -45,23 +44,14 @@ export async function pullChanges(
 }
 
 function storePage(context: SyncContext, page: PullPage): Promise<SyncProgress> {
-  const { database, practitionerId, serverClock } = context;
-  const visitIdsChangedByOthers = [
-    ...page.visits.filter(visit => visit.updatedBy !== practitionerId).map(visit => visit.id),
+  const { database, practitionerId } = context;
+  const visitIds = [
+    ...listVisitIdsChangedByOthers(page.visits, practitionerId),
     ...page.deletions.filter(({ entity }) => entity === 'visit').map(({ entityId }) => entityId),
   ];
   return database.write(async transaction => {
-    await trackRoundChanges(transaction, context, visitIdsChangedByOthers, () =>
-      storeRecords(transaction, page),
-    );
-    const completion = page.hasMore ? null : await finishPull(transaction, page);
-    return storedSyncProgress.update(transaction, {
-      cursor: page.rev,
-      checkpoint: page.checkpoint,
-      clockMeasurement: serverClock.measurement,
-      offlineSince: null,
-      ...completion,
-    });
+    await trackRoundChanges(transaction, context, visitIds, () => storeRecords(transaction, page));
+    return advanceCursor(transaction, context, page);
   });
 }
 
@@ -75,20 +65,4 @@ async function storeRecords(transaction: Transaction, page: PullPage): Promise<v
       deletions.map(({ entityId }) => entityId),
     );
   }
-}
-
-async function finishPull(
-  transaction: Transaction,
-  lastPage: PullPage,
-): Promise<Partial<SyncProgress>> {
-  const { isFirstSyncComplete, isRestoring } = await storedSyncProgress.read(transaction);
-  await deleteSettledProjections(transaction);
-  if (isRestoring) {
-    await finishRestore(transaction);
-  }
-  if (!isFirstSyncComplete) {
-    // From now on, a day without visits is known to be empty.
-    transaction.changedTables.add('visits');
-  }
-  return { isFirstSyncComplete: true, isRestoring: false, lastSyncedAt: lastPage.serverTime };
 }

@@ -1,152 +1,85 @@
-import { type Change, DEPENDENCY_REJECTED, findDependentChanges } from '../../domain/changes';
-import { DAY_MS, type Instant } from '../../domain/civilDates';
+import type { Change } from '../../domain/changes';
 import { groupBy } from '../../domain/collections';
-import { type ChangeResult, postChanges } from '../api/syncApi';
-import type { Transaction } from '../database/database';
-import {
-  deleteServerRecords,
-  rebuildChangedRecords,
-  storeServerRecords,
-} from '../database/recordStorage';
-import { listChanges, updateChanges } from '../database/repositories/changes';
+import { postChanges } from '../api/syncApi';
+import { listChanges } from '../database/repositories/changes';
+import { advanceCursor } from './cursor';
+import { getOutcomes, type Outcome, storeOutcomes } from './outcomes';
 import { trackRoundChanges } from './roundChangeTracking';
 import type { SyncContext } from './syncContext';
-import { storedSyncProgress } from './syncProgress';
+import { storedSyncProgress, type SyncProgress } from './syncProgress';
 
 /** Under the server's limit of 500, so that a batch also fits in the timeout on a weak signal. */
 const BATCH_SIZE = 200;
-const MISSING_REFERENCE_TIMEOUT_MS = 7 * DAY_MS;
 
-interface Outcome {
-  change: Change;
-  result: ChangeResult;
-  state: Change['state'];
+interface StoredAnswer extends Pick<PushSummary, 'progress'> {
+  outcomes: Outcome[];
 }
 
-/** Sends the pending changes in queue order. Resolves to false if some still get a 424. */
-export async function pushChanges(context: SyncContext): Promise<boolean> {
+export interface PushSummary {
+  /** False if some changes still get a 424. */
+  isQueueSent: boolean;
+  /** Set if the last answer held everything that the device lacked, so that no pull is needed. */
+  progress: SyncProgress | null;
+}
+
+/** Sends the pending changes in queue order. */
+export async function pushChanges(context: SyncContext): Promise<PushSummary> {
   for (;;) {
-    const outcomes = await pushQueueOnce(context);
+    const { outcomes, progress } = await pushQueueOnce(context);
     const blockedCount = outcomes.filter(outcome => outcome.state === 'pending').length;
     // A change that got a 424 is worth sending again only if another one went through.
     if (blockedCount === 0 || blockedCount === outcomes.length) {
-      return blockedCount === 0;
+      return { isQueueSent: blockedCount === 0, progress };
     }
   }
 }
 
-async function pushQueueOnce(context: SyncContext): Promise<Outcome[]> {
-  const { api, database, deviceId, serverClock, signal } = context;
+async function pushQueueOnce(context: SyncContext): Promise<StoredAnswer> {
   const outcomes: Outcome[] = [];
-  let afterSequence = 0;
+  let progress: SyncProgress | null = null;
   for (;;) {
-    const changes = await database.read(reader =>
+    const afterSequence = outcomes.at(-1)?.change.sequence;
+    const changes = await context.database.read(reader =>
       listChanges(reader, { states: ['pending'], afterSequence, limit: BATCH_SIZE }),
     );
-    const lastChange = changes.at(-1);
-    if (!lastChange) {
-      return outcomes;
+    if (changes.length === 0) {
+      return { outcomes, progress };
     }
-    afterSequence = lastChange.sequence;
-    const { checkpoint } = await database.read(reader => storedSyncProgress.read(reader));
-    const response = await postChanges(api, { deviceId, checkpoint, changes }, signal);
-    const now = serverClock.getInstant();
-    const batchOutcomes = getOutcomes(changes, response.results, now);
-    // A result also holds what others did to its visit. A rollback is nobody else's doing.
-    const visitIds = [...groupBy(batchOutcomes, ({ change }) => change.entityId)]
-      .filter(([, group]) =>
-        group.every(({ change, state }) => change.entity === 'visit' && state !== 'rejected'),
-      )
-      .map(([visitId]) => visitId);
-    await database.write(async transaction => {
-      await trackRoundChanges(transaction, context, visitIds, () =>
-        storeOutcomes(transaction, batchOutcomes, now),
-      );
-      await storedSyncProgress.update(transaction, { checkpoint: response.checkpoint });
-    });
-    outcomes.push(...batchOutcomes);
+    const answer = await pushBatch(context, changes);
+    outcomes.push(...answer.outcomes);
+    progress = answer.progress;
   }
 }
 
-function getOutcomes(changes: Change[], results: ChangeResult[], now: Instant): Outcome[] {
-  const resultsById = new Map(results.map(result => [result.changeId, result]));
-  return changes.map(change => {
-    const result = resultsById.get(change.id);
-    if (!result) {
-      throw new Error(`The push response has no result for change ${change.id}.`);
-    }
-    return { change, result, state: getNextState(change, result, now) };
-  });
-}
-
-function getNextState(change: Change, { statusCode }: ChangeResult, now: Instant): Change['state'] {
-  switch (statusCode) {
-    case 200:
-      return 'sent';
-    case 409:
-      return 'conflict';
-    case 403:
-    case 422:
-      return 'rejected';
-    case 424: {
-      const blockedMs = Date.parse(now) - Date.parse(change.answeredAt ?? now);
-      return blockedMs >= MISSING_REFERENCE_TIMEOUT_MS ? 'rejected' : 'pending';
-    }
-    default:
-      return 'pending';
-  }
-}
-
-async function storeOutcomes(
-  transaction: Transaction,
-  outcomes: readonly Outcome[],
-  now: Instant,
-): Promise<void> {
-  // A change that stays pending keeps the time of its first answer.
-  const newOutcomes = outcomes.filter(
-    ({ change, state }) => state !== 'pending' || !change.answeredAt,
+async function pushBatch(context: SyncContext, changes: Change[]): Promise<StoredAnswer> {
+  const { api, database, deviceId, serverClock, signal } = context;
+  const stored = await database.read(reader => storedSyncProgress.read(reader));
+  const batch = { deviceId, since: stored.cursor, checkpoint: stored.checkpoint, changes };
+  const { results, rev, checkpoint, serverTime } = await serverClock.measureOffset(() =>
+    postChanges(api, batch, signal),
   );
-  for (const [state, stateOutcomes] of groupBy(newOutcomes, outcome => outcome.state)) {
-    for (const [errorCode, group] of groupBy(stateOutcomes, ({ result }) => result.errorCode)) {
-      const changes = group.map(outcome => outcome.change);
-      await updateChanges(transaction, changes, { state, errorCode, answeredAt: now });
+  const now = serverClock.getInstant();
+  const outcomes = getOutcomes(changes, results, now);
+  const progress = await database.write(async transaction => {
+    if (rev !== null) {
+      await storeOutcomes(transaction, outcomes, now);
+      return advanceCursor(transaction, context, { rev, checkpoint, serverTime, hasMore: false });
     }
-  }
-
-  const answered = outcomes.filter(outcome => outcome.state !== 'pending');
-  const dependants = await rejectDependants(transaction, answered);
-  for (const [entity, group] of groupBy(answered, ({ change }) => change.entity)) {
-    const records = group.flatMap(({ result }) => result.record ?? []);
-    // A refused change can lack its record for another reason than a deletion.
-    const deleted = group.filter(({ result, state }) => !result.record && state !== 'rejected');
-    await storeServerRecords(transaction, entity, records);
-    await deleteServerRecords(
-      transaction,
-      entity,
-      deleted.map(({ change }) => change.entityId),
+    // Others have written since the cursor, and a result also holds what they did to its visit.
+    await trackRoundChanges(transaction, context, listAcceptedVisitIds(outcomes), () =>
+      storeOutcomes(transaction, outcomes, now),
     );
-  }
-  // This comes last, so that a row which its result has replaced is written only once.
-  await rebuildChangedRecords(transaction, [
-    ...answered.map(({ change }) => change),
-    ...dependants,
-  ]);
+    await storedSyncProgress.update(transaction, { checkpoint });
+    return null;
+  });
+  return { outcomes, progress };
 }
 
-/** Rejects the pending changes that need a refused create, and returns them. */
-async function rejectDependants(
-  transaction: Transaction,
-  outcomes: readonly Outcome[],
-): Promise<Change[]> {
-  const refusals = outcomes.filter(outcome => outcome.state === 'rejected');
-  if (refusals.length === 0) {
-    return [];
-  }
-  const pendingChanges = await listChanges(transaction, { states: ['pending'] });
-  const dependants = refusals.flatMap(({ change }) => findDependentChanges(change, pendingChanges));
-  await updateChanges(transaction, dependants, {
-    state: 'rejected',
-    errorCode: DEPENDENCY_REJECTED,
-  });
-  return dependants;
+/** Leaves out a visit with a refused change, since its rollback is nobody else's doing. */
+function listAcceptedVisitIds(outcomes: readonly Outcome[]): string[] {
+  return [...groupBy(outcomes, ({ change }) => change.entityId)]
+    .filter(([, group]) =>
+      group.every(({ change, state }) => change.entity === 'visit' && state !== 'rejected'),
+    )
+    .map(([visitId]) => visitId);
 }

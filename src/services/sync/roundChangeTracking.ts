@@ -1,5 +1,6 @@
 import { addCivilDays } from '../../domain/civilDates';
 import { indexById } from '../../domain/collections';
+import type { Visit } from '../../domain/entities';
 import {
   getRoundChangeType,
   isChangeOnOrAfter,
@@ -11,8 +12,15 @@ import { WEEK_DAY_COUNT } from '../../domain/teamSchedule';
 import type { Transaction } from '../database/database';
 import { listRecords } from '../database/repositories/records';
 import { storedRoundChanges } from '../database/repositories/roundChanges';
-import type { SyncContext } from './syncContext';
+import type { StorageContext } from './syncContext';
 import { storedSyncProgress } from './syncProgress';
+
+export function listVisitIdsChangedByOthers(
+  visits: readonly Visit[],
+  practitionerId: string,
+): string[] {
+  return visits.filter(visit => visit.updatedBy !== practitionerId).map(visit => visit.id);
+}
 
 /**
  * Runs `storeRecords`, and records what it changed in the user's rounds among `visitIds`. The
@@ -20,7 +28,7 @@ import { storedSyncProgress } from './syncProgress';
  */
 export async function trackRoundChanges(
   transaction: Transaction,
-  { practitionerId, serverClock }: SyncContext,
+  { practitionerId, serverClock }: StorageContext,
   visitIds: readonly string[],
   storeRecords: () => Promise<void>,
 ): Promise<void> {
@@ -53,10 +61,10 @@ export async function trackRoundChanges(
       });
     }
   }
+  const firstDate = addCivilDays(utcDate, -1);
   const isRelevant = (change: RoundChange): boolean =>
-    getRoundChangeType(change, practitionerId) !== null &&
-    isChangeOnOrAfter(change, addCivilDays(utcDate, -1));
-  await storedRoundChanges.update(transaction, {
+    getRoundChangeType(change, practitionerId) !== null && isChangeOnOrAfter(change, firstDate);
+  await storedRoundChanges.write(transaction, {
     changes: [...changes.values()].filter(isRelevant),
   });
 }

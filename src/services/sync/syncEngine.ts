@@ -2,11 +2,13 @@ import { AppError, getErrorCode } from '../../domain/errors';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import { fetchIdentity } from '../api/authApi';
+import type { ChangeEvent } from '../api/syncApi';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { countChanges } from '../database/repositories/changes';
 import type { TableName } from '../database/tables';
 import { Emitter } from '../emitter';
+import { storeDelta } from './delta';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { beginRestore } from './restore';
@@ -89,13 +91,15 @@ export class SyncEngine {
     await Promise.all(this.uploadTasks.map(task => task.waitUntilIdle()));
   }
 
-  /** Pulls at once, unless the device already holds the revision that the stream announces. */
-  async handleServerRevision(revision: string): Promise<void> {
-    this.serverRevision = revision;
+  /** Stores the event's records if they follow the cursor. Pulls if the device is still behind. */
+  async handleServerEvent(event: ChangeEvent): Promise<void> {
+    this.serverRevision = event.rev;
     await this.recordTask.waitUntilIdle();
+    // After a failure the device is behind, and the pull then reports the cause.
+    await this.applyDelta(event).catch(() => {});
     if (this.serverRevision === this.cursor && this.state.isCaughtUp) {
       this.setState({ lastSyncedAt: this.serverClock.getInstant() });
-    } else if (this.serverRevision === revision) {
+    } else if (this.serverRevision === event.rev) {
       await this.sync();
     }
   }
@@ -107,6 +111,19 @@ export class SyncEngine {
   /** Aborts the requests in flight and waits for the last write. The engine never runs again. */
   async stop(): Promise<void> {
     await Promise.all([this.recordTask, ...this.uploadTasks].map(task => task.stop()));
+  }
+
+  /** Call it while no sync runs. Its transaction then precedes those of the next sync. */
+  private async applyDelta({ rev, delta }: ChangeEvent): Promise<void> {
+    if (!delta || rev === this.cursor || !this.state.isCaughtUp) {
+      return;
+    }
+    const context = { ...this.options, serverClock: this.serverClock };
+    const stored = await storeDelta(context, rev, delta);
+    if (stored) {
+      this.setProgress(stored.progress, this.state.isCaughtUp && !stored.isReceiptDue);
+      this.uploadTasks.forEach(task => task.request());
+    }
   }
 
   private async runSync(signal: AbortSignal): Promise<boolean> {
@@ -134,14 +151,19 @@ export class SyncEngine {
   }
 
   private async exchangeChanges(context: SyncContext): Promise<boolean> {
-    const isQueueSent = await pushChanges(context).catch(async (error: unknown) => {
+    const { isQueueSent, progress } = await pushChanges(context).catch(async (error: unknown) => {
       // A batch that the server keeps failing on must not also keep colleagues' changes out.
       if (error instanceof ApiError && error.statusCode === 500) {
         await this.pull(context);
       }
       throw error;
     });
-    await this.pull(context);
+    // A device that was not caught up may owe the server a receipt, which only a pull gives.
+    if (progress && this.state.isCaughtUp) {
+      this.setProgress(progress, true);
+    } else {
+      await this.pull(context);
+    }
     return isQueueSent;
   }
 

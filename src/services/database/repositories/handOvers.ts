@@ -58,8 +58,10 @@ export async function readDelivery(reader: Reader, handOver: HandOver): Promise<
     rows.length > 0 &&
     rows.every(row => row.rev !== null) &&
     !pendingChanges.some(change => getChangeType(change) === 'reassign');
-  return {
-    assignedVisits: parseRecords(rows),
-    requiredRev: isOnServer ? Math.max(...rows.map(row => Number(row.rev))) : null,
-  };
+  const assignedVisits: Visit[] = parseRecords(rows);
+  // The recipient has a visit that she wrote last, and her device sends no receipt for it.
+  const requiredRevs = assignedVisits
+    .filter(visit => visit.updatedBy !== handOver.recipientId)
+    .map(visit => Number(visit.rev));
+  return { assignedVisits, requiredRev: isOnServer ? Math.max(0, ...requiredRevs) : null };
 }
