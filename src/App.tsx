@@ -8,7 +8,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { FailureScreen } from './components/FailureScreen';
 import { PlatformContext } from './components/PlatformContext';
 import { i18n, selectLanguage } from './i18n/i18n';
-import { AppNavigator } from './routes/AppNavigator';
+import { SessionNavigator } from './routes/SessionNavigator';
 import type { Platform } from './services/platform/platform';
 import { getServices } from './services/services';
 import { useAppSelector, useServices } from './store/hooks';
@@ -53,7 +53,7 @@ function AppContent(): ReactNode {
     <ErrorBoundary
       renderFallback={(error, retry) => <FailureScreen error={error} onRetry={retry} />}
     >
-      <AppNavigator />
+      <SessionNavigator />
     </ErrorBoundary>
   );
 }

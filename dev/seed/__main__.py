@@ -8,6 +8,7 @@ from sqlmodel import Session, select
 from dev.seed.media import seed_media
 from dev.seed.members import LOGINS, Team, create_accounts, create_team
 from dev.seed.rounds import NURSE_COUNT, seed_rounds
+from dev.seed.series import seed_series
 from tournelle.accounts.service import find_account
 from tournelle.connector.access import set_key
 from tournelle.database import create_session
@@ -44,6 +45,7 @@ def seed_database() -> None:
             create_practices(session)
         team = read_team(session)
         seed_rounds(session, team)
+        seed_series(session, team)
         seed_media(session, team.practice)
         session.commit()
         key = json.loads(PRACTICE_KEY_PATH.read_text())["key"]

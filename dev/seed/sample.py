@@ -1,4 +1,4 @@
-"""The fictional patients, rounds and notes in `sample_practice.json`."""
+"""The fictional patients, rounds, series and notes in `sample_practice.json`."""
 
 from datetime import date
 from pathlib import Path
@@ -31,6 +31,17 @@ class SampleVisit(ApiModel):
     duration_min: int
 
 
+class SampleSeries(ApiModel):
+    patient: str
+    act: str
+    frequency: str
+    time: str
+    duration_min: int
+    day_count: int
+    interval_days: int | None = None
+    weekdays: list[int] | None = None
+
+
 class SampleNote(ApiModel):
     patient: str
     # An index into the practice's three nurses.
@@ -45,6 +56,7 @@ class Sample(ApiModel):
     acts: dict[str, SampleAct]
     patients: list[SamplePatient]
     rounds: list[list[SampleVisit]]
+    series: list[SampleSeries]
     notes: list[SampleNote]
 
 

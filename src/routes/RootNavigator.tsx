@@ -1,10 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { BillingScreen } from '../screens/Connector/BillingScreen';
-import { ConnectorScreen } from '../screens/Connector/ConnectorScreen';
-import { ImportScreen } from '../screens/Connector/ImportScreen';
 import { CarePlanItemScreen } from '../screens/CarePlan/CarePlanItemScreen';
-import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { DocumentCaptureScreen } from '../screens/DocumentCapture/DocumentCaptureScreen';
 import { PatientPinScreen } from '../screens/Map/PatientPinScreen';
 import { AddMeasurementScreen } from '../screens/Measurements/AddMeasurementScreen';
@@ -13,23 +9,18 @@ import { DocumentViewerScreen } from '../screens/MediaViewer/DocumentViewerScree
 import { PhotoComparisonScreen } from '../screens/MediaViewer/PhotoComparisonScreen';
 import { PhotoViewerScreen } from '../screens/MediaViewer/PhotoViewerScreen';
 import { MedicalPhotoScreen } from '../screens/MedicalPhoto/MedicalPhotoScreen';
-import { InviteMemberScreen } from '../screens/Members/InviteMemberScreen';
-import { MemberDetailScreen } from '../screens/Members/MemberDetailScreen';
-import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NewAppointmentScreen } from '../screens/NewAppointment/NewAppointmentScreen';
 import { NotesFeedScreen } from '../screens/NotesFeed/NotesFeedScreen';
 import { PatientDetailScreen } from '../screens/PatientDetail/PatientDetailScreen';
 import { EditPatientScreen } from '../screens/Patients/EditPatientScreen';
-import { ChangePasswordScreen } from '../screens/Settings/ChangePasswordScreen';
-import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
-import { EditPracticeScreen } from '../screens/Settings/EditPracticeScreen';
-import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
 import { useKeepScreenOn } from '../screens/Settings/useKeepScreenOn';
 import { SyncStatusScreen } from '../screens/SyncStatus/SyncStatusScreen';
 import { VisitDetailScreen } from '../screens/Visit/VisitDetailScreen';
 import { VisitAuditTrailScreen } from '../screens/VisitAuditTrail/VisitAuditTrailScreen';
 import { VisitSeriesScreen } from '../screens/VisitSeries/VisitSeriesScreen';
 import { useMembership } from '../store/hooks';
+import { MembersPanes } from './DetailNavigator';
+import { renderDetailScreens } from './detailScreens';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -54,21 +45,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
       <Stack.Screen name="PatientPin" component={PatientPinScreen} />
       <Stack.Screen name="VisitAuditTrail" component={VisitAuditTrailScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="Devices" component={DevicesScreen} />
-      <Stack.Screen name="Billing" component={BillingScreen} />
-      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      {canPlan && (
-        <>
-          <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
-          <Stack.Screen name="Connector" component={ConnectorScreen} />
-          <Stack.Screen name="ConnectorImport" component={ImportScreen} />
-          <Stack.Screen name="Members" component={MembersScreen} />
-          <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
-          <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
-        </>
-      )}
+      {canPlan && <Stack.Screen name="Members" component={MembersPanes} />}
+      {renderDetailScreens(canPlan)}
       {/* The swipe-back gesture would compete with panning an image or dragging a crop. */}
       <Stack.Group screenOptions={{ gestureEnabled: false }}>
         <Stack.Screen name="DocumentCapture" component={DocumentCaptureScreen} />

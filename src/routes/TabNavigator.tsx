@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { PatientsScreen } from '../screens/Patients/PatientsScreen';
 import { RoundScreen } from '../screens/Round/RoundScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
+import { SettingsPanes } from './DetailNavigator';
 import { renderTabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -17,7 +17,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Team" component={TeamScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Patients" component={PatientsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings" component={SettingsPanes} />
     </Tab.Navigator>
   );
 }

@@ -11,27 +11,35 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** The screens of a signed-in member. Parameters hold ids and civil dates, never patient data. */
-export type RootStackParamList = {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  AddMeasurement: { visitId: string; type: MeasurementType };
-  CarePlanItem: { patientId: string; itemId?: string };
+/** The screens that Settings and Members open: beside them on a tablet, over them on a phone. */
+export type DetailParamList = {
+  Billing: undefined;
   ChangePassword: undefined;
+  Connector: undefined;
+  ConnectorImport: undefined;
   DeleteAccount: undefined;
   Devices: { practitionerId: string } | undefined;
-  EditPatient: { patientId: string } | undefined;
   EditPractice: undefined;
   EditProfile: undefined;
   InviteMember: { practitionerId: string } | undefined;
   MemberDetail: { practitionerId: string };
+};
+
+export type DetailRoute = {
+  [Name in keyof DetailParamList]: { name: Name; params?: DetailParamList[Name] };
+}[keyof DetailParamList];
+
+/** The screens of a signed-in member. Parameters hold ids and civil dates, never patient data. */
+export type RootStackParamList = DetailParamList & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddMeasurement: { visitId: string; type: MeasurementType };
+  CarePlanItem: { patientId: string; itemId?: string };
+  EditPatient: { patientId: string; isContactsOnly?: boolean } | undefined;
   Members: undefined;
   DocumentCapture: { patientId: string; visitId: string };
   DocumentViewer: { patientId: string; documentId: string };
   MeasurementHistory: { patientId: string; type?: MeasurementType };
   MedicalPhoto: { patientId: string; visitId?: string };
-  Billing: undefined;
-  Connector: undefined;
-  ConnectorImport: undefined;
   NewAppointment: { date?: string; patientId?: string; practitionerId?: string } | undefined;
   NotesFeed: { patientId: string } | undefined;
   PatientDetail: { patientId: string };

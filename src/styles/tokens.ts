@@ -16,6 +16,9 @@ export const sizes = {
   twoPaneMinWidth: 768,
 } as const;
 
+/** Text follows the system's font scale up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const fonts = {
   regular: 'Cairo-Regular',
   semiBold: 'Cairo-SemiBold',

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
 import {
   fillFields,
   openSettings,
@@ -70,12 +69,12 @@ test('a request is approved only after a confirmation', async () => {
 });
 
 test('the join code is shared through the system sheet', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await openMembers();
+  const device = await openMembers();
+  const shareText = jest.spyOn(device.platform.sharing, 'shareText');
 
   await press('Share');
 
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('K7M4 X9HA') });
+  expect(shareText).toHaveBeenCalledWith(expect.stringContaining('K7M4 X9HA'));
 });
 
 test('the new join code is shown after a rotation', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillFields } from '../../../dev/testing/accountForms';
 import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
 import { addSeries, getDate, listDayTimes, listDayVisits } from '../../../dev/testing/series';
-import { createOfflineDevice } from '../../../dev/testing/testDevice';
+import { createOfflineDevice, type TestDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
 import { toRule } from '../../../src/domain/recurrence';
 
@@ -80,19 +81,58 @@ test('new care joins the visits that the patient already has', async () => {
   ]);
 });
 
-test('"This and following" changes the time of the later visits', async () => {
-  addSeries(practice);
-  const device = await createOfflineDevice(practice);
-  await renderApp(device);
-  await press(/Odette Marchand/);
+describe('"This and following"', () => {
+  let device: TestDevice;
 
-  await press('More actions');
-  await press('Change time');
-  await press('This and following', 'radio');
-  await pickDateTime('Time', '07:30');
-  await press('Save');
+  beforeEach(async () => {
+    addSeries(practice);
+    device = await createOfflineDevice(practice);
+    await renderApp(device);
+    await press(/Odette Marchand/);
+    await press('More actions');
+  });
 
-  await waitFor(async () => expect(await listDayTimes(device, 5)).toEqual(['07:30', '18:00']));
+  async function changeFollowingTimes(time: string) {
+    await press('Change time');
+    await press('This and following', 'radio');
+    await pickDateTime('Time', time);
+    await press('Save');
+  }
+
+  test('changes the time of the later visits', async () => {
+    await changeFollowingTimes('07:30');
+
+    await waitFor(async () => expect(await listDayTimes(device, 5)).toEqual(['07:30', '18:00']));
+  });
+
+  test('can be undone', async () => {
+    await changeFollowingTimes('07:30');
+
+    await press('Undo');
+
+    await waitFor(async () => expect(await listDayTimes(device, 5)).toEqual(['08:00', '18:00']));
+  });
+
+  test('warns a nurse that she cannot take her visits back', async () => {
+    await press('Change practitioner');
+
+    await press('This and following', 'radio');
+
+    expect(screen.getByText(/can give these visits back to you/)).toBeOnTheScreen();
+  });
+});
+
+test('a first contact is typed without going through the whole record', async () => {
+  const device = await openPatientsTab();
+  await press(/Marchand/);
+
+  await press('Add');
+  await fillFields({ Name: 'Claire Marchand' });
+  await press('Save patient');
+
+  expect(await device.list('patient')).toMatchObject([
+    { lastName: 'Marchand', contacts: [{ role: 'relative', name: 'Claire Marchand' }] },
+  ]);
 });
 
 test('archiving can be undone', async () => {

@@ -1,20 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { flushPromises } from '../../../dev/testing/manualClock';
 import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
+import { PHONE_WIDTH, setWindowWidth, TABLET_WIDTH } from '../../../dev/testing/windowSize';
 
 let practice: TestPractice;
 
-function setWindowWidth(width: number) {
-  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
-}
-
 beforeEach(() => {
   practice = new TestPractice();
-  setWindowWidth(390);
+  setWindowWidth(PHONE_WIDTH);
 });
 
 async function openTeamTab(member = practice.coordinator) {
@@ -113,10 +110,41 @@ test('a week that the device does not hold is not shown as days off', async () =
 });
 
 test('a tablet lists the visits inside the cells', async () => {
-  setWindowWidth(1024);
+  setWindowWidth(TABLET_WIDTH);
   practice.addVisit({ date: '2027-01-15' });
 
   await openTeamTab();
 
   expect(await screen.findByLabelText('08:15 Odette Marchand, Planned')).toBeOnTheScreen();
+});
+
+test('a tablet adds an appointment to the selected cell', async () => {
+  setWindowWidth(TABLET_WIDTH);
+  await openTeamTab();
+
+  await press('Karim, tomorrow, No visits', 'radio');
+  await press('New appointment');
+
+  expect(await screen.findByLabelText('Practitioner, Karim Diallo')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Date, Tomorrow')).toBeOnTheScreen();
+});
+
+test('a day is handed over to a locum who has not joined yet', async () => {
+  practice.addMember({ displayName: 'Inès Robert', authSubject: null }, null);
+  practice.addVisit();
+  await openTeamTab(practice.nurse);
+
+  await press('Hand over');
+  await press(/Inès Robert/);
+
+  expect(await screen.findByLabelText('Inès, today, 1 visit, 08:15')).toBeOnTheScreen();
+});
+
+test('the selected colleague stays selected in the next week', async () => {
+  await openTeamTab();
+  await press('Karim, today, No visits', 'radio');
+
+  await press('Next week');
+
+  expect(await screen.findByRole('radio', { name: /^Karim/, checked: true })).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import { keepRoundOrder } from '../../../src/services/actions/keptOrderActions';
 import {
   createSeries,
   moveFollowingVisits,
+  restoreSeries,
   setSeriesEndDate,
   updateSeries,
 } from '../../../src/services/actions/seriesActions';
@@ -180,6 +181,31 @@ describe('an edit of this and the following visits', () => {
     await device.run(moveFollowingVisits, { visitId: getVisitId(2), time: '07:30' });
 
     expect(await listDayTimes(device, 5)).toEqual(['18:00']);
+  });
+
+  test('is undone with the later rule that it changed', async () => {
+    await edit(5, { times: ['09:00'] });
+    const snapshot = await device.run(moveFollowingVisits, {
+      visitId: getVisitId(2),
+      time: '07:30',
+    });
+
+    await device.run(restoreSeries, snapshot);
+
+    expect(await listDayTimes(device, 2)).toEqual(['08:00', '18:00']);
+    expect(await listDayTimes(device, 5)).toEqual(['09:00']);
+  });
+
+  test('is undone for a visit that had been moved by hand', async () => {
+    await device.run(changeVisitTime, { visitId: getVisitId(2), time: '10:00' });
+    const snapshot = await device.run(moveFollowingVisits, {
+      visitId: getVisitId(2),
+      time: '07:30',
+    });
+
+    await device.run(restoreSeries, snapshot);
+
+    expect(await listDayTimes(device, 2)).toEqual(['10:00', '18:00']);
   });
 
   test('to the time of another visit of the series is refused', async () => {

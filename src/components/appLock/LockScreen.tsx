@@ -5,16 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../store/hooks';
-import { useTheme } from '../../styles/theme';
-import { radii, sizes, spacing } from '../../styles/tokens';
-import { AppText, Button, Card, Icon } from '../common';
-import { ConfirmPanel } from '../common/ConfirmDialog';
+import { sizes, spacing } from '../../styles/tokens';
+import { AppText, Button, Card, ConfirmPanel, IconDisc } from '../common';
 import { useSubmission } from '../useSubmission';
 
 /** Drawn on the header colour. Signing out is the way in when the system prompt keeps failing. */
 export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { session } = useServices();
   const { submit, isSubmitting, errorMessage } = useSubmission();
@@ -41,9 +38,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactNode {
       ]}
     >
       <View style={styles.message}>
-        <View style={[styles.disc, { backgroundColor: colors.headerFill }]}>
-          <Icon icon={faLock} color="onHeader" size={44} />
-        </View>
+        <IconDisc icon={faLock} color="onHeader" fill="headerFill" />
         <AppText role="heading" variant="title" color="onHeader" isCentered>
           {t('appLock.lockedTitle')}
         </AppText>
@@ -77,14 +72,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'center',
     padding: spacing.xl,
-  },
-  disc: {
-    alignItems: 'center',
-    borderRadius: radii.pill,
-    height: 112,
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-    width: 112,
   },
   actions: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { type ColorName, useTheme } from '../../styles/theme';
-import { type TextVariant, typography } from '../../styles/tokens';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, type TextVariant, typography } from '../../styles/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

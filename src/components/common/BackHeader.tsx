@@ -1,6 +1,6 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
@@ -8,11 +8,11 @@ import { StaleDataNotice } from '../StaleDataNotice';
 import { AppText } from './AppText';
 import { HeaderBand } from './HeaderBand';
 import { IconButton } from './IconButton';
-import { useIsInDetailPane } from './TwoPaneLayout';
 import { useAndroidBack } from './useAndroidBack';
+import { DetailPaneContext } from './TwoPaneLayout';
 
 interface Props {
-  title: string;
+  title?: string;
   /** Chips and icon buttons at the end of the header, in the `onHeader` colour. */
   actions?: ReactNode;
   /** Replaces the navigator's `goBack`, for Android's back button too. */
@@ -24,6 +24,7 @@ export function BackHeader({ title, actions, onBack }: Props): ReactNode {
   const navigation = useNavigation();
   const isInDetailPane = useIsInDetailPane();
   useAndroidBack(onBack);
+  const isInDetailPane = useContext(DetailPaneContext);
   return (
     <HeaderBand>
       <View style={[styles.row, isInDetailPane && styles.rowWithoutBackButton]}>
@@ -35,16 +36,18 @@ export function BackHeader({ title, actions, onBack }: Props): ReactNode {
             onPress={onBack ?? navigation.goBack}
           />
         )}
-        <AppText
-          role="heading"
-          variant="heading"
-          color="onHeader"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant="heading"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
         {actions}
       </View>
       {!isInDetailPane && <StaleDataNotice />}

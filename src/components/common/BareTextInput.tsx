@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../styles/theme';
-import { fonts, sizes, spacing } from '../../styles/tokens';
+import { fonts, MAX_FONT_SCALE, sizes, spacing } from '../../styles/tokens';
 import { FocusedInputContext } from './FormScrollView';
 import { IsWindowShownContext } from './Overlay';
 
@@ -41,7 +41,7 @@ export function BareTextInput({
     <TextInput
       ref={inputRef}
       autoFocus={autoFocus && isWindowShown}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       {...inputProps}

@@ -5,14 +5,14 @@ import { Screen } from './Screen';
 import { EmptyState } from './StateViews';
 
 interface Props {
-  title: string;
+  title?: string;
   /** Asks the user to choose from the list. It is hidden while `isListEmpty` is true. */
   prompt: string;
-  isListEmpty: boolean;
+  isListEmpty?: boolean;
 }
 
 /** The detail pane of a `TwoPaneLayout` without a selection. */
-export function DetailPlaceholder({ title, prompt, isListEmpty }: Props): ReactNode {
+export function DetailPlaceholder({ title, prompt, isListEmpty = false }: Props): ReactNode {
   return (
     <Screen header={<BackHeader title={title} />}>
       {!isListEmpty && <EmptyState icon={faHandPointer} title={prompt} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../styles/theme';
 import { spacing, type TextVariant, typography } from '../../styles/tokens';
+import { useFontScale } from '../../styles/useFontScale';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 
@@ -22,9 +23,10 @@ export function IconText({
   iconColor = color,
 }: Props): ReactNode {
   const { fontSize, lineHeight } = typography[variant];
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
-      <View style={[styles.icon, { height: lineHeight }]}>
+      <View style={[styles.icon, { height: lineHeight * fontScale }]}>
         <Icon icon={icon} color={iconColor} size={fontSize + 1} />
       </View>
       <AppText variant={variant} color={color} style={styles.text}>

@@ -1,12 +1,13 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../styles/tokens';
+import { useTheme } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends Pick<
+export interface ListRowProps extends Pick<
   TouchableProps,
   'role' | 'aria-checked' | 'aria-label' | 'isDisabled'
 > {
@@ -18,6 +19,8 @@ interface Props extends Pick<
   /** Defaults to a chevron in a pressable row; pass `null` for none. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Highlights the row whose detail is shown beside the list. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
@@ -29,8 +32,10 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon icon={faChevronRight} color="textMuted" size={14} />,
   isDestructive = false,
+  isSelected = false,
   ...touchableProps
-}: Props): ReactNode {
+}: ListRowProps): ReactNode {
+  const { colors } = useTheme();
   const content = (
     <>
       {leading ??
@@ -49,7 +54,11 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      {...touchableProps}
+      onPress={() => onPress()}
+      style={[styles.row, isSelected && [styles.selected, { backgroundColor: colors.primaryFill }]]}
+    >
       {content}
     </Touchable>
   ) : (
@@ -59,5 +68,10 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: sizes.button },
+  selected: {
+    borderRadius: radii.control,
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+  },
   text: { flex: 1, gap: 2, paddingVertical: spacing.sm + 2 },
 });

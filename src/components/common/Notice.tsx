@@ -64,7 +64,7 @@ export function Notice({
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="bodyStrong" color={tone} isCentered>
+          <AppText variant="bodyStrong" color={tone} isCentered style={styles.actionLabel}>
             {action.label}
           </AppText>
         </Touchable>
@@ -87,4 +87,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
   },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -47,7 +47,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.pill, flexDirection: 'row' },
+  // At a large font scale, segments wrap onto a second line so that no word is split.
+  track: { borderRadius: sizes.touchTarget / 2, flexDirection: 'row', flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   thumb: {
     borderRadius: radii.pill,

@@ -1,12 +1,8 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { BottomSheet } from './BottomSheet';
 import type { FieldProps } from './Field';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
 import type { Option } from './option';
+import { OptionSheet } from './OptionSheet';
 import { PickerField } from './PickerField';
 
 interface Props<Value extends string | number> extends FieldProps {
@@ -33,23 +29,13 @@ export function SelectField<Value extends string | number>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BottomSheet title={fieldProps.label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={fieldProps.label}>
-            {options.map(option => (
-              <ListRow
-                key={option.value}
-                role="radio"
-                aria-checked={option.value === value}
-                title={option.label}
-                trailing={option.value === value ? <Icon icon={faCheck} /> : null}
-                onPress={() => {
-                  setIsOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
-        </BottomSheet>
+        <OptionSheet
+          title={fieldProps.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

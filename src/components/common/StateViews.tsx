@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorMessage, toKnownErrorCode } from '../../i18n/errorMessages';
 import { useTheme } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Icon, type IconDefinition } from './Icon';
+import type { IconDefinition } from './Icon';
+import { IconDisc } from './IconDisc';
 
 interface EmptyStateProps {
   icon: IconDefinition;
@@ -19,12 +20,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={[styles.disc, { backgroundColor: colors.surface }]}>
-        <Icon icon={icon} color="accent" size={48} />
-      </View>
+      <IconDisc icon={icon} color="accent" fill="surface" />
       <AppText role="heading" variant="heading" isCentered style={styles.text}>
         {title}
       </AppText>
@@ -73,14 +71,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'center',
     padding: spacing.xl,
-  },
-  disc: {
-    alignItems: 'center',
-    borderRadius: radii.pill,
-    height: 112,
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    width: 112,
   },
   text: { maxWidth: 360 },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },

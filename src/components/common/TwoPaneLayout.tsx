@@ -1,17 +1,14 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { sizes } from '../../styles/tokens';
 
-const DetailPaneContext = createContext(false);
+/** True for a screen that the list beside it opened, which needs no back button. */
+export const DetailPaneContext = createContext(false);
 
 /** Returns whether the window is wide enough to show a list beside its detail. */
 export function useIsTwoPane(): boolean {
   return useWindowDimensions().width >= sizes.twoPaneMinWidth;
-}
-
-export function useIsInDetailPane(): boolean {
-  return useContext(DetailPaneContext);
 }
 
 interface Props {

@@ -1,5 +1,5 @@
 /** One choice of a segmented control, a chip group or a select field. */
-export interface Option<Value extends string | number> {
+export interface Option<Value> {
   value: Value;
   label: string;
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../common';
-import type { TextFieldProps } from '../common/TextField';
+import { TextField, type TextFieldProps } from '../common';
 
 /** Inserts the slashes of `dd/MM/yyyy`, and pads a pasted "9/3/1942". */
 function maskDateText(text: string): string {

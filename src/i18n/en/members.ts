@@ -1,6 +1,7 @@
 export const members = {
   title: 'Members',
   detailTitle: 'Member',
+  noSelection: 'Choose a member to manage their access.',
   team: 'Team',
   former: 'Former members',
   coordinator: 'Coordinator',

@@ -38,6 +38,7 @@ export const series = {
     'Planned visits from {{date}} on are removed from every round. Done visits are kept.',
   stopped: 'Repeating visits stopped',
   scope: { label: 'Apply to', visit: 'This visit', following: 'This and following' },
+  irreversibleHandOver: 'Only that colleague or a coordinator can give these visits back to you.',
   keepOrder: 'Keep this order for the coming days',
   orderKept: 'Repeating visits will keep this order',
 };

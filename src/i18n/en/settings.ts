@@ -1,5 +1,6 @@
 export const settings = {
   addPhone: 'Add your phone number',
+  noSelection: 'Choose a setting to see it here.',
   practice: 'Practice',
   exportDelay: {
     label: 'Delay before export',

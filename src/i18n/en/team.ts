@@ -17,6 +17,10 @@ export const team = {
   dragHint: 'Hold a visit and drag it to another day or colleague.',
   dropHint: 'Drop on a colleague’s day to reassign.',
   unavailable: 'This week is not on this device',
+  noColleagues: {
+    title: 'Do you share your rounds?',
+    message: 'Colleagues and locums see the same patients, notes and schedule.',
+  },
   move: {
     title: 'Move visit',
     button: 'Move {{name}}',

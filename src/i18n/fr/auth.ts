@@ -49,8 +49,7 @@ export const auth: typeof english = {
   },
   createPractice: {
     title: 'Créer un cabinet',
-    message:
-      'Vous en assurerez la coordination, et pourrez inviter vos collègues depuis les Réglages.',
+    message: 'Vous en assurerez la coordination, et pourrez ensuite inviter vos collègues.',
     submit: 'Créer le cabinet',
   },
   membership: {
@@ -61,17 +60,17 @@ export const auth: typeof english = {
     awaitingApproval: {
       title: 'En attente de l’accord du cabinet',
       message:
-        'Vous avez demandé à rejoindre {{practiceName}}. Votre tournée s’ouvrira dès que la demande sera acceptée.',
+        'Vous avez demandé à rejoindre « {{practiceName}} ». Votre tournée s’ouvrira dès que la demande sera acceptée.',
     },
     inactive: {
       title: 'Votre compte est inactif',
       message:
-        'Vous n’avez pas accès à {{practiceName}}. La personne qui le coordonne peut vous l’ouvrir.',
+        'Vous n’avez pas accès à « {{practiceName}} ». La personne qui le coordonne peut vous l’ouvrir.',
     },
     accessEnded: {
       title: 'Votre accès a pris fin',
       message:
-        'Votre remplacement à {{practiceName}} est terminé. La personne qui le coordonne peut le prolonger.',
+        'Votre remplacement à « {{practiceName}} » est terminé. La personne qui le coordonne peut le prolonger.',
     },
   },
 };

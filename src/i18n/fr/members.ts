@@ -3,6 +3,7 @@ import type { members as english } from '../en/members';
 export const members: typeof english = {
   title: 'Membres',
   detailTitle: 'Membre',
+  noSelection: 'Choisissez un membre pour gérer son accès.',
   team: 'Équipe',
   former: 'Anciens membres',
   coordinator: 'Coordination',
@@ -51,7 +52,7 @@ export const members: typeof english = {
     description:
       'Il ouvre aussitôt le cabinet aux collègues invités. Toute autre personne attend votre accord.',
     share: 'Partager',
-    shareMessage: 'Rejoignez {{practiceName}} sur Tournelle avec ce code : {{code}}',
+    shareMessage: 'Rejoignez « {{practiceName}} » sur Tournelle avec ce code : {{code}}',
     change: 'Changer',
     confirmTitle: 'Changer le code du cabinet ?',
     confirmMessage:

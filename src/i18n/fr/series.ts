@@ -40,6 +40,7 @@ export const series: typeof english = {
     'Les passages prévus à partir du {{date}} sortent des tournées. Les passages faits sont conservés.',
   stopped: 'Passages récurrents arrêtés',
   scope: { label: 'Appliquer à', visit: 'Ce passage', following: 'Celui-ci et les suivants' },
+  irreversibleHandOver: 'Seuls ce collègue ou la coordination pourront vous rendre ces passages.',
   keepOrder: 'Garder cet ordre les prochains jours',
   orderKept: 'Les passages récurrents garderont cet ordre',
 };

@@ -2,6 +2,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   addPhone: 'Ajouter votre numéro de téléphone',
+  noSelection: 'Choisissez un réglage pour l’afficher ici.',
   practice: 'Cabinet',
   exportDelay: {
     label: 'Délai avant export',

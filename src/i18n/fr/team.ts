@@ -19,6 +19,10 @@ export const team: typeof english = {
   dragHint: 'Maintenez un passage et glissez-le vers un autre jour ou un collègue.',
   dropHint: 'Déposez-le sur la journée d’un collègue.',
   unavailable: 'Cette semaine n’est pas sur cet appareil',
+  noColleagues: {
+    title: 'Vous partagez vos tournées ?',
+    message: 'Collègues et remplaçants voient les mêmes patients, transmissions et planning.',
+  },
   move: {
     title: 'Déplacer le passage',
     button: 'Déplacer {{name}}',

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, type IconDefinition } from '../../components/common';
-import { useTheme } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { AppText, type IconDefinition, IconDisc } from '../../components/common';
+import { spacing } from '../../styles/tokens';
 
 interface Props {
   icon: IconDefinition;
@@ -12,12 +11,9 @@ interface Props {
 
 /** Says what a step asks for, at the top of its card. */
 export function StepIntroduction({ icon, title, message }: Props): ReactNode {
-  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={[styles.disc, { backgroundColor: colors.primaryFill }]}>
-        <Icon icon={icon} size={26} />
-      </View>
+      <IconDisc icon={icon} color="primary" fill="primaryFill" size={58} />
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
@@ -30,10 +26,4 @@ export function StepIntroduction({ icon, title, message }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingBottom: spacing.xs },
-  disc: {
-    alignSelf: 'center',
-    borderRadius: radii.pill,
-    marginVertical: spacing.xs,
-    padding: spacing.lg,
-  },
 });

@@ -13,8 +13,9 @@ import {
   Screen,
   SelectField,
 } from '../../components/common';
-import { useMembership, useSignedInField, useSyncState } from '../../store/hooks';
+import { useMembership, useSyncState } from '../../store/hooks';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
+import { useToday } from '../../store/useToday';
 import { getPeriod, getPeriodError, PERIOD_NAMES, type PeriodName } from './billingPeriods';
 import { useBillingShare } from './useBillingShare';
 
@@ -23,9 +24,9 @@ const WHOLE_TEAM = 'team';
 export function BillingScreen(): ReactNode {
   const { t } = useTranslation();
   const { practitioner: user } = useMembership();
-  const today = useSignedInField('today');
+  const today = useToday();
   const { offlineSince, pendingCount } = useSyncState();
-  const { data: practitioners = [user] } = useGetPractitionersQuery(undefined);
+  const { data: practitioners = [user] } = useGetPractitionersQuery();
   const { isPreparing, shareSpreadsheet } = useBillingShare();
   const [selectedId, setSelectedId] = useState(user.id);
   const [periodName, setPeriodName] = useState<PeriodName | null>('thisMonth');

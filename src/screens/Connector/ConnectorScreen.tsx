@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader, Button, ErrorState, LoadingState, Screen } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
-import { useGetConnectorStateQuery } from './connectorQueries';
+import { useGetConnectorStateQuery } from '../../store/queries/connectorQueries';
 import { FailedExportsCard } from './FailedExportsCard';
 import { PracticeKeyCard } from './PracticeKeyCard';
 import { PracticeKeySheet } from './PracticeKeySheet';

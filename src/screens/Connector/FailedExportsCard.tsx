@@ -1,7 +1,7 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Icon, ListRow } from '../../components/common';
+import { Card, DividedList, Icon, ListRow } from '../../components/common';
 import { getPatientName } from '../../domain/entities';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ConnectorState, FailedExport } from '../../services/api/connectorApi';
@@ -40,12 +40,11 @@ export function FailedExportsCard({ state }: { state: ConnectorState }): ReactNo
   const unlistedCount = state.failedCount - state.failedExports.length;
   return (
     <Card isList title={t('connector.failures.title')}>
-      {state.failedExports.map((item, index) => (
-        <Fragment key={item.exportId}>
-          {index > 0 && <Divider />}
-          <FailedExportRow item={item} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {state.failedExports.map(item => (
+          <FailedExportRow key={item.exportId} item={item} />
+        ))}
+      </DividedList>
       {unlistedCount > 0 && <ListRow title={t('connector.unlisted', { count: unlistedCount })} />}
     </Card>
   );

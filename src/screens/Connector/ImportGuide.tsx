@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, ListRow } from '../../components/common';
+import { Card, DividedList, ListRow } from '../../components/common';
 import { TABLE_TYPES } from './recordTypes';
 
 /** The columns that each kind of spreadsheet has. */
@@ -8,16 +8,16 @@ export function ImportGuide(): ReactNode {
   const { t } = useTranslation();
   return (
     <Card isList title={t('connector.import.columnsTitle')}>
-      {TABLE_TYPES.map(({ name, icon }, index) => (
-        <Fragment key={name}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {TABLE_TYPES.map(({ name, icon }) => (
           <ListRow
+            key={name}
             icon={icon}
             title={t(`connector.import.types.${name}`)}
             subtitle={t(`connector.import.columns.${name}`)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
     </Card>
   );
 }

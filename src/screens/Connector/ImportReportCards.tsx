@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, ListRow, Notice } from '../../components/common';
+import { Card, DividedList, ListRow, Notice } from '../../components/common';
 import type { ImportReport } from '../../services/api/connectorApi';
 import { CountColumns } from './CountColumns';
 import { ProblemsCard } from './ProblemsCard';
@@ -53,12 +53,16 @@ export function ImportReportCards({ report }: { report: ImportReport }): ReactNo
       </Card>
       {recordRows.length > 0 && (
         <Card isList>
-          {recordRows.map(({ name, icon, summary }, index) => (
-            <Fragment key={name}>
-              {index > 0 && <Divider />}
-              <ListRow icon={icon} title={t(`connector.import.types.${name}`)} subtitle={summary} />
-            </Fragment>
-          ))}
+          <DividedList>
+            {recordRows.map(({ name, icon, summary }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                title={t(`connector.import.types.${name}`)}
+                subtitle={summary}
+              />
+            ))}
+          </DividedList>
         </Card>
       )}
       <ProblemsCard

@@ -1,8 +1,8 @@
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, Icon, ListRow } from '../../components/common';
+import { Button, Card, DividedList, Icon, ListRow } from '../../components/common';
 import type { ImportProblem } from '../../services/api/connectorApi';
 import { formatProblemCause, formatProblemSource } from './problemText';
 
@@ -26,16 +26,16 @@ export function ProblemsCard({ title, tone, problems, totalCount }: Props): Reac
   const unlistedCount = totalCount - problems.length;
   return (
     <Card isList title={title}>
-      {(isExpanded ? problems : problems.slice(0, COLLAPSED_COUNT)).map((problem, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {(isExpanded ? problems : problems.slice(0, COLLAPSED_COUNT)).map((problem, index) => (
           <ListRow
+            key={index}
             leading={<Icon icon={TONE_ICONS[tone]} color={tone} size={20} />}
             title={formatProblemSource(t, problem)}
             subtitle={formatProblemCause(t, problem)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
       {!isExpanded && (
         <Button label={t('common.seeAll')} variant="text" onPress={() => setIsExpanded(true)} />
       )}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/common';
 import { usePlatform } from '../../components/PlatformContext';
+import { selectLanguage } from '../../i18n/i18n';
 import { type BillingQuery, fetchBillingSpreadsheet } from '../../services/api/connectorApi';
 import { useServices, useSyncNow } from '../../store/hooks';
 
@@ -25,7 +26,7 @@ export function useBillingShare(): BillingShare {
     try {
       // The server builds the spreadsheet, so it must first receive this phone's visits.
       await syncNow();
-      const language = i18n.language === 'fr' ? 'fr' : 'en';
+      const language = selectLanguage(i18n.languages);
       const { actCount, xlsxBase64 } = await fetchBillingSpreadsheet(api, { ...query, language });
       if (actCount === 0) {
         showToast({ message: t('connector.billing.empty') });

@@ -10,7 +10,7 @@ import {
 } from '../../services/api/connectorApi';
 import type { PickedFile } from '../../services/platform/filePicker';
 import { useAppDispatch, useServices, useSyncNow } from '../../store/hooks';
-import { connectorQueries } from './connectorQueries';
+import { connectorQueries } from '../../store/queries/connectorQueries';
 
 interface ImportState {
   file?: PickedFile;

@@ -1,5 +1,8 @@
 import { useToast } from '../../components/common';
-import { useCreatePracticeKeyMutation, useRevokePracticeKeyMutation } from './connectorQueries';
+import {
+  useCreatePracticeKeyMutation,
+  useRevokePracticeKeyMutation,
+} from '../../store/queries/connectorQueries';
 
 export interface PracticeKeyControls {
   /** The key that was just created. The server cannot show it again. */

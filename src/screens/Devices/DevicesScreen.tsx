@@ -1,11 +1,11 @@
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   BackHeader,
   Card,
-  Divider,
+  DividedList,
   EmptyState,
   ErrorState,
   LoadingState,
@@ -54,12 +54,11 @@ function DeviceList({ practitionerId }: { practitionerId: string | undefined }):
   return (
     <>
       <Card isList>
-        {devices.map((device, index) => (
-          <Fragment key={device.id}>
-            {index > 0 && <Divider />}
-            <DeviceRow device={device} />
-          </Fragment>
-        ))}
+        <DividedList>
+          {devices.map(device => (
+            <DeviceRow key={device.id} device={device} />
+          ))}
+        </DividedList>
       </Card>
       <Card title={t('devices.lostTitle')}>
         <AppText color="textMuted">{t('devices.lostMessage')}</AppText>

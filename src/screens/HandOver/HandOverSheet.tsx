@@ -124,7 +124,8 @@ export function HandOverSheet({ source, date, onClose }: Props): ReactNode {
           </View>
         ) : (
           <RecipientList
-            rows={rows.filter(row => row.id !== source.id)}
+            sourceId={source.id}
+            rows={rows}
             visits={visits}
             isDisabled={isSubmitting}
             onPress={recipient => submit(() => handOverTo(recipient))}

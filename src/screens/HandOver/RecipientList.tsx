@@ -1,16 +1,18 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar, Divider, Icon, ListRow, Notice } from '../../components/common';
+import { AppText, Avatar, DividedList, Icon, ListRow, Notice } from '../../components/common';
 import type { Practitioner } from '../../domain/entities';
 import { canReceiveVisits } from '../../domain/teamSchedule';
 import { findOverlappingVisits } from '../../domain/visitSchedule';
 import { useMembership } from '../../store/hooks';
+import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
 import type { ScheduleRow, ScheduleVisit } from '../../store/queries/teamQueries';
 
 interface Props {
+  sourceId: string;
   rows: readonly ScheduleRow[];
   /** The visits to hand over. */
   visits: readonly ScheduleVisit[];
@@ -19,12 +21,15 @@ interface Props {
 }
 
 /** The colleagues who can take `visits`, each with her own workload on those days. */
-export function RecipientList({ rows, visits, isDisabled, onPress }: Props): ReactNode {
+export function RecipientList({ sourceId, rows, visits, isDisabled, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const userId = useMembership().practitioner.id;
   const dates = [...new Set(visits.map(visit => visit.date))];
-  const candidates = rows.filter(row =>
-    dates.every(date => canReceiveVisits(row.practitioner, date)),
+  const { data: practitioners = [] } = useGetPractitionersQuery();
+  // The schedule has no row for an invited locum, whose days are planned before she joins.
+  const candidates = practitioners.filter(
+    practitioner =>
+      practitioner.id !== sourceId && dates.every(date => canReceiveVisits(practitioner, date)),
   );
   if (visits.length === 0) {
     return <Notice message={t('handOver.nothingSelected')} />;
@@ -33,7 +38,8 @@ export function RecipientList({ rows, visits, isDisabled, onPress }: Props): Rea
     return <Notice message={t('visit.schedule.noColleague')} />;
   }
 
-  function renderCandidate({ practitioner, days }: ScheduleRow): ReactNode {
+  function renderCandidate(practitioner: Practitioner): ReactNode {
+    const days = rows.find(row => row.id === practitioner.id)?.days ?? [];
     const { displayName: name } = practitioner;
     const ownVisits = days
       .filter(day => dates.includes(day.date))
@@ -51,6 +57,7 @@ export function RecipientList({ rows, visits, isDisabled, onPress }: Props): Rea
     ];
     return (
       <ListRow
+        key={practitioner.id}
         title={practitioner.id === userId ? t('common.selfName', { name }) : name}
         subtitle={details.filter(Boolean).join(' · ')}
         leading={<Avatar name={name} size={40} />}
@@ -71,12 +78,7 @@ export function RecipientList({ rows, visits, isDisabled, onPress }: Props): Rea
       <AppText role="heading" variant="heading">
         {t('handOver.recipient', { count: visits.length })}
       </AppText>
-      {candidates.map((row, index) => (
-        <Fragment key={row.id}>
-          {index > 0 && <Divider />}
-          {renderCandidate(row)}
-        </Fragment>
-      ))}
+      <DividedList>{candidates.map(renderCandidate)}</DividedList>
     </View>
   );
 }

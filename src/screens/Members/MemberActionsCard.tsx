@@ -4,10 +4,10 @@ import { faPeopleArrows } from '@fortawesome/free-solid-svg-icons/faPeopleArrows
 import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentProps, Fragment, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutcomeToast } from '../../components/account/useOutcomeToast';
-import { Card, Divider, ListRow } from '../../components/common';
+import { Card, DividedList, ListRow } from '../../components/common';
 import { type MemberSummary, useActivateMemberMutation } from '../../store/queries/memberQueries';
 import type { DeactivationType } from './DeactivationSheet';
 import { DEACTIVATED_STATUSES, FORMER_STATUSES } from './memberStatus';
@@ -70,12 +70,11 @@ export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
 
   return (
     <Card isList>
-      {rows.map((row, index) => (
-        <Fragment key={row.title}>
-          {index > 0 && <Divider />}
-          <ListRow {...row} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {rows.map(row => (
+          <ListRow key={row.title} {...row} />
+        ))}
+      </DividedList>
     </Card>
   );
 }

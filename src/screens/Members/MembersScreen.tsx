@@ -1,5 +1,5 @@
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberList } from '../../components/account/useMemberList';
 import { useOutcomeToast } from '../../components/account/useOutcomeToast';
@@ -7,12 +7,12 @@ import {
   BackHeader,
   Button,
   Card,
-  Divider,
+  DividedList,
   ErrorState,
   LoadingState,
   Screen,
+  useOpenDetail,
 } from '../../components/common';
-import type { RootScreenProps } from '../../routes/types';
 import { type MemberSummary, useUpdatePracticeMutation } from '../../store/queries/memberQueries';
 import { JoinRequestCard } from './JoinRequestCard';
 import { MemberReviewNotice } from './MemberReviewNotice';
@@ -20,9 +20,10 @@ import { MemberRow } from './MemberRow';
 import { PracticeCodeCard } from './PracticeCodeCard';
 import { FORMER_STATUSES } from './memberStatus';
 
-export function MembersScreen({ navigation }: RootScreenProps<'Members'>): ReactNode {
+export function MembersScreen(): ReactNode {
   const { t } = useTranslation();
   const { memberList, error, refetch } = useMemberList();
+  const openDetail = useOpenDetail();
   const reportOutcome = useOutcomeToast();
   const [updatePractice] = useUpdatePracticeMutation();
   const header = <BackHeader title={t('members.title')} />;
@@ -46,7 +47,7 @@ export function MembersScreen({ navigation }: RootScreenProps<'Members'>): React
         <Button
           label={t('members.invite.title')}
           icon={faUserPlus}
-          onPress={() => navigation.navigate('InviteMember')}
+          onPress={() => openDetail({ name: 'InviteMember' })}
         />
       }
     >
@@ -73,12 +74,11 @@ function MemberGroup({ title, members }: { title: string; members: MemberSummary
   }
   return (
     <Card isList title={title}>
-      {members.map((member, index) => (
-        <Fragment key={member.practitioner.id}>
-          {index > 0 && <Divider />}
-          <MemberRow member={member} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {members.map(member => (
+          <MemberRow key={member.practitioner.id} member={member} />
+        ))}
+      </DividedList>
     </Card>
   );
 }

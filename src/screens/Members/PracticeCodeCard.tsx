@@ -2,9 +2,10 @@ import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOutcomeToast } from '../../components/account/useOutcomeToast';
 import { AppText, Button, ButtonRow, Card, ConfirmDialog, useToast } from '../../components/common';
+import { usePlatform } from '../../components/PlatformContext';
 import { formatJoinCode } from '../../domain/accountSchemas';
 import { useMembership } from '../../store/hooks';
 import { useRotateJoinCodeMutation } from '../../store/queries/memberQueries';
@@ -12,6 +13,7 @@ import { useRotateJoinCodeMutation } from '../../store/queries/memberQueries';
 export function PracticeCodeCard({ joinCode }: { joinCode: string }): ReactNode {
   const { t } = useTranslation();
   const { practice } = useMembership();
+  const { sharing } = usePlatform();
   const { showError } = useToast();
   const reportOutcome = useOutcomeToast();
   const [rotateJoinCode, { isLoading }] = useRotateJoinCodeMutation();
@@ -20,7 +22,7 @@ export function PracticeCodeCard({ joinCode }: { joinCode: string }): ReactNode 
 
   function shareCode(): void {
     const message = t('members.code.shareMessage', { practiceName: practice.name, code });
-    Share.share({ message }).catch(showError);
+    sharing.shareText(message).catch(showError);
   }
 
   async function confirmRotation(): Promise<void> {
@@ -30,7 +32,14 @@ export function PracticeCodeCard({ joinCode }: { joinCode: string }): ReactNode 
 
   return (
     <Card title={t('auth.join.code')}>
-      <AppText variant="title" color="primary" isCentered selectable style={styles.code}>
+      <AppText
+        variant="title"
+        color="primary"
+        isCentered
+        selectable
+        maxFontSizeMultiplier={1.3}
+        style={styles.code}
+      >
         {code}
       </AppText>
       <AppText variant="caption" color="textMuted" isCentered>

@@ -1,9 +1,9 @@
 import { faFilePrescription } from '@fortawesome/free-solid-svg-icons/faFilePrescription';
 import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, Divider, Icon, ListRow, Notice } from '../../components/common';
+import { AppText, Button, Card, DividedList, Icon, ListRow, Notice } from '../../components/common';
 import { useSeriesLabels } from '../../components/series/useSeriesLabels';
 import { findItemsToRenew, hasEnded } from '../../domain/carePlan';
 import type { CarePlanItem } from '../../domain/entities';
@@ -59,10 +59,10 @@ export function CarePlanCard({ carePlan }: Props): ReactNode {
 
   return (
     <Card title={t('carePlan.title')} isList>
-      {[...currentItems, ...(areEndedShown ? endedItems : [])].map((item, index) => (
-        <Fragment key={item.id}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {[...currentItems, ...(areEndedShown ? endedItems : [])].map(item => (
           <ListRow
+            key={item.id}
             title={item.label}
             subtitle={describeItem(item)}
             leading={
@@ -74,8 +74,8 @@ export function CarePlanCard({ carePlan }: Props): ReactNode {
             }
             onPress={() => openItem(item)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
       {endedItems.length > 0 && !areEndedShown && (
         <Button
           variant="text"

@@ -1,13 +1,13 @@
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Avatar,
   Button,
   Card,
-  Divider,
+  DividedList,
   IconButton,
   ListRow,
 } from '../../components/common';
@@ -31,15 +31,17 @@ export function ContactsCard({ patient }: { patient: Patient }): ReactNode {
         <Button
           variant="text"
           label={t(hasContacts ? 'common.edit' : 'common.add')}
-          onPress={() => navigation.navigate('EditPatient', { patientId: patient.id })}
+          onPress={() =>
+            navigation.navigate('EditPatient', { patientId: patient.id, isContactsOnly: true })
+          }
         />
       }
     >
       {!hasContacts && <AppText color="textMuted">{t('patients.contacts.empty')}</AppText>}
-      {patient.contacts.map(({ role, name, phone }, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {patient.contacts.map(({ role, name, phone }, index) => (
           <ListRow
+            key={index}
             title={name}
             subtitle={[formatContactRole(role), phone && formatPhoneNumber(phone, phoneRegion)]
               .filter(Boolean)
@@ -56,8 +58,8 @@ export function ContactsCard({ patient }: { patient: Patient }): ReactNode {
               )
             }
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
     </Card>
   );
 }

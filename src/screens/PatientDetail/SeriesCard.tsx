@@ -1,9 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, Divider, ListRow, useToast } from '../../components/common';
+import { AppText, Button, Card, DividedList, ListRow, useToast } from '../../components/common';
 import { useSeriesLabels } from '../../components/series/useSeriesLabels';
 import { formatColleagueName } from '../../components/visits/names';
 import { canPlanSeries } from '../../domain/carePlan';
@@ -35,12 +35,11 @@ export function SeriesCard({ care }: { care: PatientCare }): ReactNode {
       }
     >
       {currentSeries.length === 0 && <AppText color="textMuted">{t('series.empty')}</AppText>}
-      {currentSeries.map((series, index) => (
-        <Fragment key={series.id}>
-          {index > 0 && <Divider />}
-          <SeriesRow series={series} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {currentSeries.map(series => (
+          <SeriesRow key={series.id} series={series} />
+        ))}
+      </DividedList>
     </Card>
   );
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
   Card,
-  Divider,
+  DividedList,
   ErrorState,
   ListRow,
   LoadingState,
@@ -101,17 +101,17 @@ function VisitListCard({ title, visits, initialCount, emptyMessage }: VisitListP
   return (
     <Card title={title} isList={visits.length > 0}>
       {visits.length === 0 && <AppText color="textMuted">{emptyMessage}</AppText>}
-      {visits.slice(0, shownCount).map((visit, index) => (
-        <Fragment key={visit.id}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {visits.slice(0, shownCount).map(visit => (
           <ListRow
+            key={visit.id}
             title={`${formatRelativeDate(visit.date)} · ${visit.time}`}
             subtitle={describeVisit(visit)}
             trailing={<StatusChip status={getDisplayedStatus(visit, today)} />}
             onPress={() => navigation.push('VisitDetail', { visitId: visit.id })}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
       {visits.length > shownCount && (
         <Button
           variant="text"

@@ -7,6 +7,8 @@ import { Button, Card, ChoiceChips, FormTextField } from '../../components/commo
 import { CONTACT_ROLES, formatContactRole } from '../../components/patients/contactRoles';
 import { MAX_CONTACT_COUNT, type PatientInput } from '../../domain/inputSchemas';
 
+export const NEW_CONTACT = { role: 'relative', name: '', phone: '' };
+
 export function ContactFields({ control }: { control: Control<PatientInput> }): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'contacts' });
@@ -57,7 +59,7 @@ export function ContactFields({ control }: { control: Control<PatientInput> }): 
           variant="secondary"
           icon={faPlus}
           label={t('patients.contacts.add')}
-          onPress={() => append({ role: 'relative', name: '', phone: '' })}
+          onPress={() => append(NEW_CONTACT)}
         />
       )}
     </>

@@ -15,24 +15,29 @@ import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import type { RootScreenProps } from '../../routes/types';
 import { createPatient, updatePatient } from '../../services/actions/patientActions';
 import { useMembership, useRunAction } from '../../store/hooks';
-import { ContactFields } from './ContactFields';
+import { ContactFields, NEW_CONTACT } from './ContactFields';
 
 type Props = RootScreenProps<'EditPatient'>;
 
-export function EditPatientScreen({ navigation, route }: Props): ReactNode {
+export function EditPatientScreen(props: Props): ReactNode {
   const { t } = useTranslation();
-  return route.params ? (
+  const { params } = props.route;
+  return params ? (
     <PatientCareLoader
-      patientId={route.params.patientId}
+      patientId={params.patientId}
       title={t('patients.form.editTitle')}
-      renderScreen={({ patient }) => <PatientEditor navigation={navigation} patient={patient} />}
+      renderScreen={({ patient }) => <PatientEditor {...props} patient={patient} />}
     />
   ) : (
-    <PatientEditor navigation={navigation} />
+    <PatientEditor {...props} />
   );
 }
 
-function toPatientInput(patient: Patient, phoneRegion: string): PatientInput {
+function toPatientInput(
+  patient: Patient,
+  phoneRegion: string,
+  isContactsOnly: boolean,
+): PatientInput {
   const { lastName, firstName, birthDate, address, accessInfo, alerts } = patient;
   const formatPhone = (phone: string | null): string => formatPhoneNumber(phone ?? '', phoneRegion);
   const contacts = patient.contacts.map(contact => ({
@@ -46,14 +51,15 @@ function toPatientInput(patient: Patient, phoneRegion: string): PatientInput {
     address,
     accessInfo,
     alerts,
-    contacts,
+    contacts: isContactsOnly && contacts.length === 0 ? [NEW_CONTACT] : contacts,
     phone: formatPhone(patient.phone),
   };
 }
 
-function PatientEditor(props: Pick<Props, 'navigation'> & { patient?: Patient }): ReactNode {
+function PatientEditor(props: Props & { patient?: Patient }): ReactNode {
   const { t } = useTranslation();
-  const { navigation } = props;
+  const { navigation, route } = props;
+  const isContactsOnly = route.params?.isContactsOnly ?? false;
   const { showToast } = useToast();
   const runAction = useRunAction();
   const { phoneRegion } = useMembership().practice;
@@ -61,7 +67,7 @@ function PatientEditor(props: Pick<Props, 'navigation'> & { patient?: Patient })
   const [patient] = useState(props.patient);
   const form = usePatientForm(
     patient
-      ? toPatientInput(patient, phoneRegion)
+      ? toPatientInput(patient, phoneRegion, isContactsOnly)
       : { ...EMPTY_PATIENT_INPUT, alerts: '', contacts: [] },
   );
 
@@ -90,17 +96,19 @@ function PatientEditor(props: Pick<Props, 'navigation'> & { patient?: Patient })
         />
       )}
     >
-      <Card>
-        <PatientForm form={form} />
-        <FormTextField
-          control={form.control}
-          name="alerts"
-          label={t('patients.form.alerts')}
-          placeholder={t('patients.form.alertsPlaceholder')}
-          hint={t('patients.form.alertsHint')}
-          multiline
-        />
-      </Card>
+      {!isContactsOnly && (
+        <Card>
+          <PatientForm form={form} />
+          <FormTextField
+            control={form.control}
+            name="alerts"
+            label={t('patients.form.alerts')}
+            placeholder={t('patients.form.alertsPlaceholder')}
+            hint={t('patients.form.alertsHint')}
+            multiline
+          />
+        </Card>
+      )}
       <ContactFields control={form.control} />
     </CareFormScreen>
   );

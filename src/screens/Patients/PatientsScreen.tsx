@@ -2,7 +2,7 @@ import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   AppText,
   DetailPlaceholder,
@@ -66,14 +66,22 @@ export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): Reac
           onChange={setFilter}
         />
       </View>
-      {!lists && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
-      {lists && items.length === 0 && (
-        <PatientListPlaceholder
-          lists={lists}
-          filter={filter}
-          text={text}
-          onChangeFilter={setFilter}
-        />
+      {items.length === 0 && (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.placeholder}
+        >
+          {!lists && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+          {lists && (
+            <PatientListPlaceholder
+              lists={lists}
+              filter={filter}
+              text={text}
+              onChangeFilter={setFilter}
+            />
+          )}
+        </ScrollView>
       )}
       {items.length > 0 && (
         <FlashList
@@ -124,5 +132,6 @@ const styles = StyleSheet.create({
   search: { paddingVertical: spacing.xs },
   filters: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   count: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg + spacing.xs },
+  placeholder: { flexGrow: 1 },
   content: { paddingBottom: sizes.floatingButtonClearance },
 });

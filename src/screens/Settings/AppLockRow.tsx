@@ -1,10 +1,8 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppLock } from '../../components/appLock/AppLockProvider';
-import { BottomSheet, Icon, ListRow } from '../../components/common';
+import { ListRow, OptionSheet } from '../../components/common';
 
 const TIMEOUTS_MIN = [1, 5, 30, 60, null];
 
@@ -30,23 +28,13 @@ export function AppLockRow(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BottomSheet title={title} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={title}>
-            {TIMEOUTS_MIN.map(minutes => (
-              <ListRow
-                key={String(minutes)}
-                role="radio"
-                aria-checked={minutes === timeoutMin}
-                title={describeTimeout(minutes)}
-                trailing={minutes === timeoutMin ? <Icon icon={faCheck} /> : null}
-                onPress={() => {
-                  setIsOpen(false);
-                  setTimeoutMin(minutes);
-                }}
-              />
-            ))}
-          </View>
-        </BottomSheet>
+        <OptionSheet
+          title={title}
+          options={TIMEOUTS_MIN.map(value => ({ value, label: describeTimeout(value) }))}
+          value={timeoutMin}
+          onChange={setTimeoutMin}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

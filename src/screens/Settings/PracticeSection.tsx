@@ -5,27 +5,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberList } from '../../components/account/useMemberList';
 import { useRoleDescription } from '../../components/account/useRoleDescription';
-import { Card, Divider, ListRow, Tag } from '../../components/common';
+import { Card, DetailRow, DividedList, ListRow, Tag } from '../../components/common';
 import { useMembership } from '../../store/hooks';
 
 export function PracticeSection(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { practice, practitioner } = useMembership();
   const roleDescription = useRoleDescription(practitioner);
+  const practiceRow = { title: practice.name, subtitle: roleDescription, icon: faHouseMedical };
   return (
     <Card isList title={t('settings.practice')}>
-      <ListRow
-        title={practice.name}
-        subtitle={roleDescription}
-        icon={faHouseMedical}
-        onPress={practitioner.canPlan ? () => navigation.navigate('EditPractice') : undefined}
-      />
-      {practitioner.canPlan && (
-        <>
-          <Divider />
+      {practitioner.canPlan ? (
+        <DividedList>
+          <DetailRow {...practiceRow} route={{ name: 'EditPractice' }} />
           <MembersRow />
-        </>
+        </DividedList>
+      ) : (
+        <ListRow {...practiceRow} />
       )}
     </Card>
   );

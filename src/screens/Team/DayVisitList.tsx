@@ -1,15 +1,13 @@
 import { faArrowsUpDownLeftRight } from '@fortawesome/free-solid-svg-icons/faArrowsUpDownLeftRight';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Icon, IconButton } from '../../components/common';
+import { AppText, Icon, IconButton } from '../../components/common';
 import { formatPatientName } from '../../components/visits/names';
 import { VisitRow } from '../../components/visits/VisitRow';
 import type { Practitioner } from '../../domain/entities';
-import { canReceiveVisits } from '../../domain/teamSchedule';
 import { getVisitPermissionError } from '../../domain/visitPermissions';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useMembership } from '../../store/hooks';
@@ -25,6 +23,7 @@ import { sizes, spacing } from '../../styles/tokens';
 import { HandOverButton } from '../HandOver/HandOverButton';
 import { DraggableVisit, ignoreLongPress } from './DraggableVisit';
 import { MoveVisitSheet } from './MoveVisitSheet';
+import { NewAppointmentButton } from './NewAppointmentButton';
 import { useRowNames } from './useRowNames';
 import type { DragControls } from './useVisitDrag';
 
@@ -43,7 +42,6 @@ export const DayVisitList = memo(function DayVisitListContent(props: Props): Rea
   const { practitionerId, date } = day;
   const { t } = useTranslation();
   const { formatDayInSentence } = useFormatters();
-  const navigation = useNavigation();
   const member = useMembership();
   const today = useToday();
   const getRowName = useRowNames(schedule);
@@ -99,14 +97,7 @@ export const DayVisitList = memo(function DayVisitListContent(props: Props): Rea
           {canEditDay && renderMoveButton(item)}
         </View>
       ))}
-      {canEditDay && date >= today && canReceiveVisits(practitioner, date) && (
-        <Button
-          variant="text"
-          icon={faPlus}
-          label={t('round.newAppointment')}
-          onPress={() => navigation.navigate('NewAppointment', { practitionerId, date })}
-        />
-      )}
+      <NewAppointmentButton practitioner={practitioner} date={date} />
       {movedVisit && (
         <MoveVisitSheet
           visit={movedVisit}

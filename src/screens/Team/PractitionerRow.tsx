@@ -12,6 +12,7 @@ import { HandOverButton } from '../HandOver/HandOverButton';
 import { listPlannedVisits } from '../HandOver/handOverScope';
 import { CellVisits } from './CellVisits';
 import { DayCell } from './DayCell';
+import { NewAppointmentButton } from './NewAppointmentButton';
 import type { DragControls } from './useVisitDrag';
 
 interface Props {
@@ -62,7 +63,10 @@ export const PractitionerRow = memo(function PractitionerRowContent(props: Props
           </AppText>
         )}
         {isWide && selectedDay && (
-          <HandOverButton practitioner={row.practitioner} day={selectedDay} />
+          <>
+            <NewAppointmentButton practitioner={row.practitioner} date={selectedDay.date} />
+            <HandOverButton practitioner={row.practitioner} day={selectedDay} />
+          </>
         )}
       </View>
       {active && accessEndDate && hasVisitsAfterAccess ? (
@@ -115,7 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
   },
-  wideHeading: { minHeight: sizes.touchTarget + spacing.md },
+  wideHeading: { minHeight: sizes.touchTarget + spacing.lg, paddingBottom: spacing.sm },
   name: { flex: 1 },
   warning: { paddingBottom: spacing.xs, paddingHorizontal: spacing.xs },
   days: { flexDirection: 'row' },

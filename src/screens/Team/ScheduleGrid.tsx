@@ -9,11 +9,10 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { Schedule } from '../../store/queries/teamQueries';
 import { useToday } from '../../store/useToday';
 import { sizes, spacing } from '../../styles/tokens';
+import { useFontScale } from '../../styles/useFontScale';
 import { PractitionerRow } from './PractitionerRow';
 import { useRowNames } from './useRowNames';
 import type { ActiveDrag, DragControls } from './useVisitDrag';
-
-const MAX_FONT_SCALE = 2;
 
 interface Props {
   schedule: Schedule;
@@ -36,10 +35,11 @@ export function ScheduleGrid(props: Props): ReactNode {
   const { formatDate } = useFormatters();
   const today = useToday();
   const getRowName = useRowNames(schedule);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const visibleWidth = width - insets.left - insets.right - 2 * (spacing.lg + spacing.sm);
-  const minCellWidth = sizes.touchTarget * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const minCellWidth = sizes.touchTarget * Math.max(fontScale, 1);
   const gridWidth = Math.max(visibleWidth, minCellWidth * schedule.dates.length);
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HeaderOverlap, useIsTwoPane } from '../../components/common';
 import type { ScheduleCell } from '../../domain/teamSchedule';
@@ -8,15 +8,21 @@ import { sizes, spacing } from '../../styles/tokens';
 import { HandOverCards } from '../HandOver/HandOverCards';
 import { DayVisitList } from './DayVisitList';
 import { DragPreview } from './DragPreview';
+import { InviteColleagueCard } from './InviteColleagueCard';
 import { ScheduleGrid } from './ScheduleGrid';
 import { useVisitDrag } from './useVisitDrag';
 
-export function ScheduleView({ schedule }: { schedule: Schedule }): ReactNode {
+interface Props {
+  schedule: Schedule;
+  selection: ScheduleCell | null;
+  onSelect(cell: ScheduleCell): void;
+}
+
+export function ScheduleView({ schedule, selection, onSelect }: Props): ReactNode {
   const navigation = useNavigation();
   const isWide = useIsTwoPane();
   const { controls, activeDrag } = useVisitDrag(schedule, !isWide);
   const { surface } = controls;
-  const [selection, setSelection] = useState<ScheduleCell | null>(null);
   // The first row is the user's, and the first day is today unless she has changed the week.
   const row = schedule.rows.find(({ id }) => id === selection?.practitionerId) ?? schedule.rows[0]!;
   const day = row.days.find(({ date }) => date === selection?.date) ?? row.days[0]!;
@@ -45,7 +51,7 @@ export function ScheduleView({ schedule }: { schedule: Schedule }): ReactNode {
               selectedCell={day}
               controls={controls}
               activeDrag={activeDrag}
-              onSelect={setSelection}
+              onSelect={onSelect}
               onOpenVisit={openVisit}
             />
             {!isWide && (
@@ -63,6 +69,7 @@ export function ScheduleView({ schedule }: { schedule: Schedule }): ReactNode {
                 />
               </>
             )}
+            <InviteColleagueCard />
           </View>
         </HeaderOverlap>
       </ScrollView>

@@ -15,7 +15,7 @@ import {
   Touchable,
 } from '../../components/common';
 import { addCivilDays } from '../../domain/civilDates';
-import { WEEK_DAY_COUNT } from '../../domain/teamSchedule';
+import { type ScheduleCell, WEEK_DAY_COUNT } from '../../domain/teamSchedule';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { TabScreenProps } from '../../routes/types';
 import { useToday } from '../../store/useToday';
@@ -27,6 +27,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [weekOffset, setWeekOffset] = useState(0);
+  const [selection, setSelection] = useState<ScheduleCell | null>(null);
   const startDate = addCivilDays(useToday(), weekOffset * WEEK_DAY_COUNT);
   const endDate = addCivilDays(startDate, WEEK_DAY_COUNT - 1);
   const { schedule, isUnavailable, retry } = useWeekSchedule(startDate);
@@ -41,7 +42,13 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactNode {
           label={t('team.previousWeek')}
           onPress={() => setWeekOffset(weekOffset - 1)}
         />
-        <AppText variant="bodyMedium" color="onHeader" aria-live="polite" style={styles.range}>
+        <AppText
+          variant="bodyMedium"
+          color="onHeader"
+          maxFontSizeMultiplier={1.3}
+          aria-live="polite"
+          style={styles.range}
+        >
           {`${formatDate(startDate, 'dayAndMonth')} – ${formatDate(endDate, 'dayAndMonth')}`}
         </AppText>
         <IconButton
@@ -54,7 +61,12 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactNode {
         <View style={styles.spacer} />
         {weekOffset !== 0 && (
           <Touchable onPress={() => setWeekOffset(0)} style={styles.todayButton}>
-            <AppText variant="bodyStrong" color="onHeader" style={styles.todayLabel}>
+            <AppText
+              variant="bodyStrong"
+              color="onHeader"
+              maxFontSizeMultiplier={1.3}
+              style={styles.todayLabel}
+            >
               {t('common.today')}
             </AppText>
           </Touchable>
@@ -81,8 +93,12 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactNode {
   );
 
   return (
-    <Screen header={header} isScrollable={false}>
-      {schedule ? <ScheduleView schedule={schedule} /> : placeholder}
+    <Screen header={header} isScrollable={!schedule}>
+      {schedule ? (
+        <ScheduleView schedule={schedule} selection={selection} onSelect={setSelection} />
+      ) : (
+        placeholder
+      )}
     </Screen>
   );
 }

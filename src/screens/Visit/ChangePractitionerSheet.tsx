@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, FormSheet, Icon, ListRow, Notice, useToast } from '../../components/common';
 import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
+import { useSeriesToast } from '../../components/series/useSeriesToast';
 import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import type { Practitioner } from '../../domain/entities';
 import { canReceiveVisits } from '../../domain/teamSchedule';
@@ -16,6 +17,7 @@ import type { SheetProps } from './sectionProps';
 export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const showSeriesToast = useSeriesToast();
   const runAction = useRunAction();
   const user = useMembership().practitioner;
   const { data: practitioners } = useGetPractitionersQuery();
@@ -31,9 +33,12 @@ export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactN
       return;
     }
     if (scope === 'following') {
-      await runAction(moveFollowingVisits, { visitId, practitionerId: assignee.id });
+      const snapshot = await runAction(moveFollowingVisits, {
+        visitId,
+        practitionerId: assignee.id,
+      });
       onClose();
-      showToast({ message: t('series.saved') });
+      showSeriesToast(snapshot, assignee.id);
       return;
     }
     const previousPlacements = await runAction(reassignVisit, {
@@ -57,6 +62,9 @@ export function ChangePractitionerSheet({ detail, onClose }: SheetProps): ReactN
       onClose={onClose}
     >
       <SeriesScopeControl visit={detail.visit} value={scope} onChange={setScope} />
+      {scope === 'following' && !user.canPlan && (
+        <Notice tone="warning" message={t('series.irreversibleHandOver')} />
+      )}
       {candidates?.length === 0 && <Notice message={t('visit.schedule.noColleague')} />}
       <View role="radiogroup" aria-label={t('visit.actions.changePractitioner')}>
         {candidates?.map(candidate => (

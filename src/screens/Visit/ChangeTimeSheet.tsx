@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, DateField, FormSheet, TimeField, useToast } from '../../components/common';
 import { type SeriesScope, SeriesScopeControl } from '../../components/series/SeriesScopeControl';
+import { useSeriesToast } from '../../components/series/useSeriesToast';
 import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import { visitSlotSchema } from '../../domain/inputSchemas';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -17,6 +18,7 @@ export function ChangeTimeSheet({ detail, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayInSentence } = useFormatters();
   const { showToast } = useToast();
+  const showSeriesToast = useSeriesToast();
   const runAction = useRunAction();
   const { id: visitId, practitionerId, durationMin } = detail.visit;
   const { formState, handleSubmit, setValue, watch } = useForm({
@@ -30,9 +32,9 @@ export function ChangeTimeSheet({ detail, onClose }: SheetProps): ReactNode {
 
   const saveSlot = handleSubmit(async slot => {
     if (scope === 'following') {
-      await runAction(moveFollowingVisits, { visitId, time: slot.time });
+      const snapshot = await runAction(moveFollowingVisits, { visitId, time: slot.time });
       onClose();
-      showToast({ message: t('series.saved') });
+      showSeriesToast(snapshot);
       return;
     }
     const previousPlacements = await runAction(changeVisitTime, { visitId, ...slot });

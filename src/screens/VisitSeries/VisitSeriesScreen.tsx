@@ -6,6 +6,7 @@ import { CareFormScreen } from '../../components/patients/CareFormScreen';
 import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
 import { RemovalButton } from '../../components/patients/RemovalButton';
 import { useSeriesLabels } from '../../components/series/useSeriesLabels';
+import { useSeriesToast } from '../../components/series/useSeriesToast';
 import { CareFields, listFreeTextCare } from '../../components/visits/CareFields';
 import { hasEnded } from '../../domain/carePlan';
 import { addCivilDays } from '../../domain/civilDates';
@@ -13,7 +14,12 @@ import { getPatientName, type VisitSeries } from '../../domain/entities';
 import { findNextDate, isCareSuspended, listRules } from '../../domain/recurrence';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/types';
-import { createSeries, setSeriesEndDate, updateSeries } from '../../services/actions/seriesActions';
+import {
+  createSeries,
+  restoreSeries,
+  setSeriesEndDate,
+  updateSeries,
+} from '../../services/actions/seriesActions';
 import { useRunAction } from '../../store/hooks';
 import type { PatientCare } from '../../store/queries/patientCareQueries';
 import { useToday } from '../../store/useToday';
@@ -40,6 +46,7 @@ function SeriesEditor({ navigation, route, care }: Props & { care: PatientCare }
   const { formatDate } = useFormatters();
   const { formatSummary } = useSeriesLabels();
   const { showToast } = useToast();
+  const showSeriesToast = useSeriesToast();
   const runAction = useRunAction();
   const today = useToday();
   const form = useSeriesForm(care, route.params);
@@ -67,22 +74,25 @@ function SeriesEditor({ navigation, route, care }: Props & { care: PatientCare }
       ),
       freeTextCareItems: listFreeTextCare(savedValues),
     };
-    await (series
-      ? runAction(updateSeries, { ...input, seriesId: series.id })
-      : runAction(createSeries, { ...input, patientId: patient.id }));
-    showToast({ message: t(series ? 'series.saved' : 'series.planned') });
+    if (series) {
+      const snapshot = await runAction(updateSeries, { ...input, seriesId: series.id });
+      showSeriesToast(snapshot, input.practitionerId);
+    } else {
+      await runAction(createSeries, { ...input, patientId: patient.id });
+      showToast({ message: t('series.planned') });
+    }
     return navigation.goBack;
   }
 
   async function stopSeries({ id: seriesId, endDate }: VisitSeries): Promise<() => void> {
     const lastDate = addCivilDays(stopDate, -1);
-    await runAction(setSeriesEndDate, {
+    const snapshot = await runAction(setSeriesEndDate, {
       seriesId,
       endDate: endDate && endDate < lastDate ? endDate : lastDate,
     });
     showToast({
       message: t('series.stopped'),
-      onUndo: () => runAction(setSeriesEndDate, { seriesId, endDate }),
+      onUndo: () => runAction(restoreSeries, snapshot),
     });
     return navigation.goBack;
   }

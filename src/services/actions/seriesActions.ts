@@ -23,7 +23,17 @@ import { addNote } from './noteActions';
 import { editWithProjection } from './projectedVisits';
 import { getCareLabels } from './visitFields';
 import { assertAccessOnDate, assertActivePractitioner } from './visitGuards';
-import { moveVisits } from './visitScheduleActions';
+import { moveVisits, type Placement, placeVisits } from './visitScheduleActions';
+
+type SeriesFields = Partial<SeriesRule & Pick<VisitSeries, 'earlierRules' | 'endDate'>>;
+
+/** What an edit of a series replaced. `restoreSeries` takes it to undo the edit. */
+export interface SeriesSnapshot {
+  seriesId: string;
+  fields: SeriesFields;
+  /** Of the visits that were moved by hand along with the edit. */
+  placements: Placement[];
+}
 
 /** Creates a series with its first week of visits, and a note on the patient if there is one. */
 export async function createSeries(
@@ -44,7 +54,7 @@ export async function createSeries(
 export async function updateSeries(
   context: ActionContext,
   { seriesId, ...input }: SeriesInput & { seriesId: string },
-): Promise<void> {
+): Promise<SeriesSnapshot> {
   const series = await getPlannableSeries(context, seriesId);
   const previousTimes = (findRule(series, input.startDate) ?? series).times;
   const { rule, endDate } = await parseSeriesInput(context, input, previousTimes);
@@ -52,29 +62,29 @@ export async function updateSeries(
     await assertCanStartRule(context, rule);
   }
   // The rule and the end date merge apart, so an unchanged one is left out.
-  const changedFields = {
+  return editSeries(context, series, {
     ...(!isSameRule(series, rule) && {
       ...rule,
       earlierRules: getEarlierRules(context, series, rule),
     }),
     ...(endDate !== series.endDate && { endDate }),
-  };
-  if (Object.keys(changedFields).length > 0) {
-    await editWithProjection(context, series.patientId, () =>
-      updateRecord(context, 'visitSeries', seriesId, changedFields),
-    );
-  }
+  });
 }
 
-/** Sets the last day of a series; null makes it open-ended. It is also the Undo of a stop. */
+/** Sets the last day of a series; null makes it open-ended. */
 export async function setSeriesEndDate(
   context: ActionContext,
   { seriesId, endDate }: { seriesId: string; endDate: CivilDate | null },
+): Promise<SeriesSnapshot> {
+  return editSeries(context, await getPlannableSeries(context, seriesId), { endDate });
+}
+
+export async function restoreSeries(
+  context: ActionContext,
+  { seriesId, fields, placements }: SeriesSnapshot,
 ): Promise<void> {
-  const { patientId } = await getPlannableSeries(context, seriesId);
-  await editWithProjection(context, patientId, () =>
-    updateRecord(context, 'visitSeries', seriesId, { endDate }),
-  );
+  await editSeries(context, await getPlannableSeries(context, seriesId), fields);
+  await placeVisits(context, placements);
 }
 
 export interface FollowingVisitsMove {
@@ -90,7 +100,7 @@ export interface FollowingVisitsMove {
 export async function moveFollowingVisits(
   context: ActionContext,
   { visitId, time, practitionerId }: FollowingVisitsMove,
-): Promise<void> {
+): Promise<SeriesSnapshot> {
   const { transaction, today } = context;
   const visit = await getRecord(transaction, 'visit', visitId);
   const series = await getPlannableSeries(context, visit.seriesId ?? '');
@@ -107,20 +117,35 @@ export async function moveFollowingVisits(
   const rules = [firstRule, ...laterRules].map(rule =>
     moveRule(rule, timeIndex, { time, practitionerId }),
   );
-  await editWithProjection(context, series.patientId, () =>
-    updateRecord(context, 'visitSeries', series.id, {
-      ...rules.at(-1),
-      earlierRules: [...getEarlierRules(context, series, firstRule), ...rules.slice(0, -1)],
-    }),
-  );
+  const snapshot = await editSeries(context, series, {
+    ...rules.at(-1),
+    earlierRules: [...getEarlierRules(context, series, firstRule), ...rules.slice(0, -1)],
+  });
   // The series leaves this visit alone if someone had already moved or started it.
   const current = await getRecord(transaction, 'visit', visitId);
   if (
     (time ?? current.time) !== current.time ||
     (practitionerId ?? current.practitionerId) !== current.practitionerId
   ) {
-    await moveVisits(context, { visitIds: [visitId], time, practitionerId });
+    const placements = await moveVisits(context, { visitIds: [visitId], time, practitionerId });
+    return { ...snapshot, placements };
   }
+  return snapshot;
+}
+
+async function editSeries(
+  context: ActionContext,
+  series: VisitSeries,
+  changedFields: SeriesFields,
+): Promise<SeriesSnapshot> {
+  const names = Object.keys(changedFields) as (keyof SeriesFields)[];
+  if (names.length > 0) {
+    await editWithProjection(context, series.patientId, () =>
+      updateRecord(context, 'visitSeries', series.id, changedFields),
+    );
+  }
+  const fields = Object.fromEntries(names.map(name => [name, series[name]]));
+  return { seriesId: series.id, fields, placements: [] };
 }
 
 async function parseSeriesInput(

@@ -21,7 +21,7 @@ function useNavigationTheme(): Theme {
 }
 
 /** Chooses the navigator that fits the session. */
-export function AppNavigator(): ReactNode {
+export function SessionNavigator(): ReactNode {
   const { session } = useServices();
   const { status, errorCode, member } = useSession();
   const theme = useNavigationTheme();

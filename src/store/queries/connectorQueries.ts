@@ -4,7 +4,7 @@ import {
   fetchConnectorState,
   revokePracticeKey,
 } from '../../services/api/connectorApi';
-import { defineRequest, serverApi } from '../../store/serverApi';
+import { defineRequest, serverApi } from '../serverApi';
 
 export const connectorQueries = serverApi
   .enhanceEndpoints({ addTagTypes: ['connector'] })

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from './tokens';
+
+/** Returns the factor by which text is scaled, for sizes that must follow it. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
