@@ -17,7 +17,7 @@ from tournelle.database import create_session, get_engine
 from tournelle.main import create_app
 from tournelle.migration import migrate_database
 
-pytest.register_assert_rewrite("tests")
+pytest.register_assert_rewrite("tests.fixtures")
 pytest_plugins = [
     f"tests.fixtures.{path.stem}" for path in Path(__file__).parent.glob("fixtures/[!_]*.py")
 ]

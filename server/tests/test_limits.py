@@ -109,3 +109,10 @@ def test_account_field_limit_is_exact(account_client, path, field, max_length):
         return account_client.post(path, json=body).status_code == 422
 
     assert (is_too_long(max_length), is_too_long(max_length + 1)) == (False, True)
+
+
+def test_email_address_over_the_limit_is_refused(client):
+    email = "nora@" + ("a" * 60 + ".") * 4 + "tes.fr"
+    body = {"email": email, "password": "wrong"}
+
+    assert (len(email), client.post("/auth/sign-in", json=body).status_code) == (255, 422)

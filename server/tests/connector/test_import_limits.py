@@ -75,6 +75,11 @@ def test_more_empty_lines_than_a_worksheet_has_are_refused():
         read_content("Dossier;Nom" + "\n" * 1_048_577)
 
 
+def test_a_csv_cell_over_the_limit_refuses_the_file():
+    with pytest.raises(FileError, match="unreadable_file"):
+        read_content("Dossier;Nom\nP1;" + "a" * 131_073)
+
+
 def test_a_header_on_row_30_is_found():
     assert len(read_content("\n" * 29 + "Dossier;Nom\nP1;Roux").patients) == 1
 
