@@ -8,8 +8,8 @@ import { StaleDataNotice } from '../StaleDataNotice';
 import { AppText } from './AppText';
 import { HeaderBand } from './HeaderBand';
 import { IconButton } from './IconButton';
-import { useAndroidBack } from './useAndroidBack';
 import { DetailPaneContext } from './TwoPaneLayout';
+import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
   title?: string;
@@ -22,9 +22,8 @@ interface Props {
 export function BackHeader({ title, actions, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isInDetailPane = useIsInDetailPane();
-  useAndroidBack(onBack);
   const isInDetailPane = useContext(DetailPaneContext);
+  useAndroidBack(onBack);
   return (
     <HeaderBand>
       <View style={[styles.row, isInDetailPane && styles.rowWithoutBackButton]}>
