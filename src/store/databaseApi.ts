@@ -11,6 +11,7 @@ export const DATABASE_TAGS: TableName[] = [
   'changes',
   'mediaFiles',
   'noteReadMarks',
+  'roundChanges',
   'keyValues',
 ];
 

@@ -4,7 +4,7 @@ import { TestPractice } from '../../../dev/testing/testPractice';
 import type { Schemas } from '../../../src/domain/entities';
 import { startVisit } from '../../../src/services/actions/visitStatusActions';
 import type { ChangeEvent } from '../../../src/services/api/syncApi';
-import { storedRoundChanges } from '../../../src/services/database/repositories/roundChanges';
+import { listRoundChanges } from '../../../src/services/database/repositories/roundChanges';
 
 let practice: TestPractice;
 let device: TestDevice;
@@ -69,9 +69,7 @@ test('an event with the same revision and another checkpoint leads to a pull', a
 test('an event that moves a visit of the user is listed as a round change', async () => {
   await receiveEvents(createMoveEvent());
 
-  const { changes } = await device.workspace.database.read(reader =>
-    storedRoundChanges.read(reader),
-  );
+  const changes = await device.workspace.database.read(reader => listRoundChanges(reader));
   expect(changes).toMatchObject([{ id: visitId, current: { time: '18:00' } }]);
 });
 

@@ -1,5 +1,5 @@
 import type { RoundChange } from '../../domain/roundChanges';
-import { storedRoundChanges } from '../database/repositories/roundChanges';
+import { deleteRoundChanges, listRoundChanges } from '../database/repositories/roundChanges';
 import type { ActionContext } from './action';
 
 /** Dismisses `seenChanges` only: a change that arrived since they were displayed stays. */
@@ -8,8 +8,9 @@ export async function dismissRoundChanges(
   seenChanges: readonly RoundChange[],
 ): Promise<void> {
   const seenTexts = new Set(seenChanges.map(change => JSON.stringify(change)));
-  const { changes } = await storedRoundChanges.read(transaction);
-  await storedRoundChanges.update(transaction, {
-    changes: changes.filter(change => !seenTexts.has(JSON.stringify(change))),
-  });
+  const changes = await listRoundChanges(transaction);
+  await deleteRoundChanges(
+    transaction,
+    changes.filter(change => seenTexts.has(JSON.stringify(change))),
+  );
 }

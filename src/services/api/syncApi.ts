@@ -9,6 +9,12 @@ export type PushResponse = Schemas['PushResponse'];
 export type ChangeEvent = Schemas['ChangeEvent'];
 export type ChangeResult = Schemas['ChangeResult'];
 
+export interface Batch {
+  changes: readonly Change[];
+  since: string;
+  checkpoint: string | null;
+}
+
 export interface VisitFilter {
   startDate?: CivilDate;
   endDate?: CivilDate;
@@ -25,7 +31,8 @@ export function fetchPage(
 
 export async function postChanges(
   api: ApiClient,
-  batch: { deviceId: string; since: string; checkpoint: string | null; changes: readonly Change[] },
+  deviceId: string,
+  batch: Batch,
   signal: AbortSignal,
 ): Promise<PushResponse> {
   const changes = batch.changes.map(
@@ -44,7 +51,7 @@ export async function postChanges(
       method: 'POST',
       url: '/sync/changes',
       params: { since: batch.since, checkpoint: batch.checkpoint },
-      data: { deviceId: batch.deviceId, changes },
+      data: { deviceId, changes },
       signal,
     });
   } catch (error) {

@@ -1,10 +1,11 @@
 import { type CivilDate, DAY_MS } from '../../domain/civilDates';
+import { isChangeOnOrAfter } from '../../domain/roundChanges';
 import { getOldestSyncedDate } from '../../domain/visitSchedule';
 import type { Transaction } from './database';
 import { rebuildChangedRecords } from './recordStorage';
 import { listChanges } from './repositories/changes';
 import { deleteProjectedChanges } from './repositories/projections';
-import { storedRoundChanges } from './repositories/roundChanges';
+import { deleteRoundChanges, listRoundChanges } from './repositories/roundChanges';
 import { ENTITY_TABLES } from './tables';
 
 /** An answered change is kept this long, so that it can be sent again after a server restore. */
@@ -12,10 +13,11 @@ export const ANSWERED_CHANGE_RETENTION_MS = 7 * DAY_MS;
 
 /** Deletes what the device no longer needs, so that its database stops growing. */
 export async function pruneDatabase(
-  { query }: Transaction,
+  transaction: Transaction,
   now: number,
   today: CivilDate,
 ): Promise<void> {
+  const { query } = transaction;
   const oldestDate = getOldestSyncedDate(today);
   await query
     .deleteFrom('visits')
@@ -35,6 +37,11 @@ export async function pruneDatabase(
       query.selectFrom('notes').select('id').where('createdAt', '<', oldestDate),
     )
     .execute();
+  const roundChanges = await listRoundChanges(transaction);
+  await deleteRoundChanges(
+    transaction,
+    roundChanges.filter(change => !isChangeOnOrAfter(change, today)),
+  );
 }
 
 /** Deletes every record that came from the server. The change queue stays. */
@@ -44,7 +51,7 @@ export async function eraseServerRecords(transaction: Transaction): Promise<void
     await transaction.query.deleteFrom(table).execute();
     transaction.changedTables.add(table);
   }
-  await storedRoundChanges.update(transaction, { changes: [] });
+  await deleteRoundChanges(transaction, await listRoundChanges(transaction));
   await rebuildChangedRecords(transaction, await listChanges(transaction, { states: ['pending'] }));
 }
 

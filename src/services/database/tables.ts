@@ -1,5 +1,6 @@
 import type { Change } from '../../domain/changes';
 import type { Entities, EntityName, VisitStatus } from '../../domain/entities';
+import type { RoundChange } from '../../domain/roundChanges';
 import type { MediaFile } from '../media/mediaFiles';
 
 /** JSON text that parses to `Value`. */
@@ -51,6 +52,7 @@ export interface Tables {
   changes: ChangeTable;
   mediaFiles: MediaFile;
   noteReadMarks: { noteId: string };
+  roundChanges: { id: string; change: JsonText<RoundChange> };
   keyValues: { key: string; value: string };
 }
 

@@ -110,18 +110,16 @@ export class Workspace {
   /** Runs `action` in one transaction. It resolves once that is on disk, and syncs afterwards. */
   async runAction<Input, Result>(action: Action<Input, Result>, input: Input): Promise<Result> {
     const member = this.getMember();
-    let isSyncNeeded = false;
-    const result = await this.database.write(async transaction => {
+    return this.database.write(async transaction => {
       const now = this.engine.serverClock.getInstant();
       const today = toCivilDate(now, member.practice.timeZone);
-      const actionResult = await action({ transaction, member, now, today }, input);
-      isSyncNeeded = this.engine.isQueueChanged(transaction.changedTables);
-      return actionResult;
+      const result = await action({ transaction, member, now, today }, input);
+      if (this.engine.isQueueChanged(transaction.changedTables)) {
+        // The sync waits for the commit, and then reads its queue before the screens reload.
+        void this.engine.sync();
+      }
+      return result;
     });
-    if (isSyncNeeded) {
-      void this.engine.sync();
-    }
-    return result;
   }
 
   getMember(): Member {

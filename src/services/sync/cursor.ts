@@ -11,9 +11,9 @@ type Position = Pick<PullPage, 'rev' | 'checkpoint' | 'hasMore' | 'serverTime'>;
 export async function advanceCursor(
   transaction: Transaction,
   { serverClock }: SyncContext,
+  previous: SyncProgress,
   position: Position,
 ): Promise<SyncProgress> {
-  const previous = await storedSyncProgress.read(transaction);
   const progress = {
     ...previous,
     cursor: position.rev,

@@ -28,7 +28,7 @@ export function storeDelta(
       return null;
     }
     const visitIds = listVisitIdsChangedByOthers(visits, practitionerId);
-    await trackRoundChanges(transaction, context, visitIds, async () => {
+    await trackRoundChanges(transaction, context, previous, visitIds, async () => {
       for (const entity of ENTITY_NAMES) {
         const records = (itemsByEntity.get(entity) ?? []).map(item => item.record);
         await storeServerRecords(transaction, entity, records);

@@ -19,7 +19,11 @@ export interface Outcome {
   state: Change['state'];
 }
 
-export function getOutcomes(changes: Change[], results: ChangeResult[], now: Instant): Outcome[] {
+export function getOutcomes(
+  changes: readonly Change[],
+  results: ChangeResult[],
+  now: Instant,
+): Outcome[] {
   const resultsById = new Map(results.map(result => [result.changeId, result]));
   return changes.map(change => {
     const result = resultsById.get(change.id);

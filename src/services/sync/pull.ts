@@ -50,8 +50,11 @@ function storePage(context: SyncContext, page: PullPage): Promise<SyncProgress> 
     ...page.deletions.filter(({ entity }) => entity === 'visit').map(({ entityId }) => entityId),
   ];
   return database.write(async transaction => {
-    await trackRoundChanges(transaction, context, visitIds, () => storeRecords(transaction, page));
-    return advanceCursor(transaction, context, page);
+    const previous = await storedSyncProgress.read(transaction);
+    await trackRoundChanges(transaction, context, previous, visitIds, () =>
+      storeRecords(transaction, page),
+    );
+    return advanceCursor(transaction, context, previous, page);
   });
 }
 

@@ -1,6 +1,6 @@
-import type { Change } from '../../domain/changes';
 import { groupBy } from '../../domain/collections';
-import { postChanges } from '../api/syncApi';
+import { type Batch, postChanges } from '../api/syncApi';
+import type { Reader } from '../database/database';
 import { listChanges } from '../database/repositories/changes';
 import { advanceCursor } from './cursor';
 import { getOutcomes, type Outcome, storeOutcomes } from './outcomes';
@@ -39,37 +39,52 @@ async function pushQueueOnce(context: SyncContext): Promise<StoredAnswer> {
   let progress: SyncProgress | null = null;
   for (;;) {
     const afterSequence = outcomes.at(-1)?.change.sequence;
-    const changes = await context.database.read(reader =>
-      listChanges(reader, { states: ['pending'], afterSequence, limit: BATCH_SIZE }),
-    );
-    if (changes.length === 0) {
+    const batch = await context.database.read(reader => readBatch(reader, afterSequence));
+    if (!batch) {
       return { outcomes, progress };
     }
-    const answer = await pushBatch(context, changes);
+    const answer = await pushBatch(context, batch);
     outcomes.push(...answer.outcomes);
     progress = answer.progress;
   }
 }
 
-async function pushBatch(context: SyncContext, changes: Change[]): Promise<StoredAnswer> {
+async function readBatch(reader: Reader, afterSequence?: number): Promise<Batch | null> {
+  const changes = await listChanges(reader, {
+    states: ['pending'],
+    afterSequence,
+    limit: BATCH_SIZE,
+  });
+  if (changes.length === 0) {
+    return null;
+  }
+  const { cursor, checkpoint } = await storedSyncProgress.read(reader);
+  return { changes, since: cursor, checkpoint };
+}
+
+async function pushBatch(context: SyncContext, batch: Batch): Promise<StoredAnswer> {
   const { api, database, deviceId, serverClock, signal } = context;
-  const stored = await database.read(reader => storedSyncProgress.read(reader));
-  const batch = { deviceId, since: stored.cursor, checkpoint: stored.checkpoint, changes };
   const { results, rev, checkpoint, serverTime } = await serverClock.measureOffset(() =>
-    postChanges(api, batch, signal),
+    postChanges(api, deviceId, batch, signal),
   );
   const now = serverClock.getInstant();
-  const outcomes = getOutcomes(changes, results, now);
+  const outcomes = getOutcomes(batch.changes, results, now);
   const progress = await database.write(async transaction => {
+    const previous = await storedSyncProgress.read(transaction);
     if (rev !== null) {
       await storeOutcomes(transaction, outcomes, now);
-      return advanceCursor(transaction, context, { rev, checkpoint, serverTime, hasMore: false });
+      return advanceCursor(transaction, context, previous, {
+        rev,
+        checkpoint,
+        serverTime,
+        hasMore: false,
+      });
     }
     // Others have written since the cursor, and a result also holds what they did to its visit.
-    await trackRoundChanges(transaction, context, listAcceptedVisitIds(outcomes), () =>
+    await trackRoundChanges(transaction, context, previous, listAcceptedVisitIds(outcomes), () =>
       storeOutcomes(transaction, outcomes, now),
     );
-    await storedSyncProgress.update(transaction, { checkpoint });
+    await storedSyncProgress.write(transaction, { ...previous, checkpoint });
     return null;
   });
   return { outcomes, progress };

@@ -11,9 +11,13 @@ import {
 import { WEEK_DAY_COUNT } from '../../domain/teamSchedule';
 import type { Transaction } from '../database/database';
 import { listRecords } from '../database/repositories/records';
-import { storedRoundChanges } from '../database/repositories/roundChanges';
+import {
+  deleteRoundChanges,
+  listRoundChanges,
+  storeRoundChanges,
+} from '../database/repositories/roundChanges';
 import type { StorageContext } from './syncContext';
-import { storedSyncProgress } from './syncProgress';
+import type { SyncProgress } from './syncProgress';
 
 export function listVisitIdsChangedByOthers(
   visits: readonly Visit[],
@@ -29,10 +33,11 @@ export function listVisitIdsChangedByOthers(
 export async function trackRoundChanges(
   transaction: Transaction,
   { practitionerId, serverClock }: StorageContext,
+  { isFirstSyncComplete }: SyncProgress,
   visitIds: readonly string[],
   storeRecords: () => Promise<void>,
 ): Promise<void> {
-  if (visitIds.length === 0 || !(await storedSyncProgress.read(transaction)).isFirstSyncComplete) {
+  if (visitIds.length === 0 || !isFirstSyncComplete) {
     return storeRecords();
   }
   const previousVisits = indexById(await listRecords(transaction, 'visit', visitIds));
@@ -42,17 +47,18 @@ export async function trackRoundChanges(
   // The practice's date is within one day of the UTC date. Readers apply the exact one.
   const utcDate = serverClock.getInstant().slice(0, 10);
   const lastDateForNewVisits = addCivilDays(utcDate, WEEK_DAY_COUNT);
-  const changes = indexById((await storedRoundChanges.read(transaction)).changes);
+  const undismissedChanges = indexById(await listRoundChanges(transaction, visitIds));
+  const changes: RoundChange[] = [];
   for (const id of visitIds) {
     const previousVisit = previousVisits.get(id);
     const visit = currentVisits.get(id) ?? previousVisit;
     // A visit that is created far ahead, as by a series, is ordinary planning.
     const isDistantNewVisit = !previousVisit && visit && visit.date > lastDateForNewVisits;
-    const undismissedChange = changes.get(id);
+    const undismissedChange = undismissedChanges.get(id);
     const current = toRoundSlot(currentVisits.get(id));
     const isRecorded = undismissedChange && isSameSlot(undismissedChange.current, current);
     if (visit && !isDistantNewVisit && !isRecorded && previousVisit?.status !== 'done') {
-      changes.set(id, {
+      changes.push({
         id,
         patientId: visit.patientId,
         previous: undismissedChange ? undismissedChange.previous : toRoundSlot(previousVisit),
@@ -64,7 +70,9 @@ export async function trackRoundChanges(
   const firstDate = addCivilDays(utcDate, -1);
   const isRelevant = (change: RoundChange): boolean =>
     getRoundChangeType(change, practitionerId) !== null && isChangeOnOrAfter(change, firstDate);
-  await storedRoundChanges.write(transaction, {
-    changes: [...changes.values()].filter(isRelevant),
-  });
+  await storeRoundChanges(transaction, changes.filter(isRelevant));
+  await deleteRoundChanges(
+    transaction,
+    changes.filter(change => !isRelevant(change) && undismissedChanges.has(change.id)),
+  );
 }

@@ -10,7 +10,7 @@ import {
   type RoundSlot,
 } from '../../domain/roundChanges';
 import { listRecords } from '../../services/database/repositories/records';
-import { storedRoundChanges } from '../../services/database/repositories/roundChanges';
+import { listRoundChanges } from '../../services/database/repositories/roundChanges';
 import { databaseApi, defineQuery, type QueryContext } from '../databaseApi';
 
 export interface RoundChangeItem {
@@ -31,7 +31,7 @@ export async function readRoundChanges(
   today: CivilDate,
 ): Promise<RoundChangeItem[]> {
   const userId = member.practitioner.id;
-  const { changes } = await storedRoundChanges.read(reader);
+  const changes = await listRoundChanges(reader);
   const patientIds = changes.map(change => change.patientId);
   const patients = indexById(await listRecords(reader, 'patient', patientIds));
   const practitioners = indexById(await listRecords(reader, 'practitioner'));
@@ -56,7 +56,7 @@ export async function readRoundChanges(
 export const { useGetRoundChangesQuery } = databaseApi.injectEndpoints({
   endpoints: build => ({
     getRoundChanges: build.query(
-      defineQuery(['keyValues', 'patients', 'practitioners'], readRoundChanges),
+      defineQuery(['roundChanges', 'patients', 'practitioners'], readRoundChanges),
     ),
   }),
 });
