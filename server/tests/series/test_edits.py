@@ -208,3 +208,17 @@ def test_visits_handed_to_a_successor_still_follow_their_series(
     push_change(coordinator_client, build_update(series, get_now(), practitionerId=coordinator.id))
 
     assert list_values(coordinator_client, 2, "practitionerId") == [str(coordinator.id)] * 2
+
+
+@pytest.mark.parametrize("rival_entity", ["visitSeries", "visit"])
+def test_completion_by_who_took_the_series_beats_a_concurrent_edit(
+    nurse_client, coordinator_client, series, colleague, coordinator, rival_entity
+):
+    visit = pull_occurrence(nurse_client, series, 0)
+    takeover = build_update(series, get_now(), practitionerId=coordinator.id)
+    rival_row = series if rival_entity == "visitSeries" else visit
+    push_change(nurse_client, build_update(rival_row, get_now(), practitionerId=colleague.id))
+
+    push_changes(coordinator_client, takeover, build_completion(visit, get_now()))
+
+    assert list_values(coordinator_client, 0, "status") == ["done", "planned"]

@@ -9,6 +9,7 @@ from tests.changes import (
     build_reopen,
     build_update,
     get_outcome,
+    pull_page,
     pull_record,
     push_change,
     push_changes,
@@ -43,6 +44,34 @@ def test_reopen_restores_the_overridden_assignment(
         "11:00",
         7,
     )
+
+
+def test_reopen_restores_the_last_of_two_moves_with_the_same_time(
+    visit, nurse_client, coordinator_client
+):
+    completion = build_completion(visit)
+    push_change(nurse_client, completion)
+    moves = [build_update(visit, "07:30", time=time) for time in ("11:00", "12:00")]
+    push_changes(coordinator_client, *moves)
+
+    record = push_change(nurse_client, build_reopen(visit, completion))["record"]
+
+    assert record["time"] == "12:00"
+
+
+def test_restored_move_that_changed_no_value_is_reported_when_it_loses(
+    visit, nurse_client, coordinator_client
+):
+    completion = build_completion(visit)
+    push_change(nurse_client, completion)
+    push_change(coordinator_client, build_update(visit, "07:30", time=visit.time))
+
+    push_changes(
+        nurse_client, build_reopen(visit, completion), build_update(visit, "08:30", time="11:00")
+    )
+
+    conflicts = pull_page(coordinator_client)["conflicts"]
+    assert [conflict["losingValues"]["time"] for conflict in conflicts] == [visit.time]
 
 
 def test_reopen_of_an_older_completion_leaves_the_newer_one(visit, nurse, nurse_client, sign_in_as):

@@ -135,10 +135,16 @@ def record_overridden_move(merge: Merge, visit: Visit, move: AuthoredValues) -> 
     moves = dict(merge.applied_values.get("overridden_moves", visit.overridden_moves))
     for group_values in split_merge_groups(visit, move.values):
         group = visit.get_merge_group(next(iter(group_values)))
-        if group not in moves or has_priority(move.author, parse_move(moves[group]).author):
+        if group not in moves or is_later_move(move.author, parse_move(moves[group]).author):
             write = FieldWrite(visit.rev, move.author).to_json()
             moves[group] = {"write": write, "values": convert_to_json(group_values)}
     merge.applied_values["overridden_moves"] = moves
+
+
+def is_later_move(incoming: Author, stored: Author) -> bool:
+    """A device's changes arrive in the order that it made them, whatever its clock says."""
+    is_same_device = incoming.device_id is not None and incoming.device_id == stored.device_id
+    return is_same_device or has_priority(incoming, stored)
 
 
 def parse_move(stored_move: Values) -> AuthoredValues:

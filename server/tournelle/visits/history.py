@@ -2,9 +2,10 @@
 
 from collections.abc import Iterable
 
+from tournelle.series.models import VisitSeries
 from tournelle.sync.base import Values
 from tournelle.sync.edit import Edit, PushContext
-from tournelle.sync.models import Conflict, ConflictType
+from tournelle.sync.models import Conflict, ConflictType, Operation
 from tournelle.visits.models import Visit
 from tournelle.visits.schemas import VisitFields
 
@@ -16,8 +17,15 @@ def parse_stored_values(stored_values: Values) -> Values:
 
 def was_assigned(context: PushContext, edit: Edit, visit: Visit) -> bool:
     """Return whether the edit's author was assigned the visit at `base_rev` or since."""
-    if visit.practitioner_id == context.practitioner.id:
-        return True
+    return (
+        visit.practitioner_id == context.practitioner.id
+        or has_lost_assignment(context, edit, visit)
+        or has_taken_series(context, edit, visit)
+    )
+
+
+def has_lost_assignment(context: PushContext, edit: Edit, visit: Visit) -> bool:
+    """Return whether the visit was taken from the author, or her own taking of it lost."""
     if visit.rev <= edit.base_rev:
         return False
     return any(
@@ -26,21 +34,37 @@ def was_assigned(context: PushContext, edit: Edit, visit: Visit) -> bool:
     ) or has_lost_self_assignment(context, edit, visit)
 
 
-def has_lost_self_assignment(context: PushContext, edit: Edit, visit: Visit) -> bool:
-    """Return whether the author took the visit on her device, and that move lost a conflict."""
-    if edit.get_concurrent_write(visit, "practitioner_id") is None:
+def has_taken_series(context: PushContext, edit: Edit, visit: Visit) -> bool:
+    """Return whether the author took the visit's series, which her device shows at once.
+
+    On the server, a concurrent edit of the series or of the visit can keep the visit from her.
+    """
+    series = context.writer.get_row(VisitSeries, visit.series_id) if visit.series_id else None
+    if series is None or series.rev <= edit.base_rev:
+        return False
+    return any(
+        entry.device_id == edit.author.device_id
+        and entry.op == Operation.UPDATE
+        and entry.new_values.get("practitioner_id") == str(context.practitioner.id)
+        for entry in context.writer.list_log_entries(series, after_rev=edit.base_rev)
+    ) or has_lost_self_assignment(context, edit, series)
+
+
+def has_lost_self_assignment(context: PushContext, edit: Edit, row: Visit | VisitSeries) -> bool:
+    """Return whether the author took `row` on her device, and that edit lost a conflict."""
+    if edit.get_concurrent_write(row, "practitioner_id") is None:
         return False
     return any(
         conflict.losing_values.get("practitionerId") == str(context.practitioner.id)
-        for conflict in find_lost_edits(context, edit, visit)
+        for conflict in find_lost_edits(context, edit, row)
     )
 
 
-def find_lost_edits(context: PushContext, edit: Edit, visit: Visit) -> list[Conflict]:
-    """Return the author's edit conflicts on the visit since `base_rev`, deleted ones included."""
+def find_lost_edits(context: PushContext, edit: Edit, row: Visit | VisitSeries) -> list[Conflict]:
+    """Return the author's edit conflicts on `row` since `base_rev`, deleted ones included."""
     return context.writer.find_rows(
         Conflict,
-        Conflict.entity_id == visit.id,
+        Conflict.entity_id == row.id,
         Conflict.recipient_id == context.practitioner.id,
         Conflict.type == ConflictType.EDIT,
         Conflict.rev > edit.base_rev,

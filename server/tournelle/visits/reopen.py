@@ -60,7 +60,8 @@ def undo_completion(context: PushContext, edit: Edit, visit: Visit) -> None:
     }
     context.writer.update_row(visit, values, author=edit.author)
     for move in moves:
-        context.writer.update_row(visit, move.values, author=move.author)
+        # Even if it changes no value, a move keeps its author, who is told if it later loses.
+        context.writer.update_row(visit, move.values, author=move.author, writes_equal_values=True)
 
 
 def delete_separate_visit(context: PushContext, edit: Edit, separate_visit: Visit) -> None:
