@@ -31,6 +31,8 @@ async function createTeam(context: TestContext): Promise<Team> {
   const team = await Team.create(context);
   const { coordinator, practitioners } = team.practice;
   await Promise.all([coordinator, ...practitioners].map(member => team.addDevice(member)));
+  // In the foreground, each device also follows its event stream.
+  team.devices.forEach(device => device.session.setForeground(true));
   return team;
 }
 

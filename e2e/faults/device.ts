@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createBlobFileSystem } from '../../dev/platform/blobFileSystem';
 import { createHeadlessPlatform } from '../../dev/platform/createHeadlessPlatform';
 import { createMemoryCapture } from '../../dev/platform/memoryCapture';
+import { openEventStream } from '../../dev/platform/nodeEventStream';
 import type { Change, ChangeState } from '../../src/domain/changes';
 import type { Patient, Visit } from '../../src/domain/entities';
 import { createAppointment } from '../../src/services/actions/appointmentActions';
@@ -63,7 +64,7 @@ export class Device {
             }
             throw error;
           });
-    const overrides = { apiUrl: process.env.API_URL, httpAdapter };
+    const overrides = { apiUrl: process.env.API_URL, httpAdapter, openEventStream };
     const platform = createHeadlessPlatform({
       ...overrides,
       ...createMemoryCapture(this.fileSystem),

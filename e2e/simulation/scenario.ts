@@ -169,7 +169,7 @@ async function tryUserAction(
   }
 }
 
-/** Also pulls, after which the app has each new address geocoded. */
+/** After its sync, the app also has each new address geocoded. */
 async function sendPendingItems({ devices, network }: World): Promise<void> {
   await network.deliverMessages();
   for (const { engine } of devices.map(device => device.workspace)) {

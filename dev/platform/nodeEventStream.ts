@@ -2,6 +2,7 @@ import { createParser } from 'eventsource-parser';
 import { get } from 'node:http';
 import type { OpenEventStream } from '../../src/services/platform/eventStream';
 
+/** The real event stream, for devices that run in Node. */
 export const openEventStream: OpenEventStream = ({ url, accessToken, onChange, onClose }) => {
   const parser = createParser({ onEvent: event => onChange(event.data) });
   const headers = { Authorization: `Bearer ${accessToken}` };
