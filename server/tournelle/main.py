@@ -26,7 +26,7 @@ from tournelle.media.jpeg import MAX_UPLOAD_BYTES
 from tournelle.media.router import router as media_router
 from tournelle.practices.members_router import router as members_router
 from tournelle.practices.router import router as practices_router
-from tournelle.sync.events import feed_streams
+from tournelle.sync.events import run_stream_tasks
 from tournelle.sync.router import router as sync_router
 from tournelle.sync.schemas import MAX_PUSH_BYTES
 from tournelle.visits.audit_trail import router as audit_trail_router
@@ -60,7 +60,7 @@ BODY_LIMITS_BY_PATH = {
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_semaphore = anyio.Semaphore(get_settings().database_pool_size)
-    async with feed_streams(app):
+    async with run_stream_tasks(app):
         yield
 
 

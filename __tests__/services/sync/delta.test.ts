@@ -50,6 +50,32 @@ test('consecutive events are stored without a pull', async () => {
   expect(countPulls()).toBe(0);
 });
 
+test('an event from the stream is stored without a pull', async () => {
+  device.session.setForeground(true);
+  await flushPromises();
+  device.network.isStreamBuffered = true;
+  const event = createNoteEvent();
+  device.network.isStreamBuffered = false;
+  device.network.requests.length = 0;
+
+  device.network.sendEvent(event);
+  await flushPromises();
+
+  expect(await device.list('note')).toHaveLength(1);
+  expect(countPulls()).toBe(0);
+});
+
+test('an event retries the changes that wait for a missing record', async () => {
+  practice.server.checkChange = () => ({ statusCode: 424, errorCode: 'missing_reference' });
+  await device.run(startVisit, { visitId });
+  await flushPromises();
+  practice.server.checkChange = () => null;
+
+  await receiveEvents(createNoteEvent());
+
+  expect(await device.listChanges('pending')).toEqual([]);
+});
+
 test('the event after a lost one leads to a pull of both', async () => {
   createNoteEvent();
 

@@ -214,6 +214,20 @@ describe('a missing reference', () => {
     expect(records.list('note').map(note => note.text)).toEqual(['Second', 'First']);
   });
 
+  test('does not hide what the same push did to its record', async () => {
+    const { id: visitId } = practice.addVisit();
+    const device = await createSignedInDevice(practice);
+    practice.server.checkChange = () => {
+      practice.server.records.update('visit', visitId, { time: '18:00' });
+      return MISSING;
+    };
+
+    await device.run(startVisit, { visitId });
+    await device.sync();
+
+    expect(await device.find('visit', visitId)).toMatchObject({ time: '18:00' });
+  });
+
   test.each([
     [6, 'pending'],
     [7, 'rejected'],

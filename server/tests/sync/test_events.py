@@ -19,6 +19,7 @@ from tests.changes import (
     push_change,
     push_changes,
 )
+from tests.connector.samples import PATIENTS_CSV
 from tests.fixtures.accounts import PASSWORD
 from tests.live_server import serve_app
 from tournelle.accounts.tokens import LIFETIMES
@@ -84,6 +85,15 @@ def test_commit_in_another_application_reaches_the_stream(
     assert wait_for_next_rev(stream, first_rev) == result["record"]["rev"]
 
 
+def test_import_reaches_the_stream(open_stream, run_import, nurse_client):
+    stream = open_stream(nurse_client)
+    first_rev = next(stream)
+
+    run_import(PATIENTS_CSV)
+
+    assert int(wait_for_next_rev(stream, first_rev)) > int(first_rev)
+
+
 def test_commit_in_another_practice_is_not_sent(open_stream, session, visit, nurse_client):
     stream = open_stream(nurse_client)
     first_rev = next(stream)
@@ -100,6 +110,30 @@ def test_heartbeat_repeats_the_rev(fast_heartbeat, open_stream, nurse_client):
     stream = open_stream(nurse_client)
 
     assert len({next(stream) for _ in range(4)}) == 1
+
+
+def test_heartbeats_continue_after_an_error(fast_heartbeat, monkeypatch, open_stream, nurse_client):
+    stream = open_stream(nurse_client)
+    first_rev = next(stream)
+    send_heartbeats = events.send_heartbeats
+
+    async def fail_once(app):
+        monkeypatch.setattr(events, "send_heartbeats", send_heartbeats)
+        raise RuntimeError
+
+    monkeypatch.setattr(events, "send_heartbeats", fail_once)
+
+    assert {next(stream) for _ in range(10)} == {first_rev}
+
+
+def test_commit_after_a_malformed_notification_is_sent(open_stream, session, visit, nurse_client):
+    stream = open_stream(nurse_client)
+    first_rev = next(stream)
+    session.execute(text("NOTIFY revisions, 'malformed'"))
+
+    visit = factories.update_row(session, visit, time="09:00")
+
+    assert wait_for_next_rev(stream, first_rev) == str(visit.rev)
 
 
 def test_deactivation_closes_the_stream(open_stream, session, nurse, nurse_client):

@@ -9,7 +9,7 @@ from uuid import UUID
 import anyio
 from fastapi import FastAPI
 from orjson import Fragment
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import OperationalError
 from sse_starlette import ServerSentEvent
 
 from tournelle.accounts.access import load_active_members
@@ -26,12 +26,12 @@ HEARTBEAT_INTERVAL_SECONDS = 15.0
 
 
 @asynccontextmanager
-async def feed_streams(app: FastAPI) -> AsyncIterator[None]:
+async def run_stream_tasks(app: FastAPI) -> AsyncIterator[None]:
     """Run the tasks that the process's streams share."""
     app.state.subscriptions = SubscriptionRegistry()
     async with anyio.create_task_group() as tasks:
         tasks.start_soon(forward_notifications, app.state.subscriptions)
-        tasks.start_soon(send_heartbeats, app)
+        tasks.start_soon(run_heartbeats, app)
         yield
         tasks.cancel_scope.cancel()
 
@@ -50,10 +50,8 @@ async def stream_events(
             # Access can end during a check, and an event may hold patient data.
             while subscription.needs_access_check:
                 subscription.needs_access_check = False
-                revs = await load_permitted_revs(app, [subscription])
-                if subscription not in revs:
+                if not await confirm_access(app, subscription):
                     return
-                subscription.publish_revision(revs[subscription])
             yield pop_event(subscription)
             await subscription.wakeup.wait()
 
@@ -66,30 +64,45 @@ def pop_event(subscription: Subscription) -> ServerSentEvent:
     return ServerSentEvent(encode_json(event).decode(), event="change")
 
 
+async def confirm_access(app: FastAPI, subscription: Subscription) -> bool:
+    """Return whether the stream may continue, and publish the latest `rev` to it if so."""
+    try:
+        revs = await load_permitted_revs(app, [subscription])
+    except OperationalError:
+        return False
+    if subscription in revs:
+        subscription.publish_revision(revs[subscription])
+    return subscription in revs
+
+
+async def run_heartbeats(app: FastAPI) -> None:
+    while True:
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+        try:
+            await send_heartbeats(app)
+        except Exception:
+            # Devices poll once their stream is silent.
+            logger.exception("Heartbeats were not sent")
+
+
 async def send_heartbeats(app: FastAPI) -> None:
     """Check all the streams together, which costs far less than one check for each."""
     registry: SubscriptionRegistry = app.state.subscriptions
-    while True:
-        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-        subscriptions = registry.list_all()
-        revs = await load_permitted_revs(app, subscriptions) if subscriptions else {}
-        for subscription in subscriptions:
-            if subscription in revs:
-                subscription.publish_revision(revs[subscription])
-            else:
-                subscription.request_access_check()
+    subscriptions = registry.list_all()
+    revs = await load_permitted_revs(app, subscriptions) if subscriptions else {}
+    for subscription in subscriptions:
+        if subscription in revs:
+            subscription.publish_revision(revs[subscription])
+        else:
+            subscription.request_access_check()
 
 
 async def load_permitted_revs(
     app: FastAPI, subscriptions: Sequence[Subscription]
 ) -> dict[Subscription, int]:
-    """Return the practice's latest `rev` for each subscription whose access is confirmed."""
-    try:
-        async with app.state.session_semaphore:
-            return await anyio.to_thread.run_sync(read_permitted_revs, subscriptions)
-    except SQLAlchemyError as error:
-        logger.warning("Cannot check the access of %d streams: %s", len(subscriptions), error)
-        return {}
+    """Return the practice's latest `rev` for each subscription that still has access."""
+    async with app.state.session_semaphore:
+        return await anyio.to_thread.run_sync(read_permitted_revs, subscriptions)
 
 
 def read_permitted_revs(subscriptions: Sequence[Subscription]) -> dict[Subscription, int]:

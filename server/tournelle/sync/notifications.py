@@ -48,8 +48,10 @@ async def forward_notifications(registry: SubscriptionRegistry) -> None:
     while True:
         try:
             await _listen(registry)
-        except psycopg.Error as error:
+        except psycopg.OperationalError as error:
             logger.warning("LISTEN connection lost: %s", error)
+        except Exception:
+            logger.exception("A notification was not forwarded")
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

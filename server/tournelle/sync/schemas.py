@@ -1,4 +1,4 @@
-"""The bodies of pull and push."""
+"""The bodies of pull, push and events."""
 
 from typing import Annotated
 from uuid import UUID

@@ -74,7 +74,8 @@ def get_column_values(row: SyncedRow) -> Values:
 class Writer:
     """Stages one practice's writes in memory, and sends them in one statement for each table.
 
-    Each write takes the practice's next revision and appends to the change log.
+    Each write takes the practice's next revision and appends to the change log. Without
+    `open_writer`, call `close` before the commit, or devices hear of it only at a heartbeat.
     """
 
     def __init__(self, session: Session, *, practice_id: UUID) -> None:

@@ -70,10 +70,12 @@ export async function storeOutcomes(
 
   const answered = outcomes.filter(outcome => outcome.state !== 'pending');
   const dependants = await rejectDependants(transaction, answered);
-  for (const [entity, group] of groupBy(answered, ({ change }) => change.entity)) {
+  for (const [entity, group] of groupBy(outcomes, ({ change }) => change.entity)) {
     const records = group.flatMap(({ result }) => result.record ?? []);
-    // A refused change can lack its record for another reason than a deletion.
-    const deleted = group.filter(({ result, state }) => !result.record && state !== 'rejected');
+    // A refused or blocked change can lack its record for another reason than a deletion.
+    const deleted = group.filter(
+      ({ result, state }) => !result.record && (state === 'sent' || state === 'conflict'),
+    );
     await storeServerRecords(transaction, entity, records);
     await deleteServerRecords(
       transaction,

@@ -11,7 +11,7 @@ import { storedSyncProgress, type SyncProgress } from './syncProgress';
 /** Under the server's limit of 500, so that a batch also fits in the timeout on a weak signal. */
 const BATCH_SIZE = 200;
 
-interface StoredAnswer extends Pick<PushSummary, 'progress'> {
+interface StoredAnswers extends Pick<PushSummary, 'progress'> {
   outcomes: Outcome[];
 }
 
@@ -34,7 +34,7 @@ export async function pushChanges(context: SyncContext): Promise<PushSummary> {
   }
 }
 
-async function pushQueueOnce(context: SyncContext): Promise<StoredAnswer> {
+async function pushQueueOnce(context: SyncContext): Promise<StoredAnswers> {
   const outcomes: Outcome[] = [];
   let progress: SyncProgress | null = null;
   for (;;) {
@@ -62,7 +62,7 @@ async function readBatch(reader: Reader, afterSequence?: number): Promise<Batch 
   return { changes, since: cursor, checkpoint };
 }
 
-async function pushBatch(context: SyncContext, batch: Batch): Promise<StoredAnswer> {
+async function pushBatch(context: SyncContext, batch: Batch): Promise<StoredAnswers> {
   const { api, database, deviceId, serverClock, signal } = context;
   const { results, rev, checkpoint, serverTime } = await serverClock.measureOffset(() =>
     postChanges(api, deviceId, batch, signal),

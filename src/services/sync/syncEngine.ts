@@ -40,6 +40,10 @@ export class SyncEngine {
   private readonly uploadTasks: RetryingTask[];
   private cursor: string;
   private serverRevision: string | null = null;
+  /** Set when an event brought a visit whose receipt the next pull must give. */
+  private isReceiptDue = false;
+  /** Set while some changes wait for a record that the server did not have. */
+  private isQueueBlocked = false;
 
   private constructor(
     private readonly options: SyncEngineOptions,
@@ -120,8 +124,14 @@ export class SyncEngine {
     }
     const context = { ...this.options, serverClock: this.serverClock };
     const stored = await storeDelta(context, rev, delta);
-    if (stored) {
-      this.setProgress(stored.progress, this.state.isCaughtUp && !stored.isReceiptDue);
+    if (!stored) {
+      return;
+    }
+    this.setProgress(stored.progress, this.state.isCaughtUp);
+    this.isReceiptDue ||= stored.isReceiptDue;
+    if (this.isReceiptDue || this.isQueueBlocked) {
+      await this.sync();
+    } else {
       this.uploadTasks.forEach(task => task.request());
     }
   }
@@ -158,8 +168,9 @@ export class SyncEngine {
       }
       throw error;
     });
-    // A device that was not caught up may owe the server a receipt, which only a pull gives.
-    if (progress && this.state.isCaughtUp) {
+    this.isQueueBlocked = !isQueueSent;
+    // Only a pull gives a receipt, and a device that is not caught up may owe one too.
+    if (progress && this.state.isCaughtUp && !this.isReceiptDue) {
       this.setProgress(progress, true);
     } else {
       await this.pull(context);
@@ -169,6 +180,7 @@ export class SyncEngine {
 
   private async pull(context: SyncContext): Promise<void> {
     if (!this.options.isPushOnly) {
+      this.isReceiptDue = false;
       await pullChanges(context, (progress, hasMore) => this.setProgress(progress, !hasMore));
     }
   }

@@ -53,6 +53,14 @@ test('passes on the data of a change event', () => {
   expect(onChange).toHaveBeenCalledWith('{"rev":"7"}');
 });
 
+test('passes on an event that arrives one character at a time', () => {
+  const { request, onChange } = openStream();
+
+  [...CHANGE_EVENT].forEach(character => request.respond(200, FakeRequest.LOADING, character));
+
+  expect(onChange.mock.calls).toEqual([['{"rev":"7"}']]);
+});
+
 test.each<[string, (request: FakeRequest) => void, number | undefined]>([
   ['a 401', request => request.respond(401, FakeRequest.DONE), 401],
   ['a normal end', request => request.respond(200, FakeRequest.DONE, CHANGE_EVENT), undefined],

@@ -243,7 +243,7 @@ class Importer(ABC, Generic[RowType, Model]):
         if self.run.is_dry_run:
             session.rollback()
         else:
-            writer.flush()
+            writer.close()
             insert_rows(session, ImportLink, self._changed_links, replaces_existing=True)
             session.commit()
         session.expunge_all()

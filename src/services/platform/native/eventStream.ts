@@ -23,6 +23,8 @@ class SingleUseEventSource extends EventSource<'change'> {
 export function openEventStream(options: EventStreamOptions): () => void {
   const source = new SingleUseEventSource(options.url, {
     headers: { Authorization: `Bearer ${options.accessToken}` },
+    // The library otherwise guesses it from the first chunk, which may end inside it.
+    lineEndingCharacter: '\r\n',
     pollingInterval: 1,
     timeoutBeforeConnection: 0,
   });
