@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +10,11 @@ import { Notice } from './common/Notice';
 export function StaleDataNotice(): ReactNode {
   const { t } = useTranslation();
   const { hasStaleQuery, refetchQueries } = useStaleQueries();
+  // Covered screens stay mounted, and each would announce the alert.
+  const isFocused = useIsFocused();
   return (
-    hasStaleQuery && (
+    hasStaleQuery &&
+    isFocused && (
       <View style={styles.container}>
         <Notice
           tone="danger"

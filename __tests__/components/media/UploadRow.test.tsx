@@ -27,7 +27,7 @@ test('an upload that has waited since an earlier day says which', async () => {
 
   await press(/^Offline since/);
 
-  expect(await screen.findByText(/^yesterday 08:00 · .* MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Yesterday 08:00 · .* MB/)).toBeOnTheScreen();
 });
 
 test('a photo whose file is missing can be deleted from the queue', async () => {

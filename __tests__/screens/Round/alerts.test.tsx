@@ -32,7 +32,7 @@ describe('several alerts', () => {
 
   test('collapse into one notice that names each', async () => {
     expect(
-      await screen.findByText('Your round has changed · Started and never completed'),
+      await screen.findByText('Your round has changed\nStarted and never completed'),
     ).toBeOnTheScreen();
     expect(screen.queryByTestId('round-changes')).not.toBeOnTheScreen();
   });

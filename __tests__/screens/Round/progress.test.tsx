@@ -131,6 +131,13 @@ test('completing a visit acknowledges the note that its card displayed', async (
   expect(await device.find('note', note.id)).toMatchObject({ acknowledgedByVisitId: visit.id });
 });
 
+test('the card shows the practice software’s comment', async () => {
+  practice.addVisit({ comment: 'Fasting.' });
+  await launchApp();
+
+  expect(getCard().getByText('Fasting.')).toBeOnTheScreen();
+});
+
 test('the card says who wrote a note, and when', async () => {
   practice.addVisit();
   practice.addNote({ forNextVisit: true });

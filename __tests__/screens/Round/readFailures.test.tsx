@@ -4,7 +4,7 @@ import { createOfflineDevice, type TestDevice } from '../../../dev/testing/testD
 import { TestPractice } from '../../../dev/testing/testPractice';
 import { startVisit } from '../../../src/services/actions/visitStatusActions';
 
-const STALE_MESSAGE = 'This screen could not be refreshed and may be out of date.';
+const STALE_MESSAGE = 'Some data could not be refreshed and may be out of date.';
 
 let device: TestDevice;
 let visitId: string;

@@ -148,6 +148,16 @@ describe('list', () => {
     expect(screen.getByText('Next · 18:00')).toBeOnTheScreen();
   });
 
+  test('a past day opens on the period of its missed visit', async () => {
+    practice.addVisit({ date: '2027-01-11', status: 'done' });
+    addVisitTo('Henri', { date: '2027-01-11', time: '18:00' });
+    await launchApp();
+
+    await press(/^Monday 11 January 2027/);
+
+    expect(await screen.findByText('Henri Marchand')).toBeOnTheScreen();
+  });
+
   test('the arrows reorder the round', async () => {
     practice.addVisit();
     addVisitTo('Henri', { time: '09:00' });
@@ -205,7 +215,7 @@ describe('flags', () => {
     expect(screen.getByTestId('visit-row')).toHaveTextContent(/Allergic to iodine/);
   });
 
-  test('the date strip counts the visits that were missed', async () => {
+  test('the date strip flags a day with missed visits', async () => {
     for (const status of ['planned', 'missed', 'done'] as const) {
       practice.addVisit({ date: '2027-01-11', status });
     }

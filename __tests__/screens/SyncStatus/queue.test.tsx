@@ -85,6 +85,16 @@ test('after a server error, Sync now sends the queue', async () => {
   expect(practice.server.records.list('note')).toHaveLength(1);
 });
 
+test('a failure of the device’s database is not blamed on the server', async () => {
+  const device = await createSignedInDevice(practice);
+  await openSyncStatus(device);
+  jest.spyOn(device.workspace.database, 'read').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+  await press('Sync now');
+
+  expect(await screen.findByText(/^Your work is saved on this device, and/)).toBeOnTheScreen();
+});
+
 test('Sync now says when the server cannot be reached', async () => {
   await openSyncStatus(await createOfflineDevice(practice));
 

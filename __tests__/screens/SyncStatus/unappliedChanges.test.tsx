@@ -92,6 +92,15 @@ test('a corrected change reaches the server with what depends on it', async () =
   expect(practice.server.records.list('note')).toHaveLength(1);
 });
 
+test('a correction does not offer the practice software’s comment', async () => {
+  await openRefusedAppointment();
+
+  await press('Correct');
+
+  expect(screen.getByLabelText('Duration in minutes')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Comment')).not.toBeOnTheScreen();
+});
+
 test('an invalid correction is not queued', async () => {
   const device = await openRefusedAppointment();
 

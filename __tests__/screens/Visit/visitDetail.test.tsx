@@ -214,6 +214,7 @@ describe('schedule', () => {
 
     const action = screen.getByRole('button', { name: /Change practitioner/ });
     expect(action).toBeDisabled();
+    expect(action).not.toHaveStyle({ opacity: 0.45 });
     expect(within(action).getByText('Planning right required')).toBeOnTheScreen();
   });
 });

@@ -36,12 +36,13 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const { isDisabled } = touchableProps;
+  const stateColor = isDisabled ? 'textMuted' : isDestructive && 'danger';
   const content = (
     <>
-      {leading ??
-        (icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} size={20} />)}
+      {leading ?? (icon && <Icon icon={icon} color={stateColor || 'primary'} size={20} />)}
       <View style={styles.text}>
-        <AppText variant="bodyMedium" color={isDestructive ? 'danger' : 'text'}>
+        <AppText variant="bodyMedium" color={stateColor || 'text'}>
           {title}
         </AppText>
         {subtitle ? (
@@ -56,6 +57,7 @@ export function ListRow({
   return onPress ? (
     <Touchable
       {...touchableProps}
+      isDimmed={isDisabled && !subtitle}
       onPress={() => onPress()}
       style={[styles.row, isSelected && [styles.selected, { backgroundColor: colors.primaryFill }]]}
     >

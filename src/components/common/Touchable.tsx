@@ -9,12 +9,15 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isDisabled?: boolean;
+  /** Defaults to `isDisabled`. Pass false to keep a disabled control's explanation legible. */
+  isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button role by default, with pressed and disabled feedback. */
 export function Touchable({
   isDisabled = false,
+  isDimmed = isDisabled,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
@@ -23,12 +26,12 @@ export function Touchable({
       role="button"
       disabled={isDisabled}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });

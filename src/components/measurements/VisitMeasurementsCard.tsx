@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../domain/entities';
 import { canRecordMeasurement, MEASUREMENT_TYPES } from '../../domain/measurements';
 import { useGetMeasurementsQuery } from '../../store/queries/measurementQueries';
 import { useToday } from '../../store/useToday';
-import { Button, Card, Divider } from '../common';
+import { Button, Card, DividedList } from '../common';
 import { MeasurementRow } from './MeasurementRow';
 import { MeasurementTypeChips } from './MeasurementTypeChips';
 
@@ -49,12 +49,11 @@ export function VisitMeasurementsCard({ visit }: { visit: Visit }): ReactNode {
           onPress={type => navigation.navigate('AddMeasurement', { visitId: visit.id, type })}
         />
       )}
-      {visitMeasurements.map((measurement, index) => (
-        <Fragment key={measurement.id}>
-          {index > 0 && <Divider />}
-          <MeasurementRow measurement={measurement} isInVisit />
-        </Fragment>
-      ))}
+      <DividedList>
+        {visitMeasurements.map(measurement => (
+          <MeasurementRow key={measurement.id} measurement={measurement} isInVisit />
+        ))}
+      </DividedList>
     </Card>
   );
 }

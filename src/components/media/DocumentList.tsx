@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetPatientMediaQuery } from '../../store/queries/mediaQueries';
-import { AppText, Button, Card, Divider, ListRow } from '../common';
+import { AppText, Button, Card, DividedList, ListRow } from '../common';
 import { Thumbnail } from './Thumbnail';
 import { UploadStateTag } from './UploadStateTag';
 import { useMediaLabels } from './useMediaLabels';
@@ -43,10 +43,10 @@ export function DocumentList({ patientId, isHiddenWhenEmpty = false }: Props): R
         )
       }
     >
-      {shownDocuments.map((record, index) => (
-        <Fragment key={record.id}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {shownDocuments.map(record => (
           <ListRow
+            key={record.id}
             title={formatDocument(record)}
             subtitle={formatByline(record)}
             leading={<Thumbnail entityId={record.id} width={36} height={48} />}
@@ -55,8 +55,8 @@ export function DocumentList({ patientId, isHiddenWhenEmpty = false }: Props): R
               navigation.navigate('DocumentViewer', { patientId, documentId: record.id })
             }
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
     </Card>
   );
 }

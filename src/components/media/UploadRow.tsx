@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCaptureTime, isDocument } from '../../domain/media';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getMediaUploadQueue } from '../../services/media/mediaQueues';
 import { useServices } from '../../store/hooks';
@@ -67,7 +68,7 @@ export function UploadRow({ upload }: { upload: Upload }): ReactNode {
       : t('media.uploads.photo', { bodySite: record.bodySite });
   }
   const details = [
-    record && formatRecentTime(getCaptureTime(record)),
+    record && capitalize(formatRecentTime(getCaptureTime(record))),
     t('media.uploads.size', { size }),
     sentByteCount !== null && t('media.uploads.progress', { percent }),
   ];

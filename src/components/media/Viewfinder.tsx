@@ -11,7 +11,7 @@ import { radii, sizes, spacing } from '../../styles/tokens';
 import { IconButton, Touchable } from '../common';
 import { usePlatform } from '../PlatformContext';
 import { ErrorNotice } from './ErrorNotice';
-import { Stage } from './Stage';
+import { ImageBackdrop } from './ImageBackdrop';
 import { useIsAppActive } from '../useIsAppActive';
 
 const SHUTTER_SIZE = 76;
@@ -53,7 +53,7 @@ export function Viewfinder({
 
   return (
     // Extends under the home indicator, where the screen's light background would show.
-    <Stage style={{ marginBottom: -bottomInset, paddingBottom: bottomInset }}>
+    <ImageBackdrop style={{ marginBottom: -bottomInset, paddingBottom: bottomInset }}>
       <View style={styles.preview}>
         <Preview
           ref={cameraRef}
@@ -87,7 +87,7 @@ export function Viewfinder({
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-    </Stage>
+    </ImageBackdrop>
   );
 }
 

@@ -12,7 +12,7 @@ import Animated, {
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common';
 import { useLayoutSize } from '../useLayoutSize';
-import { Stage } from './Stage';
+import { ImageBackdrop } from './ImageBackdrop';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -81,7 +81,7 @@ export function ZoomableImage({ uri, label }: Props): ReactNode {
   }));
 
   return (
-    <Stage onLayout={onLayout}>
+    <ImageBackdrop onLayout={onLayout}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, zoomStyle]}>
@@ -106,7 +106,7 @@ export function ZoomableImage({ uri, label }: Props): ReactNode {
           onPress={() => toggleZoomAt(width / 2, height / 2)}
         />
       </View>
-    </Stage>
+    </ImageBackdrop>
   );
 }
 

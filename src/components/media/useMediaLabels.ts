@@ -6,12 +6,13 @@ import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useMembership } from '../../store/hooks';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
+import { formatColleagueName } from '../visits/names';
 
 interface MediaLabels {
   getCaptureDate(record: MediaRecord): string;
   /** "Yesterday" */
   formatCaptureDate(record: MediaRecord): string;
-  /** "Yesterday 08:20 · Léa Martin" */
+  /** "Yesterday 08:20 · Léa" */
   formatByline(record: MediaRecord): string;
   /** "Prescription, 2 pages" */
   formatDocument(record: Document): string;
@@ -36,7 +37,7 @@ export function useMediaLabels(): MediaLabels {
     formatByline(record) {
       const author = practitioners?.find(({ id }) => id === record.authorId);
       const time = capitalize(formatRelativeDateTime(getCaptureTime(record)));
-      return author ? `${time} · ${author.displayName}` : time;
+      return author ? `${time} · ${formatColleagueName(author.displayName)}` : time;
     },
     formatDocument: ({ type, pages }) =>
       `${t(`media.documentTypes.${type}`)}, ${t('media.pageCount', { count: pages })}`,

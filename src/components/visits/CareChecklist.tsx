@@ -1,7 +1,7 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCareItemKey } from '../../domain/careItems';
@@ -10,7 +10,7 @@ import type { CareItem } from '../../domain/entities';
 import { setCarePerformed } from '../../services/actions/careChecklistActions';
 import { useRunAction } from '../../store/hooks';
 import type { RoundItem } from '../../store/queries/roundQueries';
-import { AppText, Checkbox, Divider, Icon, ListRow, Tag, useToast } from '../common';
+import { AppText, Checkbox, DividedList, Icon, ListRow, Tag, useToast } from '../common';
 import { useCareChecklist } from './useCareChecklist';
 
 interface Props {
@@ -40,11 +40,11 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
 
   return (
     <View>
-      {careItems.map((careItem, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {isEditable ? (
+      <DividedList>
+        {careItems.map((careItem, index) =>
+          isEditable ? (
             <Checkbox
+              key={index}
               label={careItem.label}
               description={careItem.instructions ?? undefined}
               trailing={<View>{renderTrailing(careItem, index)}</View>}
@@ -59,13 +59,14 @@ export function CareChecklist({ item, isEditable }: Props): ReactNode {
             />
           ) : (
             <CareRow
+              key={index}
               careItem={careItem}
               trailing={renderTrailing(careItem, index)}
               isVisitDone={item.visit.status === 'done'}
             />
-          )}
-        </Fragment>
-      ))}
+          ),
+        )}
+      </DividedList>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canReceiveVisits } from '../../domain/teamSchedule';
 import { useMembership } from '../../store/hooks';
 import { useGetPractitionersQuery } from '../../store/queries/practiceQueries';
 import { SelectField } from '../common';
@@ -19,10 +20,7 @@ export function PractitionerField({ date = '', ...selectProps }: Props): ReactNo
   const user = useMembership().practitioner;
   const { data: practitioners = [user] } = useGetPractitionersQuery();
   const options = practitioners
-    .filter(
-      ({ id, active, accessEndDate }) =>
-        id === selectProps.value || (active && (accessEndDate ?? date) >= date),
-    )
+    .filter(candidate => candidate.id === selectProps.value || canReceiveVisits(candidate, date))
     .map(({ id, displayName }) => ({
       value: id,
       label: id === user.id ? t('common.selfName', { name: displayName }) : displayName,

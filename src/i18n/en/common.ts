@@ -26,7 +26,7 @@ export const common = {
   selfName: '{{name}} (you)',
   offlineTitle: 'Connection needed',
   errorTitle: 'Something went wrong',
-  staleData: 'This screen could not be refreshed and may be out of date.',
+  staleData: 'Some data could not be refreshed and may be out of date.',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

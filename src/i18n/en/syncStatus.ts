@@ -9,8 +9,8 @@ export const syncStatus = {
     error: 'Sync failed',
     savedOnServer: 'Your team has all your work.',
     savedOnDevice: 'Your work is saved on this device.',
-    retrying:
-      'The server did not answer properly. Your work is saved on this device, and will be sent again automatically.',
+    serverFailed: 'The server did not answer properly.',
+    retrying: 'Your work is saved on this device, and will be sent again automatically.',
     lastSynced: 'Last synced {{time}}.',
     neverSynced: 'The first sync has not finished.',
   },

@@ -28,7 +28,7 @@ export const common: typeof english = {
   selfName: '{{name}} (vous)',
   offlineTitle: 'Connexion nécessaire',
   errorTitle: 'Un problème est survenu',
-  staleData: 'Cet écran n’a pas pu être actualisé : il n’est peut-être plus à jour.',
+  staleData: 'Certaines données ne sont peut-être plus à jour.',
   discard: {
     title: 'Abandonner la saisie ?',
     message: 'Ce que vous avez saisi n’est pas enregistré.',

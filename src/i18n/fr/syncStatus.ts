@@ -11,8 +11,8 @@ export const syncStatus: typeof english = {
     error: 'Échec de la synchronisation',
     savedOnServer: 'L’équipe a reçu tout votre travail.',
     savedOnDevice: 'Votre travail est enregistré sur cet appareil.',
-    retrying:
-      'Le serveur n’a pas répondu correctement. Votre travail est enregistré sur cet appareil et sera renvoyé automatiquement.',
+    serverFailed: 'Le serveur n’a pas répondu correctement.',
+    retrying: 'Votre travail est enregistré sur cet appareil et sera renvoyé automatiquement.',
     lastSynced: 'Dernière synchro {{time}}.',
     neverSynced: 'La première synchronisation n’est pas terminée.',
   },

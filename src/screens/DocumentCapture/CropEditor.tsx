@@ -1,14 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Stage } from '../../components/media/Stage';
+import { ImageBackdrop } from '../../components/media/ImageBackdrop';
 import { type Size, useLayoutSize } from '../../components/useLayoutSize';
 import type { ImageFile, Rectangle } from '../../services/platform/imageProcessor';
 import { darkColors } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { type Corner, CORNERS, getCornerEdges, moveCorner } from './cropArea';
 
-/** Keeps the handles inside the stage and clear of the system's edge gestures. */
+/** Keeps the handles inside the backdrop and clear of the system's edge gestures. */
 const MARGIN = spacing.xxl;
 
 interface Props {
@@ -19,10 +19,10 @@ interface Props {
 }
 
 export function CropEditor({ image, area, onChange }: Props): ReactNode {
-  const [stage, onLayout] = useLayoutSize();
+  const [backdropSize, onLayout] = useLayoutSize();
   const scale = Math.min(
-    (stage.width - 2 * MARGIN) / image.width,
-    (stage.height - 2 * MARGIN) / image.height,
+    (backdropSize.width - 2 * MARGIN) / image.width,
+    (backdropSize.height - 2 * MARGIN) / image.height,
   );
   const width = image.width * scale;
   const height = image.height * scale;
@@ -33,7 +33,7 @@ export function CropEditor({ image, area, onChange }: Props): ReactNode {
     borderBottomWidth: (1 - area.bottom) * height,
   };
   return (
-    <Stage onLayout={onLayout} style={styles.stage}>
+    <ImageBackdrop onLayout={onLayout} style={styles.backdrop}>
       {scale > 0 && (
         // The padding is part of this view because Android delivers no touch outside a parent.
         <View style={styles.canvas}>
@@ -48,7 +48,7 @@ export function CropEditor({ image, area, onChange }: Props): ReactNode {
           ))}
         </View>
       )}
-    </Stage>
+    </ImageBackdrop>
   );
 }
 
@@ -82,7 +82,7 @@ function CornerHandle({ corner, area, width, height, onChange }: HandleProps): R
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  backdrop: { alignItems: 'center', justifyContent: 'center' },
   canvas: { padding: MARGIN },
   scrim: { borderColor: darkColors.scrim },
   frame: { borderColor: darkColors.primary, borderWidth: 2, flex: 1 },

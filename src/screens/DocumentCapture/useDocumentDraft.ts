@@ -47,7 +47,7 @@ export function useDocumentDraft(): DocumentDraft {
   const [selectedIndex, selectPage] = useState(0);
   const [step, setStep] = useState<CaptureStep>({ name: 'review' });
 
-  function putPages(index: number, newPages: readonly DraftPage[]): void {
+  function splicePages(index: number, newPages: readonly DraftPage[]): void {
     setPages([...pages.slice(0, index), ...newPages, ...pages.slice(index + 1)]);
     selectPage(index);
     setStep({ name: 'review' });
@@ -67,7 +67,7 @@ export function useDocumentDraft(): DocumentDraft {
       newPages.push({ image, source: image, area: WHOLE_IMAGE });
     }
     if (newPages.length > 0) {
-      putPages(index, newPages);
+      splicePages(index, newPages);
     }
     if (uris.length > capacity) {
       throw new AppError(
@@ -98,7 +98,7 @@ export function useDocumentDraft(): DocumentDraft {
     cropPage: (index, source, area) =>
       task.runTask(async () => {
         const uri = await imageProcessor.crop(source.uri, convertToPixels(area, source));
-        putPages(index, [{ image: await fitToUploadLimits(imageProcessor, uri), source, area }]);
+        splicePages(index, [{ image: await fitToUploadLimits(imageProcessor, uri), source, area }]);
       }),
     moveSelectedPage(offset) {
       const reordered = [...pages];
@@ -107,7 +107,7 @@ export function useDocumentDraft(): DocumentDraft {
       selectPage(selectedIndex + offset);
     },
     removeSelectedPage() {
-      putPages(selectedIndex, []);
+      splicePages(selectedIndex, []);
       selectPage(Math.max(selectedIndex - 1, 0));
     },
   };

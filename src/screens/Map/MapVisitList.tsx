@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../../components/common';
+import { DividedList } from '../../components/common';
 import type { NumberedVisit } from './mapStops';
 import { type MapVisitActions, MapVisitRow } from './MapVisitRow';
 
@@ -11,12 +11,11 @@ interface Props extends MapVisitActions {
 export function MapVisitList({ visits, ...actions }: Props): ReactNode {
   return (
     <View>
-      {visits.map((item, index) => (
-        <Fragment key={item.id}>
-          {index > 0 && <Divider />}
-          <MapVisitRow item={item} {...actions} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {visits.map(item => (
+          <MapVisitRow key={item.id} item={item} {...actions} />
+        ))}
+      </DividedList>
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Avatar,
-  Divider,
+  DividedList,
   ErrorState,
   ListRow,
   LoadingState,
@@ -28,7 +28,9 @@ export function PatientSearch({ text, onChangeText, onSelect }: Props): ReactNod
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const { height } = useWindowDimensions();
-  const { data: patients, error, refetch } = useSearchPatientsQuery(text);
+  const { data, error, refetch } = useSearchPatientsQuery(text);
+  // `data` keeps the previous text's results, which must not pass for those of a failed search.
+  const patients = error ? undefined : data;
 
   return (
     <>
@@ -40,18 +42,18 @@ export function PatientSearch({ text, onChangeText, onSelect }: Props): ReactNod
       />
       <View style={{ minHeight: height * RESULTS_HEIGHT_RATIO }}>
         {!patients && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
-        {patients?.map((patient, index) => (
-          <Fragment key={patient.id}>
-            {index > 0 && <Divider />}
+        <DividedList>
+          {patients?.map(patient => (
             <ListRow
+              key={patient.id}
               title={getPatientName(patient)}
               subtitle={`${formatAge(patient.birthDate)} · ${patient.address}`}
               leading={<Avatar name={getPatientName(patient)} size={36} />}
               trailing={null}
               onPress={() => onSelect(patient)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedList>
         {patients?.length === 0 && (
           <View style={styles.message}>
             <AppText variant="bodyStrong" isCentered>

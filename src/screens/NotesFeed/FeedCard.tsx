@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     marginTop: -spacing.md,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
   },
   name: { flex: 1 },
   tags: {

@@ -13,6 +13,7 @@ import {
   ButtonRow,
   Card,
   IconText,
+  Notice,
   StatusChip,
   Touchable,
 } from '../../components/common';
@@ -36,7 +37,7 @@ interface Props {
   onOpen(visitId: string): void;
   onAddNote(item: RoundItem): void;
   onLongPress?(): void;
-  /** Called with the card's view when a step has resized it or brought it up. */
+  /** Called with the card's view when the user's action has resized it or brought it up. */
   onStep(view: View): void;
 }
 
@@ -59,11 +60,13 @@ export const CurrentVisitCard = memo(function CurrentVisitCardContent({
   // The next visit's card comes up by itself, so only a start shows that it was looked at.
   useMarkNotesRead(isStarted ? item.nextVisitNotes : NO_NOTES);
 
+  // A step, or a note written during the visit, changes the card's height.
+  const ownNoteCount = item.nextVisitNotes.filter(note => note.visitId === item.id).length;
   useEffect(() => {
-    if (progress.isLocked && cardRef.current) {
+    if ((progress.isLocked || ownNoteCount > 0) && cardRef.current) {
       onStep(cardRef.current);
     }
-  }, [isStarted, onStep, progress.isLocked]);
+  }, [isStarted, onStep, ownNoteCount, progress.isLocked]);
 
   return (
     <Card
@@ -107,6 +110,7 @@ export const CurrentVisitCard = memo(function CurrentVisitCardContent({
       {item.nextVisitNotes.map(note => (
         <CardNote key={note.id} note={note} visitId={item.id} />
       ))}
+      {visit.comment ? <Notice title={t('visit.softwareComment')} message={visit.comment} /> : null}
       {isStarted && <CareChecklist item={item} isEditable />}
       {isStarted ? (
         <ButtonRow>

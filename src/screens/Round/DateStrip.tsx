@@ -1,7 +1,8 @@
+import { faExclamation } from '@fortawesome/free-solid-svg-icons/faExclamation';
 import { type ReactNode, type Ref, useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Touchable, useIsTwoPane } from '../../components/common';
+import { AppText, Icon, Touchable, useIsTwoPane } from '../../components/common';
 import { addCivilDays, type CivilDate } from '../../domain/civilDates';
 import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -105,10 +106,10 @@ function Day({ date, width, isSelected, missedCount, onPress }: DayProps): React
         </AppText>
       </View>
       {missedCount !== undefined && (
-        <View style={[styles.badge, { backgroundColor: colors.dangerFill }]}>
-          <AppText variant="captionStrong" color="danger" allowFontScaling={false}>
-            {missedCount}
-          </AppText>
+        <View
+          style={[styles.badge, { backgroundColor: colors.dangerFill, borderColor: colors.header }]}
+        >
+          <Icon icon={faExclamation} color="danger" size={9} />
         </View>
       )}
     </Touchable>
@@ -122,10 +123,13 @@ const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
     borderRadius: radii.pill,
+    borderWidth: 1,
     bottom: 0,
-    minWidth: 18,
+    height: 15,
+    justifyContent: 'center',
     position: 'absolute',
     right: 0,
+    width: 15,
   },
   tile: {
     alignItems: 'center',

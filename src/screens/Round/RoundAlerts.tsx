@@ -23,7 +23,7 @@ export function RoundAlerts({ unfinishedItems, onOpenVisit }: Props): ReactNode 
         <Notice
           tone={alerts.some(alert => alert.isDanger) ? 'danger' : 'warning'}
           message={
-            isExpanded ? t('round.alerts.count', { count: alerts.length }) : [...titles].join(' · ')
+            isExpanded ? t('round.alerts.count', { count: alerts.length }) : [...titles].join('\n')
           }
           action={{
             label: t(isExpanded ? 'round.alerts.hide' : 'round.alerts.show'),

@@ -23,12 +23,12 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
       {/* Keeps the band whole while iOS lets the list be pulled past its top. */}
       <View style={[styles.overscroll, { backgroundColor: colors.header }]} />
       <Card style={styles.card}>
-        <Figure count={doneCount} label={t('round.summary.done')} color="success" />
+        <SummaryCount count={doneCount} label={t('round.summary.done')} color="success" />
         {divider}
         {missedCount > 0 ? (
-          <Figure count={missedCount} label={t('round.summary.missed')} color="danger" />
+          <SummaryCount count={missedCount} label={t('round.summary.missed')} color="danger" />
         ) : (
-          <Figure
+          <SummaryCount
             count={statuses.filter(isOpenStatus).length}
             label={t('round.summary.toDo')}
             color="neutral"
@@ -36,7 +36,7 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
         )}
         {divider}
         <Touchable onPress={() => navigation.navigate('NotesFeed')} style={styles.link}>
-          <Figure
+          <SummaryCount
             count={round.unreadNoteCount}
             label={t('round.summary.newNotes')}
             color="instruction"
@@ -48,7 +48,7 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
   );
 }
 
-function Figure({
+function SummaryCount({
   count,
   label,
   color,
@@ -61,7 +61,7 @@ function Figure({
   isAccessible?: boolean;
 }): ReactNode {
   return (
-    <View accessible={isAccessible} style={styles.figure}>
+    <View accessible={isAccessible} style={styles.count}>
       <AppText variant="title" color={color}>
         {count}
       </AppText>
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   },
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
   link: { flex: 1, flexDirection: 'row' },
-  figure: { alignItems: 'center', flex: 1 },
+  count: { alignItems: 'center', flex: 1 },
 });

@@ -8,6 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, IconButton, IconText, Touchable } from '../../components/common';
 import { sizes, spacing } from '../../styles/tokens';
+import { useFontScale } from '../../styles/useFontScale';
+
+/** With less room than this beside them, the buttons wrap onto their own line. */
+const MIN_START_WIDTH = 140;
 
 interface Props {
   finishedCount: number;
@@ -21,6 +25,7 @@ interface Props {
 
 export function RoundToolbar(props: Props): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { finishedCount, isFinishedExpanded, canReorder, isReordering, onAddAppointment } = props;
   if (finishedCount === 0 && !canReorder && !onAddAppointment) {
     return null;
@@ -32,7 +37,7 @@ export function RoundToolbar(props: Props): ReactNode {
   };
   return (
     <View style={styles.toolbar}>
-      <View style={styles.start}>
+      <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>
         {isReordering && (
           <AppText variant="caption" color="textMuted" style={styles.hint}>
             {t('round.reorder.hint')}
@@ -72,11 +77,13 @@ const styles = StyleSheet.create({
   // The touch targets already leave space above and below the text.
   toolbar: {
     alignItems: 'center',
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     marginVertical: -spacing.sm,
   },
-  start: { flex: 1, paddingLeft: spacing.xs },
+  start: { flexGrow: 1, paddingLeft: spacing.xs },
   hint: { paddingVertical: spacing.sm },
   toggle: { justifyContent: 'center', minHeight: sizes.touchTarget },
 });

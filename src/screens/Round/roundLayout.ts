@@ -23,6 +23,7 @@ function getPeriod(item: RoundItem): DayPeriod {
 /**
  * Returns the period that the nurse is working on. It follows her progress instead of the clock:
  * a late morning stays on screen, and a skipped morning visit does not hide a started evening.
+ * A past day opens on its first missed visit.
  */
 export function getCurrentPeriod(items: readonly RoundItem[]): DayPeriod {
   const eveningItems = items.filter(item => getPeriod(item) === 'evening');
@@ -32,6 +33,7 @@ export function getCurrentPeriod(items: readonly RoundItem[]): DayPeriod {
     items.find(item => item.displayedStatus === 'inProgress') ??
     (hasEveningStarted ? eveningItems.find(isPlanned) : undefined) ??
     items.find(isPlanned) ??
+    items.find(item => item.displayedStatus === 'missed') ??
     items[0];
   return currentItem ? getPeriod(currentItem) : 'morning';
 }

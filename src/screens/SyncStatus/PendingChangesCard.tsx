@@ -1,7 +1,8 @@
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, ListRow } from '../../components/common';
+import { Button, Card, DividedList, ListRow } from '../../components/common';
 import { UploadRow } from '../../components/media/UploadRow';
+import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Upload } from '../../store/queries/mediaQueries';
 import type { QueueItem } from '../../store/queries/syncQueries';
@@ -21,25 +22,25 @@ export function PendingChangesCard({ items, uploads }: Props): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <Card isList>
-      {items.slice(0, visibleCount).map((item, index) => (
-        <Fragment key={item.id}>
-          {index > 0 && <Divider />}
-          <ListRow {...describeChange(item)} subtitle={formatRecentTime(item.queuedAt)} />
-        </Fragment>
-      ))}
-      {items.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('syncStatus.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-      {uploads.map((upload, index) => (
-        <Fragment key={upload.id}>
-          {index + items.length > 0 && <Divider />}
-          <UploadRow upload={upload} />
-        </Fragment>
-      ))}
+      <DividedList>
+        {items.slice(0, visibleCount).map(item => (
+          <ListRow
+            key={item.id}
+            {...describeChange(item)}
+            subtitle={capitalize(formatRecentTime(item.queuedAt))}
+          />
+        ))}
+        {items.length > visibleCount && (
+          <Button
+            variant="text"
+            label={t('syncStatus.showMore')}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+        {uploads.map(upload => (
+          <UploadRow key={upload.id} upload={upload} />
+        ))}
+      </DividedList>
     </Card>
   );
 }

@@ -34,10 +34,13 @@ export function SyncStateCard({ state }: { state: SyncState }): ReactNode {
   const { icon, tone } = APPEARANCES[type];
 
   function getExplanation(): string {
+    if (type === 'error' && errorCode === 'storage_full') {
+      return getErrorMessage(errorCode);
+    }
     if (type === 'error') {
-      return errorCode === 'storage_full'
-        ? getErrorMessage(errorCode)
-        : t('syncStatus.state.retrying');
+      // An unexpected error arose on the device.
+      const cause = errorCode === 'unexpected' ? '' : `${t('syncStatus.state.serverFailed')} `;
+      return cause + t('syncStatus.state.retrying');
     }
     return type === 'synced' && reviewCount === 0
       ? t('syncStatus.state.savedOnServer')

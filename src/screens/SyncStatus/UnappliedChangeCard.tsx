@@ -12,6 +12,7 @@ import {
   useToast,
 } from '../../components/common';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { capitalize } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { discardChange, resendChange } from '../../services/actions/syncReviewActions';
 import type { QueueItem } from '../../store/queries/syncQueries';
@@ -39,7 +40,10 @@ export function UnappliedChangeCard({ item, dependants = [] }: Props): ReactNode
   const changeId = item.id;
 
   return (
-    <ReviewCard title={describeChange(item).title} subtitle={formatRecentTime(item.queuedAt)}>
+    <ReviewCard
+      title={describeChange(item).title}
+      subtitle={capitalize(formatRecentTime(item.queuedAt))}
+    >
       {isRefused ? (
         <Notice
           tone="danger"

@@ -34,9 +34,15 @@ const CORRECTABLE_FIELDS = [
 
 export type CorrectableField = (typeof CORRECTABLE_FIELDS)[number];
 
-export function getCorrectableFields({ type, changedFields }: QueueItem): CorrectableField[] {
+export function getCorrectableFields({
+  type,
+  entity,
+  changedFields,
+}: QueueItem): CorrectableField[] {
+  // Only the practice software writes a visit's comment.
+  const isWritable = (name: CorrectableField): boolean => entity !== 'visit' || name !== 'comment';
   return CORRECTABLE_TYPES.includes(type)
-    ? CORRECTABLE_FIELDS.filter(name => name in changedFields)
+    ? CORRECTABLE_FIELDS.filter(name => name in changedFields && isWritable(name))
     : [];
 }
 

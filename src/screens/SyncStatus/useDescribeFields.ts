@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatDecimal } from '../../components/measurements/measurementFormats';
 import type { Fields } from '../../domain/changes';
 import { addCivilDays } from '../../domain/civilDates';
 import type { CareItem, Patient, VisitStatus } from '../../domain/entities';
@@ -59,7 +60,10 @@ export function useDescribeFields(): (fields: Fields) => FieldDescription[] {
       case 'lat':
         return `${Number(value).toFixed(5)}, ${Number(fields.lng).toFixed(5)}`;
       case 'value':
-        return `${[value, fields.secondaryValue ?? []].flat().join('/')} ${fields.unit ?? ''}`.trim();
+        return `${[value, fields.secondaryValue ?? []]
+          .flat()
+          .map(item => formatDecimal(Number(item)))
+          .join('/')} ${fields.unit ?? ''}`.trim();
       case 'weekdays':
         return (value as number[])
           .map(weekday => formatDate(addCivilDays(REFERENCE_SUNDAY, weekday), 'weekday'))

@@ -1,9 +1,9 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHeader,
   Card,
-  Divider,
+  DividedList,
   ErrorState,
   LoadingState,
   Screen,
@@ -19,12 +19,11 @@ export function VisitAuditTrailScreen({ route }: RootScreenProps<'VisitAuditTrai
     <Screen header={<BackHeader title={t('auditTrail.title')} />}>
       {entries && (
         <Card isList>
-          {entries.map((entry, index) => (
-            <Fragment key={entry.rev}>
-              {index > 0 && <Divider />}
-              <AuditEntryRow entry={entry} />
-            </Fragment>
-          ))}
+          <DividedList>
+            {entries.map(entry => (
+              <AuditEntryRow key={entry.rev} entry={entry} />
+            ))}
+          </DividedList>
         </Card>
       )}
       {!entries && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}

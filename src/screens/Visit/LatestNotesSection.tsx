@@ -2,25 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card } from '../../components/common';
-import { HighlightedNote } from '../../components/notes/HighlightedNote';
 import { NoteItem } from '../../components/notes/NoteItem';
 import { useMarkNotesRead } from '../../components/notes/useMarkNotesRead';
-import { isOpenStatus } from '../../domain/visitStatus';
 import type { SectionProps } from './sectionProps';
-
-export function HighlightedNotesSection({ detail }: SectionProps): ReactNode {
-  useMarkNotesRead(detail.nextVisitNotes);
-  return detail.nextVisitNotes.map(note => (
-    <HighlightedNote
-      key={note.id}
-      note={note}
-      isForThisVisit={
-        note.acknowledgedByVisitId === detail.id ||
-        (isOpenStatus(detail.displayedStatus) && note.visitId !== detail.id)
-      }
-    />
-  ));
-}
 
 export function LatestNotesSection({ detail }: SectionProps): ReactNode {
   const { t } = useTranslation();
