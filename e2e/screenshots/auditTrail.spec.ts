@@ -1,7 +1,10 @@
 import { goOffline } from '../support/device';
 import { expect } from '../support/fixtures';
 import { createPatient, createVisits, pushChanges } from '../support/practice';
+import { pressButton } from '../support/pressButton';
+import { holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
+import { chooseMenuAction, openVisit } from './steps';
 
 test('visit history', async ({ practice, openScreen, capture, strings }) => {
   const [nurse] = practice.practitioners;
@@ -15,22 +18,19 @@ test('visit history', async ({ practice, openScreen, capture, strings }) => {
     { entity: 'visit', entityId: visitId!, op: 'update', changedFields },
   ]);
   const page = await openScreen(nurse);
-  await page
-    .getByRole('button', { name: /Odette Marchand/ })
-    .first()
-    .click();
-  await page.getByRole('button', { name: strings.visit.actions.startVisit }).click();
+  const openHistory = () => chooseMenuAction(page, strings, strings.auditTrail.title);
+  await openVisit(page, 'Odette Marchand');
+  await pressButton(page, strings.visit.actions.startVisit);
 
-  async function openHistory(): Promise<void> {
-    await page.getByRole('button', { name: strings.common.moreActions }).click();
-    await page.getByRole('button', { name: strings.auditTrail.title }).click();
-  }
-
+  const restoreRequests = await holdRequests(page, '/visits');
   await openHistory();
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'visit-history-loading');
+  await restoreRequests();
   await expect(page.getByText(strings.auditTrail.status.inProgress, { exact: true })).toBeVisible();
   await capture(page, 'visit-history');
 
-  await page.getByRole('button', { name: strings.common.back }).last().click();
+  await pressButton(page, strings.common.back);
   await goOffline(page);
   await openHistory();
   await expect(page.getByText(strings.errors.network_error)).toBeVisible();

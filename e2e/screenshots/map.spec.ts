@@ -1,6 +1,8 @@
-import { restartApp, setSimulation } from '../support/device';
+import { addCivilDays } from '../../src/domain/civilDates';
+import { goOffline, restartApp, setSimulation } from '../support/device';
 import { createPatient, createVisits } from '../support/practice';
 import { test } from '../support/screenshots';
+import { captureReadStates, chooseDate } from './steps';
 
 test('map', async ({ seededPractice, openScreen, capture, strings, screenSize }) => {
   const { common, map } = strings;
@@ -49,9 +51,19 @@ test('map', async ({ seededPractice, openScreen, capture, strings, screenSize })
   await capture(page, 'map-set-pin-without-map');
 });
 
-test('empty map', async ({ practice, openScreen, capture, strings }) => {
+test('map without visits', async ({ practice, openScreen, capture, strings }) => {
   const page = await openScreen(practice.coordinator);
   await page.getByRole('tab', { name: strings.common.tabs.map }).click();
   await page.getByText(strings.map.emptyMessage).waitFor();
   await capture(page, 'map-empty');
+
+  await goOffline(page);
+  await captureReadStates(page, 'map', {
+    strings,
+    capture,
+    open: () => chooseDate(page, strings, addCivilDays(practice.today, 1)),
+  });
+  await chooseDate(page, strings, addCivilDays(practice.today, -100));
+  await page.getByText(strings.round.unavailable.title).waitFor();
+  await capture(page, 'map-not-on-device');
 });

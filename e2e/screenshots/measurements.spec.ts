@@ -1,5 +1,7 @@
 import { createPatient, createRecords, createVisits } from '../support/practice';
+import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
+import { openVisit } from './steps';
 
 const HALF_DAY_MS = 43_200_000;
 const GLUCOSE_VALUES = [1.42, 1.18, 1.65, 1.09, 1.88, 1.21, 1.54, 0.94, 2.1, 1.32, 1.47, 1.12];
@@ -35,10 +37,7 @@ test('measurements', async ({ practice, openScreen, capture, strings }) => {
     }
   }
 
-  await page
-    .getByRole('button', { name: /Odette Marchand/ })
-    .first()
-    .click();
+  await openVisit(page, 'Odette Marchand');
   await pressButtons(measurements.types.bloodGlucose, '1', measurements.separatorKey, '2', '5');
   await capture(page, 'measurement-keypad');
 
@@ -77,4 +76,28 @@ test('measurements', async ({ practice, openScreen, capture, strings }) => {
 
   await page.getByRole('button', { name: map.card.movePin }).scrollIntoViewIfNeeded();
   await capture(page, 'patient-pin');
+});
+
+test('measurement history after its only value is deleted', async ({
+  practice,
+  openScreen,
+  capture,
+  strings,
+}) => {
+  const { common, measurements } = strings;
+  const patientId = await createPatient(practice);
+  await createVisits(practice, [{ patientId }]);
+  await createRecords(practice.coordinator, 'measurement', [
+    { patientId, measuredAt: new Date().toISOString(), type: 'weight', unit: 'kg', value: 62 },
+  ]);
+  const page = await openScreen(practice.coordinator);
+  await openVisit(page, 'Odette Marchand');
+  await pressButton(page, measurements.history);
+  await capture(page, 'measurement-history-one-value');
+
+  await pressButton(page, new RegExp(`^${common.delete} `));
+  await capture(page, 'measurement-delete');
+  await pressButton(page, common.delete);
+  await page.getByText(measurements.emptyTitle).waitFor();
+  await capture(page, 'measurement-history-empty');
 });

@@ -1,31 +1,24 @@
-import type { Page } from '@playwright/test';
+import { addCivilDays } from '../../src/domain/civilDates';
 import { goOffline, restartApp, setSimulation } from '../support/device';
 import { createPatient, createVisits } from '../support/practice';
 import { pressButton } from '../support/pressButton';
+import { failRequests, holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
-
-const startsWith = (text: string) => new RegExp(`^${text}`);
+import { chooseDate, dismissToast, openVisit, startsWith } from './steps';
 
 test.beforeEach(async ({ practice }) => {
-  await createVisits(practice, [{ patientId: await createPatient(practice) }]);
+  const patientId = await createPatient(practice);
+  const { practitionerId } = practice.practitioners[0];
+  await createVisits(practice, [
+    { patientId, careItems: ['Pansement'] },
+    { patientId, practitionerId, date: addCivilDays(practice.today, -1) },
+  ]);
 });
-
-function openVisit(page: Page) {
-  return page
-    .getByRole('button', { name: /Odette Marchand/ })
-    .first()
-    .click();
-}
-
-async function waitForToast(page: Page, message: string) {
-  await page.getByText(message).waitFor();
-  await page.getByText(message).waitFor({ state: 'hidden', timeout: 20_000 });
-}
 
 test('Document Capture and viewer', async ({ practice, openScreen, capture, strings }) => {
   const { media, common } = strings;
   const page = await openScreen(practice.coordinator);
-  await openVisit(page);
+  await openVisit(page, 'Odette Marchand');
   await pressButton(page, startsWith(media.tiles.scanLabel));
   await page.getByText(media.scan.legibilityHint).waitFor();
   await setSimulation(page, 'noScanner', true);
@@ -45,7 +38,7 @@ test('Document Capture and viewer', async ({ practice, openScreen, capture, stri
   await capture(page, 'scan-storage-full');
   await setSimulation(page, 'storageFull', false);
   await pressButton(page, saveLabel);
-  await waitForToast(page, media.scan.saved);
+  await dismissToast(page, media.scan.saved);
 
   await pressButton(page, startsWith(media.documentTypes.prescription));
   await capture(page, 'document-viewer');
@@ -62,21 +55,22 @@ test('Document Capture and viewer', async ({ practice, openScreen, capture, stri
 test('Medical Photo and viewers', async ({ practice, openScreen, capture, strings }) => {
   const { media, common } = strings;
   const page = await openScreen(practice.coordinator);
-  await openVisit(page);
+  await openVisit(page, 'Odette Marchand');
   await pressButton(page, startsWith(media.tiles.photoLabel));
   await pressButton(page, media.camera.takePicture);
   await page.getByRole('radio', { name: media.bodySites.leftLeg }).click();
   await capture(page, 'photo-form');
   await page.getByRole('textbox', { name: media.photo.comment }).fill('4 × 3 cm, exsudat modéré.');
   await pressButton(page, common.save);
-  await waitForToast(page, media.photo.saved);
+  await dismissToast(page, media.photo.saved);
 
   await pressButton(page, startsWith(media.tiles.photoLabel));
   await capture(page, 'photo-camera');
   await pressButton(page, media.camera.takePicture);
   await page.getByRole('textbox', { name: media.photo.comment }).fill('3 × 2 cm, bourgeonnante.');
+  await capture(page, 'photo-form-follow-up');
   await pressButton(page, common.save);
-  await waitForToast(page, media.photo.saved);
+  await dismissToast(page, media.photo.saved);
 
   const thumbnail = page.getByRole('button', { name: startsWith(media.bodySites.leftLeg) }).first();
   await thumbnail.scrollIntoViewIfNeeded();
@@ -86,12 +80,31 @@ test('Medical Photo and viewers', async ({ practice, openScreen, capture, string
   await pressButton(page, media.viewer.compare);
   await pressButton(page, media.viewer.toggleZoom);
   await capture(page, 'photo-comparison');
+
+  // Léa has no coming visit to this patient, so her device holds no image, as after the 7 days.
+  const colleaguePage = await openScreen(practice.practitioners[0]);
+  await holdRequests(colleaguePage, '/media');
+  await chooseDate(colleaguePage, strings, addCivilDays(practice.today, -1));
+  await openVisit(colleaguePage, 'Odette Marchand');
+  await pressButton(colleaguePage, startsWith(media.bodySites.leftLeg));
+  await colleaguePage.getByRole('progressbar').waitFor();
+  await capture(colleaguePage, 'photo-viewer-loading');
+
+  await failRequests(colleaguePage, '/media');
+  await pressButton(colleaguePage, media.viewer.newerPhoto);
+  await colleaguePage.getByText(common.errorTitle).waitFor();
+  await capture(colleaguePage, 'photo-viewer-error');
+
+  await goOffline(colleaguePage);
+  await pressButton(colleaguePage, common.retry);
+  await colleaguePage.getByText(media.viewer.offlineTitle).waitFor();
+  await capture(colleaguePage, 'photo-viewer-expired-offline');
 });
 
 test('Camera denied and empty scan', async ({ practice, openScreen, capture, strings }) => {
   const { media, common } = strings;
   const page = await openScreen(practice.coordinator);
-  await openVisit(page);
+  await openVisit(page, 'Odette Marchand');
   await pressButton(page, startsWith(media.tiles.scanLabel));
   await pressButton(page, media.scan.remove);
   await pressButton(page, media.scan.confirmRemoval);
@@ -100,7 +113,12 @@ test('Camera denied and empty scan', async ({ practice, openScreen, capture, str
 
   await setSimulation(page, 'cameraDenied', true);
   await pressButton(page, startsWith(media.tiles.photoLabel));
+  await page.getByText(media.camera.deniedTitle).waitFor();
   await capture(page, 'photo-camera-denied');
+  await pressButton(page, common.back);
+  await pressButton(page, startsWith(media.tiles.scanLabel));
+  await page.getByText(media.camera.deniedTitle).waitFor();
+  await capture(page, 'scan-camera-denied');
 });
 
 test('Uploads in Sync Status', async ({ practice, openScreen, capture, strings }) => {
@@ -109,12 +127,12 @@ test('Uploads in Sync Status', async ({ practice, openScreen, capture, strings }
   let uploadCount = 0;
   // The second page stays in flight.
   await page.route('**/api/media', route => uploadCount++ === 0 && route.continue());
-  await openVisit(page);
+  await openVisit(page, 'Odette Marchand');
   await pressButton(page, startsWith(media.tiles.scanLabel));
   await pressButton(page, media.scan.addPage);
   await pressButton(page, media.scan.accept);
   await pressButton(page, media.scan.save_other.replace('{{count}}', '2'));
-  await waitForToast(page, media.scan.saved);
+  await dismissToast(page, media.scan.saved);
   await restartApp(page);
 
   await pressButton(page, startsWith(strings.syncPill.pending_one.replace('{{count}}', '1')));

@@ -2,6 +2,7 @@ import { expect } from '../support/fixtures';
 import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
+import { captureReadStates } from './steps';
 
 test('new appointment', async ({ seededPractice, openScreen, capture, strings }) => {
   const { newAppointment, patientForm } = strings;
@@ -14,11 +15,17 @@ test('new appointment', async ({ seededPractice, openScreen, capture, strings })
   await expect(page.getByText(strings.errors.time_out_of_range)).toBeVisible();
   await capture(page, 'new-appointment-errors');
 
-  await pressButton(page, patientField);
+  await captureReadStates(page, 'new-appointment-patient-search', {
+    strings,
+    capture,
+    open: () => pressButton(page, patientField),
+  });
   await expect(page.getByRole('dialog').getByText('Odette Marchand')).toBeAttached();
   await capture(page, 'new-appointment-patient-search');
 
   await page.getByRole('searchbox').fill('hoarau');
+  await page.getByText(patientForm.createHint).waitFor();
+  await capture(page, 'new-appointment-no-match');
   await pressButton(page, patientForm.newPatient);
   await page.getByLabel(patientForm.firstName, { exact: true }).fill('Marie');
   await page.getByLabel(patientForm.birthDate).fill('09031942');
@@ -35,4 +42,19 @@ test('new appointment', async ({ seededPractice, openScreen, capture, strings })
   await page.getByRole('checkbox').first().click();
   await page.getByRole('button', { name: patientField }).scrollIntoViewIfNeeded();
   await capture(page, 'new-appointment');
+
+  await page.getByRole('textbox', { name: newAppointment.note }).scrollIntoViewIfNeeded();
+  await capture(page, 'new-appointment-care');
+});
+
+test('new appointment without the planning right', async ({
+  practice,
+  openScreen,
+  capture,
+  strings,
+}) => {
+  const page = await openScreen(practice.practitioners[0]);
+  await pressButton(page, strings.round.newAppointment);
+  await page.getByText(strings.newAppointment.ownRoundOnly).waitFor();
+  await capture(page, 'new-appointment-own-round');
 });

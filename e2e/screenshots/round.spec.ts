@@ -1,20 +1,15 @@
-import type { Page } from '@playwright/test';
-import { addCivilDays } from '../../src/domain/civilDates';
+import { addCivilDays, DAY_MS } from '../../src/domain/civilDates';
 import { goOffline, signIn } from '../support/device';
-import { createPatient, createRecords, createVisits } from '../support/practice';
+import { createPatient, createRecords, createVisits, pushChanges } from '../support/practice';
 import { pressButton } from '../support/pressButton';
+import { failRequests, holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
-
-async function chooseDate(page: Page, labels: { chooseDate: string; done: string }, date: string) {
-  await pressButton(page, labels.chooseDate);
-  await page.getByTestId('date-time-picker').fill(date);
-  await pressButton(page, labels.done);
-}
+import { captureReadStates, chooseDate, dismissToast, startsWith } from './steps';
 
 test('My Round', async ({ seededPractice, openScreen, capture, strings }) => {
   const { common, round, visit } = strings;
-  const dateLabels = { chooseDate: round.chooseDate, done: common.done };
-  const page = await openScreen(seededPractice.coordinator);
+  const { coordinator, today } = seededPractice;
+  const page = await openScreen(coordinator);
   await capture(page, 'round');
 
   await pressButton(page, round.reorder.start);
@@ -23,48 +18,80 @@ test('My Round', async ({ seededPractice, openScreen, capture, strings }) => {
 
   await goOffline(page);
   await pressButton(page, visit.actions.start);
-  await page.getByRole('checkbox').first().waitFor();
+  await page
+    .getByRole('button', { name: visit.actions.complete, exact: true, disabled: false })
+    .waitFor();
   await capture(page, 'round-started-offline');
 
-  await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, 1));
+  await pressButton(page, round.chooseDate);
+  await capture(page, 'round-date-picker');
+  await pressButton(page, common.close);
+
+  await captureReadStates(page, 'round', {
+    strings,
+    capture,
+    open: () => chooseDate(page, strings, addCivilDays(today, 1)),
+  });
   await capture(page, 'round-other-day');
-  await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, 60));
+  await chooseDate(page, strings, addCivilDays(today, 100));
+  await page.getByText(round.empty.title).waitFor();
   await capture(page, 'round-empty');
-  await chooseDate(page, dateLabels, addCivilDays(seededPractice.today, -100));
+  await chooseDate(page, strings, addCivilDays(today, -100));
   await page.getByText(round.unavailable.title).waitFor();
   await capture(page, 'round-not-on-device');
 });
 
-test('My Round before and during a server failure', async ({
-  practice,
-  openScreen,
-  capture,
-  strings,
-}) => {
+test('My Round with failures and alerts', async ({ practice, openScreen, capture, strings }) => {
   const { round, syncPill, visit } = strings;
-  await createVisits(practice, [{ patientId: await createPatient(practice), time: '08:15' }]);
+  const [nurse] = practice.practitioners;
+  const { coordinator, today } = practice;
+  const fields = { patientId: await createPatient(practice), practitionerId: nurse.practitionerId };
+  const yesterday = addCivilDays(today, -1);
+  const [visitId, unfinishedVisitId] = await createVisits(practice, [
+    { ...fields, time: '08:15' },
+    { ...fields, date: yesterday },
+    { ...fields, date: yesterday, time: '18:00' },
+  ]);
   const page = await openScreen();
-  // A route without an answer keeps its request pending.
-  await page.route(/\/sync\?/, () => {});
-  await signIn(page, practice.coordinator);
+  const restorePull = await holdRequests(page, '/sync');
+  await signIn(page, nurse);
   await page.getByText(round.firstSync).waitFor();
   await capture(page, 'round-first-sync');
 
-  await page.unroute(/\/sync\?/);
-  await page.route(/\/sync\/changes/, route => route.fulfill({ status: 503 }));
-  await page.reload();
-  await pressButton(page, visit.actions.start);
-  await page.getByRole('button', { name: new RegExp(`^${syncPill.error}`) }).waitFor();
-  await capture(page, 'round-sync-error');
+  await restorePull();
+  await page.getByTestId('current-visit').waitFor();
+  const start = {
+    status: 'inProgress',
+    startedAt: new Date(Date.now() - DAY_MS).toISOString(),
+  } as const;
+  await pushChanges(nurse, [
+    { entity: 'visit', entityId: unfinishedVisitId!, op: 'update', changedFields: start },
+  ]);
+  await pushChanges(coordinator, [
+    {
+      entity: 'visit',
+      entityId: visitId!,
+      op: 'update',
+      changedFields: { date: today, time: '08:45' },
+    },
+  ]);
+  await page.getByText(round.changes.title).waitFor();
+  await page.getByText(round.alerts.unfinishedTitle).waitFor();
+  await capture(page, 'round-alerts');
+  await pressButton(page, round.alerts.show);
+  await capture(page, 'round-alerts-expanded');
+  await pressButton(page, round.changes.acknowledge);
 
-  await page.route(/\/visits\b.*\?/, () => {});
-  await chooseDate(
-    page,
-    { chooseDate: round.chooseDate, done: strings.common.done },
-    addCivilDays(practice.today, -100),
-  );
-  await page.getByRole('progressbar').waitFor();
-  await capture(page, 'round-loading');
+  await failRequests(page, '/sync/changes');
+  await pressButton(page, visit.actions.start);
+  await page.getByRole('button', { name: startsWith(syncPill.error) }).waitFor();
+  await pressButton(page, visit.actions.complete);
+  await dismissToast(page, /Odette Marchand/);
+  await capture(page, 'round-finished-sync-error');
+
+  await pressButton(page, new RegExp(round.missedVisits_one.replace('{{count}}', '1')));
+  await page.getByText(round.summary.missed, { exact: true }).first().waitFor();
+  await capture(page, 'round-past-day');
 });
 
 test('My Round with long text', async ({ practice, openScreen, capture, strings }) => {
@@ -102,102 +129,4 @@ test('My Round with long text', async ({ practice, openScreen, capture, strings 
     .click();
   await page.getByRole('checkbox').first().waitFor();
   await capture(page, 'round-long-text-started');
-});
-
-test('Visit Detail', async ({ practice, openScreen, capture, strings, screenSize }) => {
-  const { common, round, visit } = strings;
-  const patientId = await createPatient(practice, {
-    firstName: 'Marie-Bernadette',
-    lastName: 'de La Villemarqué',
-    phone: '+33261910001',
-    accessInfo: 'Code 2580B, 2e étage',
-    alerts: 'Allergique à l’iode',
-  });
-  const otherPatientId = await createPatient(practice, { firstName: 'Marcel', lastName: 'Roux' });
-  const careItems = ['Glycémie capillaire', 'Injection d’insuline'];
-  const carePlanItemIds = await createRecords(
-    practice.coordinator,
-    'carePlanItem',
-    careItems.map(label => ({
-      patientId,
-      label,
-      actCode: 'AMI 1',
-      instructions: 'Avant le repas, selon le protocole.',
-      startDate: practice.today,
-    })),
-  );
-  await createVisits(practice, [
-    { patientId, time: '08:15', careItems, carePlanItemIds, origin: 'unplanned' },
-    { patientId: otherPatientId, time: '09:15', durationMin: 30 },
-    { patientId: otherPatientId, date: addCivilDays(practice.today, -1) },
-  ]);
-  const createdAt = new Date().toISOString();
-  await createRecords(practice.practitioners[0], 'note', [
-    { patientId, createdAt, text: 'A bien mangé. Sa fille passe vendredi.' },
-    {
-      patientId,
-      createdAt,
-      text: 'Pas d’insuline sous 0,90 g/L : appeler le Dr Morel.',
-      forNextVisit: true,
-    },
-  ]);
-  const page = await openScreen(practice.coordinator);
-
-  async function openMenuAction(label: string) {
-    await pressButton(page, common.moreActions);
-    await pressButton(page, label);
-  }
-
-  await pressButton(page, /Marie-Bernadette/);
-  await capture(page, 'visit-planned');
-  await pressButton(page, common.moreActions);
-  await capture(page, 'visit-menu');
-  await pressButton(page, visit.actions.changeTime);
-  for (const [time, name] of [
-    ['03:30', 'visit-time-error'],
-    ['09:20', 'visit-time-overlap'],
-  ] as const) {
-    await pressButton(page, new RegExp(`^${visit.schedule.time}, `));
-    await page.getByTestId('date-time-picker').fill(time);
-    await pressButton(page, common.done);
-    await capture(page, name);
-  }
-  await pressButton(page, common.close);
-
-  await openMenuAction(visit.actions.changePractitioner);
-  await page.getByRole('radio', { name: 'Léa Martin' }).click();
-  await capture(page, 'visit-change-practitioner');
-  await pressButton(page, common.close);
-
-  await openMenuAction(visit.actions.cancel);
-  await page.getByRole('radio', { name: visit.cancellation.reasons.absent }).click();
-  await capture(page, 'visit-cancel');
-  await pressButton(page, common.close);
-
-  await pressButton(page, new RegExp(`^${visit.actions.addNote}`));
-  await page.getByRole('textbox', { name: visit.notes.label }).fill('Glycémie à 1,12 g/L.');
-  await capture(page, 'visit-add-note');
-  await pressButton(page, common.close);
-  await capture(page, 'visit-discard-note');
-  await pressButton(page, common.discard.cancel);
-  await pressButton(page, visit.notes.save);
-
-  await pressButton(page, visit.actions.startVisit);
-  await page.getByRole('checkbox', { name: careItems[1] }).last().click();
-  await capture(page, 'visit-in-progress');
-  await pressButton(page, visit.actions.completeVisit);
-  await capture(page, 'visit-done');
-
-  if (screenSize !== 'tablet') {
-    await pressButton(page, common.back);
-  }
-  await chooseDate(
-    page,
-    { chooseDate: round.chooseDate, done: common.done },
-    addCivilDays(practice.today, -1),
-  );
-  await pressButton(page, /Marcel Roux/);
-  await capture(page, 'visit-missed');
-  await pressButton(page, visit.actions.recordLateEntry);
-  await capture(page, 'visit-late-entry');
 });

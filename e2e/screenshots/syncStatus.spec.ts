@@ -4,7 +4,9 @@ import { expect } from '../support/fixtures';
 import { pickDateTime } from '../support/pickDateTime';
 import { createPatient, createVisits, pushChanges, queryServer } from '../support/practice';
 import { pressButton } from '../support/pressButton';
+import { failRequests } from '../support/requests';
 import { test } from '../support/screenshots';
+import { captureReadStates, closeVisit, dismissToast } from './steps';
 
 function scrollToText(page: Page, text: string): Promise<void> {
   return page
@@ -27,9 +29,20 @@ test('sync status', async ({ practice, openScreen, capture, strings }) => {
     `^(${strings.syncPill.synced}|${strings.syncPill.offline.split(' ')[0]})`,
   );
 
-  await pressButton(page, syncPill);
-  await expect(page.getByText(syncStatus.empty.title)).toBeVisible();
+  await captureReadStates(page, 'sync-status', {
+    strings,
+    capture,
+    open: () => pressButton(page, syncPill),
+  });
+  await pressButton(page, syncStatus.syncNow);
+  await expect(page.getByText(syncStatus.state.savedOnServer)).toBeVisible();
   await capture(page, 'sync-status-synced');
+
+  const restoreRequests = await failRequests(page, '/sync');
+  await pressButton(page, syncStatus.syncNow);
+  await page.getByText(syncStatus.state.error).waitFor();
+  await capture(page, 'sync-status-server-error');
+  await restoreRequests();
 
   await goOffline(page);
   await pressButton(page, common.back);
@@ -46,7 +59,7 @@ test('sync status', async ({ practice, openScreen, capture, strings }) => {
   await pressButton(page, /^Odette Marchand/);
   await pressButton(page, new RegExp(`^${newAppointment.practitioner}, `));
   await page.getByRole('radio', { name: 'Karim Diallo' }).click();
-  await page.getByRole('textbox', { name: newAppointment.note }).fill('Bring the staple remover.');
+  await page.getByRole('textbox', { name: newAppointment.note }).fill('Apporter l’ôte-agrafes.');
   await pressButton(page, newAppointment.submit);
   await page
     .getByTestId('current-visit')
@@ -56,10 +69,8 @@ test('sync status', async ({ practice, openScreen, capture, strings }) => {
   await pressButton(page, visit.actions.changeTime);
   await pickDateTime(page, visit.schedule.time, '10:30');
   await pressButton(page, common.save);
-  // On a tablet the visit is beside the round, and has no Back button.
-  if (!(await page.getByRole('button', { name: syncPill }).isVisible())) {
-    await pressButton(page, common.back);
-  }
+  await dismissToast(page, /10:30/);
+  await closeVisit(page, strings);
   await pressButton(page, syncPill);
   await capture(page, 'sync-status-offline');
 
@@ -91,7 +102,7 @@ test('sync status', async ({ practice, openScreen, capture, strings }) => {
   await expect(page.getByRole('status')).toBeHidden({ timeout: 15_000 });
   await capture(page, 'sync-status-double-care');
 
-  await scrollToText(page, 'Bring the staple remover.');
+  await scrollToText(page, 'Apporter l’ôte-agrafes.');
   await capture(page, 'sync-status-refused');
 
   await scrollToText(page, syncStatus.conflict.useMyTime);

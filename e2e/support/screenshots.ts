@@ -87,5 +87,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
         }
       }
       await page.emulateMedia({ colorScheme: 'light' });
+      // A component that renders before the change is delivered would keep the dark theme.
+      await waitForStableLayout(page);
     }),
 });

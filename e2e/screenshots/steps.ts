@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+import type * as en from '../../src/i18n/en';
+import { setSimulation } from '../support/device';
+import { pressButton } from '../support/pressButton';
+
+type Strings = typeof en;
+
+export function startsWith(text: string): RegExp {
+  return new RegExp(`^${text}`);
+}
+
+export async function chooseDate(page: Page, strings: Strings, date: string): Promise<void> {
+  await pressButton(page, strings.round.chooseDate);
+  await page.getByTestId('date-time-picker').fill(date);
+  await pressButton(page, strings.common.done);
+}
+
+/** Opens a visit from My Round, on a screen of its own or in a tablet's detail pane. */
+export function openVisit(page: Page, patientName: string): Promise<void> {
+  return page.getByRole('button', { name: patientName }).first().click();
+}
+
+/** Returns to My Round. A tablet's detail pane has no Back button. */
+export async function closeVisit(page: Page, strings: Strings): Promise<void> {
+  if (!(await page.getByRole('heading', { name: strings.round.title }).isVisible())) {
+    await pressButton(page, strings.common.back);
+  }
+}
+
+export async function chooseMenuAction(page: Page, strings: Strings, label: string): Promise<void> {
+  await pressButton(page, strings.common.moreActions);
+  await pressButton(page, label);
+}
+
+interface ReadStateOptions {
+  strings: Strings;
+  capture(page: Page, name: string): Promise<void>;
+  /** Opens a screen whose query has no cached result. */
+  open(): Promise<void>;
+}
+
+/** Captures `name`-loading and `name`-read-error, and leaves the screen loaded. */
+export async function captureReadStates(
+  page: Page,
+  name: string,
+  { strings, capture, open }: ReadStateOptions,
+): Promise<void> {
+  const errorTitle = page.getByRole('heading', { name: strings.common.errorTitle });
+  await setSimulation(page, 'databaseSlow', true);
+  await open();
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, `${name}-loading`);
+
+  await setSimulation(page, 'databaseError', true);
+  await setSimulation(page, 'databaseSlow', false);
+  await errorTitle.waitFor();
+  await capture(page, `${name}-read-error`);
+
+  await setSimulation(page, 'databaseError', false);
+  await pressButton(page, strings.common.retry);
+  await errorTitle.waitFor({ state: 'hidden' });
+  // A sync that committed meanwhile has left other queries out of date.
+  const isSheetOpen = await page.getByRole('dialog').isVisible();
+  if (!isSheetOpen && (await page.getByText(strings.common.staleData).isVisible())) {
+    await pressButton(page, strings.common.retry);
+  }
+}
+
+/** A toast would hide part of the next capture. */
+export async function dismissToast(page: Page, message: string | RegExp): Promise<void> {
+  await page.getByRole('status').getByText(message).click();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+}
