@@ -2,6 +2,7 @@ import { restartApp, setSimulation } from '../support/device';
 import { expect } from '../support/fixtures';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
+import { captureDatabaseStates } from '../support/screenStates';
 
 test('app lock', async ({ practice, openScreen, capture, strings }) => {
   const { appLock } = strings;
@@ -13,9 +14,27 @@ test('app lock', async ({ practice, openScreen, capture, strings }) => {
   await expect(page.getByText(appLock.lockedTitle)).toBeVisible();
   await capture(page, 'app-lock');
 
+  await pressButton(page, appLock.usePassword);
+  await capture(page, 'app-lock-password');
+  await pressButton(page, strings.common.cancel);
+
   page.once('dialog', prompt => prompt.accept());
   await pressButton(page, appLock.unlock);
   await page.getByRole('tab', { name: strings.common.tabs.settings }).click();
   await pressButton(page, new RegExp(`^${appLock.setting}`));
   await capture(page, 'app-lock-setting');
+});
+
+test('launch', async ({ openScreen, capture, strings }) => {
+  const page = await openScreen();
+
+  await captureDatabaseStates({
+    page,
+    strings,
+    capture,
+    name: 'launch',
+    open: () => restartApp(page),
+  });
+
+  await expect(page.getByText(strings.auth.tagline)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { goOffline } from '../support/device';
+import { goOffline, goOnline } from '../support/device';
 import { expect } from '../support/fixtures';
 import {
   chooseFile,
@@ -7,16 +7,21 @@ import {
   PATIENTS_FILE_PATH,
   removeExportDelay,
 } from '../support/practiceSoftware';
+import { pressButton } from '../support/pressButton';
+import { holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
+import { captureRequestStates } from '../support/screenStates';
 
 async function openSettingsRow(page: Page, tabName: string, rowName: string): Promise<void> {
   await page.getByRole('tab', { name: tabName }).click();
   await page.getByRole('button', { name: new RegExp(`^${rowName}`) }).click();
 }
 
-test('practice key', async ({ practice, openScreen, capture, strings: { common, connector } }) => {
+test('practice key', async ({ practice, openScreen, capture, strings }) => {
+  const { common, connector } = strings;
   const page = await openScreen(practice.coordinator);
-  await openSettingsRow(page, common.tabs.settings, connector.title);
+  const open = (): Promise<void> => openSettingsRow(page, common.tabs.settings, connector.title);
+  await captureRequestStates({ page, strings, capture, name: 'connector', open }, '/connector');
   await expect(page.getByText(connector.modes.none.title)).toBeVisible();
   await capture(page, 'connector-not-linked');
 
@@ -38,11 +43,6 @@ test('exports', async ({ seededPractice, openScreen, capture, strings: { common,
 
   await page.getByRole('button', { name: connector.key.revoke.label }).click();
   await capture(page, 'connector-revoke-key');
-
-  await goOffline(page);
-  await page.getByRole('button', { name: connector.key.revoke.confirm }).click();
-  await expect(page.getByText(common.offlineTitle)).toBeVisible();
-  await capture(page, 'connector-offline');
 });
 
 test('import', async ({ practice, openScreen, capture, strings: { common, connector } }) => {
@@ -60,7 +60,17 @@ test('import', async ({ practice, openScreen, capture, strings: { common, connec
   await expect(page.getByText(connector.import.refused)).toBeVisible();
   await capture(page, 'import-refused');
 
+  const releaseRequests = await holdRequests(page, '/connector/imports');
   await chooseFile(page, connector.import.pickAnother, PATIENTS_FILE_PATH);
+  await expect(page.getByText(connector.import.reading)).toBeVisible();
+  await capture(page, 'import-loading');
+  await goOffline(page);
+  await expect(page.getByText(connector.import.notSent)).toBeVisible();
+  await capture(page, 'import-offline');
+
+  await releaseRequests();
+  await goOnline(page);
+  await pressButton(page, common.retry);
   await expect(page.getByText(connector.import.preview.message)).toBeVisible();
   await capture(page, 'import-preview');
 

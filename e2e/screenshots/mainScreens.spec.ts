@@ -1,17 +1,12 @@
+import { restartApp, signIn, waitUntilSynced } from '../support/device';
 import { expect } from '../support/fixtures';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
 import { openTab } from '../support/team';
-import { signIn, waitUntilSynced } from '../support/device';
 
-test('main screens', async ({ seededPractice, openScreen, capture, strings, screenSize }) => {
+test('main screens', async ({ seededPractice, openScreen, capture, strings, closeDetail }) => {
   const { common, round, settings } = strings;
   const page = await openScreen();
-  const closeDetail = async (): Promise<void> => {
-    if (screenSize !== 'portrait') {
-      await pressButton(page, common.back);
-    }
-  };
   await expect(page.getByText(strings.auth.tagline)).toBeVisible();
   await capture(page, 'sign-in');
 
@@ -20,11 +15,11 @@ test('main screens', async ({ seededPractice, openScreen, capture, strings, scre
   await capture(page, 'round');
   await page.getByTestId('visit-row').first().click();
   await capture(page, 'visit');
-  await closeDetail();
+  await closeDetail(page);
 
   await pressButton(page, round.newAppointment);
   await capture(page, 'new-appointment');
-  await page.reload();
+  await restartApp(page);
   await waitUntilSynced(page);
   await pressButton(page, new RegExp(strings.syncPill.synced));
   await capture(page, 'sync-status');
@@ -39,10 +34,11 @@ test('main screens', async ({ seededPractice, openScreen, capture, strings, scre
   await capture(page, 'patients');
   await page.getByTestId('patient-row').first().click();
   await capture(page, 'patient');
-  await closeDetail();
+  await closeDetail(page);
 
   await openTab(page, common.tabs.settings);
   await capture(page, 'settings');
   await pressButton(page, new RegExp(settings.membersDescription));
-  await capture(page, 'members');
+  await pressButton(page, /Léa Martin/);
+  await capture(page, 'member');
 });

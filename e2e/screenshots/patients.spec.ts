@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test';
 import { addCivilDays } from '../../src/domain/civilDates';
+import { fillField } from '../support/accounts';
+import { goOffline } from '../support/device';
+import { dismissToast } from '../support/dismissToast';
 import { expect } from '../support/fixtures';
 import { createPatient, createRecords, type TestPractice } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
+import { captureDatabaseStates } from '../support/screenStates';
 
 /** Odette has insulin that ends in 5 days and whose dose was changed. Two others have no care. */
 async function createPatients(practice: TestPractice): Promise<void> {
@@ -66,16 +70,27 @@ function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).last().click();
 }
 
-test('patient list and record', async ({ practice, openScreen, capture, strings, screenSize }) => {
-  test.slow();
+test('patient list and record', async ({ practice, openScreen, capture, closeDetail, strings }) => {
   const { common, patients, patientForm, series } = strings;
   await createPatients(practice);
   const page = await openScreen(practice.coordinator);
-  await openTab(page, common.tabs.patients);
+  const screen = { page, strings, capture };
+  await captureDatabaseStates({
+    ...screen,
+    name: 'patients',
+    open: () => openTab(page, common.tabs.patients),
+  });
   await expect(page.getByTestId('patient-row')).toHaveCount(3);
   await capture(page, 'patients');
 
-  await page.getByTestId('patient-row').last().click();
+  await openTab(page, patients.filters.toRenew);
+  await capture(page, 'patients-to-renew');
+
+  await captureDatabaseStates({
+    ...screen,
+    name: 'patient',
+    open: () => page.getByTestId('patient-row').click(),
+  });
   await expect(page.getByText(strings.carePlan.renewalTitle)).toBeVisible();
   await capture(page, 'patient-care');
   await page.getByText('Dr Morel').scrollIntoViewIfNeeded();
@@ -90,18 +105,26 @@ test('patient list and record', async ({ practice, openScreen, capture, strings,
   await page.getByRole('radio', { name: series.dayCount.replace('{{count}}', '7') }).click();
   await capture(page, 'patient-pause');
   await pressButton(page, patients.pause.action);
+  await dismissToast(page);
   await page.getByRole('button', { name: patients.pause.resume }).scrollIntoViewIfNeeded();
   await capture(page, 'patient-paused');
 
-  if (screenSize !== 'tablet') {
-    await pressButton(page, common.back);
-  }
+  await pressButton(page, common.moreActions);
+  await capture(page, 'patient-menu');
+  await pressButton(page, patients.archive.action);
+  await capture(page, 'patient-archive');
+  await pressButton(page, patients.archive.action);
+  await dismissToast(page);
+  await capture(page, 'patient-archived');
+
+  await closeDetail(page);
+  await openTab(page, patients.filters.archived);
+  await capture(page, 'patients-archived');
   await page.getByRole('searchbox', { name: patientForm.searchByName }).fill('Dupont');
   await capture(page, 'patients-no-match');
 });
 
 test('patient, care and series forms', async ({ practice, openScreen, capture, strings }) => {
-  test.slow();
   const { carePlan, common, patients, series } = strings;
   await createPatients(practice);
   const page = await openScreen(practice.coordinator);
@@ -114,6 +137,15 @@ test('patient, care and series forms', async ({ practice, openScreen, capture, s
   await capture(page, 'patient-edit');
   await pressButton(page, common.back);
 
+  await pressButton(page, carePlan.renew);
+  await capture(page, 'care-edit');
+  await page.getByRole('radio', { name: series.dayCount.replace('{{count}}', '30') }).click();
+  await page.getByRole('button', { name: carePlan.delete }).scrollIntoViewIfNeeded();
+  await capture(page, 'care-renew');
+  await pressButton(page, common.back);
+  await capture(page, 'discard-input');
+  await pressButton(page, common.discard.confirm);
+
   await pressButton(page, carePlan.add);
   await capture(page, 'care-new');
   await pressButton(page, common.back);
@@ -123,6 +155,52 @@ test('patient, care and series forms', async ({ practice, openScreen, capture, s
   await page.getByRole('radio', { name: series.frequencies.weekdays }).click();
   await page.getByRole('button', { name: series.stop }).scrollIntoViewIfNeeded();
   await capture(page, 'series-edit-end');
+});
+
+test('new patient', async ({ practice, openScreen, capture, strings }) => {
+  const { carePlan, common, patientForm, patients } = strings;
+  await createPatient(practice);
+  const page = await openScreen(practice.coordinator);
+  await goOffline(page);
+  await openTab(page, common.tabs.patients);
+  await pressButton(page, patientForm.newPatient);
+  await capture(page, 'patient-new');
+
+  await fillField(page, patientForm.lastName, 'Marchand');
+  await fillField(page, patientForm.birthDate, '09031942');
+  await pressButton(page, patientForm.savePatient);
+  await capture(page, 'patient-new-invalid');
+
+  await fillField(page, patientForm.lastName, 'de La Rochefoucauld-Montbel');
+  await fillField(page, patientForm.firstName, 'Marie-Bernadette');
+  await fillField(
+    page,
+    patientForm.address,
+    'Résidence des Glycines, bâtiment C, 128 boulevard des Anglais, 44100 Nantes',
+  );
+  await fillField(
+    page,
+    patients.form.alerts,
+    'Allergie à la pénicilline et au latex. Sous anticoagulant. Chien dans la cour.',
+  );
+  await pressButton(page, patientForm.savePatient);
+  await expect(page.getByText(carePlan.empty)).toBeAttached();
+  await capture(page, 'patient-empty');
+
+  await openTab(page, patients.detail.sections.visits);
+  await pressButton(page, patients.visits.loadOlder);
+  await page.getByText(strings.errors.network_error).scrollIntoViewIfNeeded();
+  await capture(page, 'patient-visits-offline');
+
+  await openTab(page, patients.detail.sections.care);
+  await pressButton(page, common.add);
+  await capture(page, 'patient-new-contact');
+  await pressButton(page, common.back);
+  await pressButton(page, carePlan.add);
+  await pressButton(page, carePlan.suggestions.insulin);
+  await pressButton(page, common.save);
+  await expect(page.getByRole('button', { name: strings.series.addTime })).toBeAttached();
+  await capture(page, 'series-new');
 });
 
 test('repeating visits in the round', async ({ practice, openScreen, capture, strings }) => {

@@ -1,9 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import { goOffline, goOnline, holdTouch } from '../support/device';
+import { dismissToast } from '../support/dismissToast';
 import { expect } from '../support/fixtures';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { openTab } from '../support/team';
+import { captureDatabaseStates } from '../support/screenStates';
+import { createDay, openTab } from '../support/team';
 
 function getCell(page: Page, name: string, dayIndex: number): Locator {
   return page.getByRole('radio', { name: new RegExp(`^${name}`) }).nth(dayIndex);
@@ -23,6 +25,7 @@ test('team schedule', async ({ seededPractice, openScreen, capture, strings, scr
   await touch.moveTo(getCell(page, 'Karim', 1));
   await capture(page, 'team-drag');
   await touch.release();
+  await dismissToast(page);
 
   if (screenSize !== 'tablet') {
     await pressButton(page, /^(Move|Déplacer) /);
@@ -49,10 +52,13 @@ test('hand-over', async ({ seededPractice, openScreen, capture, strings }) => {
   await page.getByRole('radio', { name: handOver.scopes.selection }).click();
   await page.getByRole('checkbox').nth(1).click();
   await capture(page, 'hand-over-selection');
+  await page.getByRole('radio', { name: handOver.scopes.days }).click();
+  await capture(page, 'hand-over-days');
   await page.getByRole('radio', { name: handOver.scopes.day }).click();
   await capture(page, 'hand-over');
 
   await pressButton(page, /Karim Diallo/);
+  await dismissToast(page);
   await page.getByTestId('hand-over').scrollIntoViewIfNeeded();
   await capture(page, 'hand-over-waiting');
   await goOnline(page);
@@ -63,12 +69,19 @@ test('hand-over', async ({ seededPractice, openScreen, capture, strings }) => {
   await capture(recipientPage, 'round-changes');
 });
 
-test('notes feed', async ({ seededPractice, openScreen, capture, strings }) => {
-  const page = await openScreen(seededPractice.coordinator);
-  await pressButton(page, new RegExp(strings.round.summary.newNotes));
-  await expect(page.getByTestId('feed-note').first()).toBeVisible();
-  await capture(page, 'notes-feed');
+test('team schedule without the planning right', async ({
+  practice,
+  openScreen,
+  capture,
+  strings,
+}) => {
+  await createDay(practice, practice.coordinator, 3);
+  const page = await openScreen(practice.practitioners[0]);
+  const open = (): Promise<void> => openTab(page, strings.common.tabs.team);
+  await captureDatabaseStates({ page, strings, capture, name: 'team', open });
 
-  await page.getByTestId('feed-note').first().getByRole('button').first().click();
-  await capture(page, 'notes-feed-patient');
+  await getCell(page, 'Camille', 0).click();
+  await pressButton(page, strings.handOver.action);
+  await expect(page.getByText(strings.errors.planning_right_required)).toBeVisible();
+  await capture(page, 'team-planning-right-required');
 });

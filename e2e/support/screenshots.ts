@@ -7,6 +7,7 @@ import { findSeriousViolations } from './accessibility';
 import { setSimulation, signIn, waitUntilSynced } from './device';
 import { expect, test as base } from './fixtures';
 import type { Login } from './practice';
+import { pressButton } from './pressButton';
 
 const SCREEN_SIZES = {
   small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },
@@ -17,6 +18,7 @@ const SCREEN_SIZES = {
 };
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+const TWO_PANE_MIN_WIDTH = 768;
 const STABLE_FRAME_COUNT = 6;
 
 export interface ScreenshotOptions {
@@ -29,6 +31,8 @@ interface ScreenshotFixtures {
   strings: typeof en;
   /** Like `openDevice`, with the language, screen size and safe areas under test. */
   openScreen(login?: Login): Promise<Page>;
+  /** Returns to the list from a detail screen, unless the list is beside it. */
+  closeDetail(page: Page): Promise<void>;
   /**
    * Saves the current screen, light and dark, and fails on a serious accessibility violation.
    * For a loading or error state, first call `holdRequests` or `failRequests`, or switch on the
@@ -69,6 +73,13 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
         await waitUntilSynced(page);
       }
       return page;
+    }),
+
+  closeDetail: ({ screenSize, strings }, provide) =>
+    provide(async page => {
+      if (SCREEN_SIZES[screenSize].viewport.width < TWO_PANE_MIN_WIDTH) {
+        await pressButton(page, strings.common.back);
+      }
     }),
 
   capture: ({ language, screenSize }, provide) =>

@@ -33,7 +33,7 @@ export function PracticeForm({
     }
   }
 
-  function followPostcode(text: string): void {
+  function selectPostcodeTerritory(text: string): void {
     const { data: postcode } = practiceSchema.shape.postcode.safeParse(text);
     selectTerritory(postcode ? getPostcodeTerritory(postcode) : undefined);
   }
@@ -54,7 +54,7 @@ export function PracticeForm({
           hint={t('practiceForm.postcodeHint')}
           autoComplete="postal-code"
           inputMode="numeric"
-          onChange={event => followPostcode(event.nativeEvent.text)}
+          onChange={event => selectPostcodeTerritory(event.nativeEvent.text)}
         />
         <SelectField
           label={t('practiceForm.territory')}

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useTheme } from '../../styles/theme';
@@ -35,6 +35,9 @@ interface Toasts {
 
 const ToastContext = createContext<Toasts | null>(null);
 
+/** The height of the toast on screen, or 0. */
+export const ToastHeightContext = createContext(0);
+
 export function useToast(): Toasts {
   const toasts = useContext(ToastContext);
   if (!toasts) {
@@ -52,6 +55,7 @@ export function usePauseToasts(): void {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [latestToast, setToast] = useState<ToastContent | null>(null);
   const [pauseCount, setPauseCount] = useState(0);
+  const [toastHeight, setToastHeight] = useState(0);
   const toast = pauseCount === 0 ? latestToast : null;
   const toasts = useMemo<Toasts>(
     () => ({
@@ -85,13 +89,27 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={toasts}>
-      {children}
-      {toast && <Toast toast={toast} onUndo={undoAction} />}
+      <ToastHeightContext value={toast ? toastHeight : 0}>{children}</ToastHeightContext>
+      {toast && (
+        <Toast
+          toast={toast}
+          onUndo={undoAction}
+          onDismiss={() => setToast(null)}
+          onMeasure={setToastHeight}
+        />
+      )}
     </ToastContext>
   );
 }
 
-function Toast({ toast, onUndo }: { toast: ToastContent; onUndo(): void }): ReactNode {
+interface ToastProps {
+  toast: ToastContent;
+  onUndo(): void;
+  onDismiss(): void;
+  onMeasure(height: number): void;
+}
+
+function Toast({ toast, onUndo, onDismiss, onMeasure }: ToastProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -100,18 +118,19 @@ function Toast({ toast, onUndo }: { toast: ToastContent; onUndo(): void }): Reac
     <View style={[styles.layer, { bottom: bottom + offset }]}>
       <View
         role="status"
+        testID="toast"
+        onLayout={event => onMeasure(event.nativeEvent.layout.height)}
         style={[
           styles.toast,
           { backgroundColor: toast.isError ? colors.danger : colors.inverseSurface },
         ]}
       >
-        <AppText
-          variant="bodyMedium"
-          color={toast.isError ? 'onPrimary' : 'onInverseSurface'}
-          style={styles.message}
-        >
-          {toast.message}
-        </AppText>
+        {/* A screen reader has announced the message, and the toast hides nothing from it. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.message}>
+          <AppText variant="bodyMedium" color={toast.isError ? 'onPrimary' : 'onInverseSurface'}>
+            {toast.message}
+          </AppText>
+        </Pressable>
         {toast.onUndo && (
           <Touchable onPress={onUndo} style={styles.undo}>
             <AppText variant="bodyStrong" color="inversePrimary">

@@ -19,6 +19,7 @@ export { DividedList } from './DividedList';
 export { Divider } from './Divider';
 export { Field } from './Field';
 export { FloatingButton } from './FloatingButton';
+export { getNextFieldProps, USER_EDIT_OPTIONS } from './formOptions';
 export { FormSheet } from './FormSheet';
 export { FormTextField } from './FormTextField';
 export { HeaderBand } from './HeaderBand';

@@ -6,7 +6,7 @@ import { createPatientSchema, type PatientInput } from '../../domain/inputSchema
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useMembership } from '../../store/hooks';
 import { useToday } from '../../store/useToday';
-import { ButtonRow, FormTextField } from '../common';
+import { ButtonRow, FormTextField, getNextFieldProps } from '../common';
 import { BirthDateField } from './BirthDateField';
 
 export const EMPTY_PATIENT_INPUT: PatientInput = {
@@ -33,20 +33,13 @@ export function usePatientForm(defaultValues = EMPTY_PATIENT_INPUT): UseFormRetu
 
 export function PatientForm({ form }: { form: UseFormReturn<PatientInput> }): ReactNode {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
-  const focusOnSubmit = (name: keyof PatientInput) =>
-    ({
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(name),
-    }) as const;
-
+  const { control } = form;
   return (
     <>
       <ButtonRow>
         <FormTextField
           {...NO_SUGGESTIONS}
-          {...focusOnSubmit('firstName')}
+          {...getNextFieldProps(form, 'firstName')}
           control={control}
           name="lastName"
           label={t('patientForm.lastName')}
@@ -54,7 +47,7 @@ export function PatientForm({ form }: { form: UseFormReturn<PatientInput> }): Re
         />
         <FormTextField
           {...NO_SUGGESTIONS}
-          {...focusOnSubmit('birthDate')}
+          {...getNextFieldProps(form, 'birthDate')}
           control={control}
           name="firstName"
           label={t('patientForm.firstName')}
@@ -76,7 +69,7 @@ export function PatientForm({ form }: { form: UseFormReturn<PatientInput> }): Re
       />
       <FormTextField
         {...NO_SUGGESTIONS}
-        {...focusOnSubmit('phone')}
+        {...getNextFieldProps(form, 'phone')}
         control={control}
         name="address"
         label={t('patientForm.address')}

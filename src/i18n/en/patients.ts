@@ -39,6 +39,7 @@ export const patients = {
     missing: 'This patient is not on this device',
     missingHint: 'The record may still be downloading. Sync, then try again.',
     sections: { care: 'Care', notes: 'Notes', files: 'Files', visits: 'Visits' },
+    addNote: 'Add note',
     showMore: 'Show more',
   },
   visits: {

@@ -42,6 +42,7 @@ export const patients: typeof english = {
     missingHint:
       'Le dossier est peut-être en cours de téléchargement. Synchronisez, puis réessayez.',
     sections: { care: 'Soins', notes: 'Transmissions', files: 'Pièces', visits: 'Passages' },
+    addNote: 'Ajouter une transmission',
     showMore: 'Afficher la suite',
   },
   visits: {

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { PasswordField } from '../../components/account/CredentialFields';
 import { RequestFormScreen } from '../../components/account/RequestFormScreen';
 import { useRequestForm } from '../../components/account/useRequestForm';
-import { Card, FormTextField } from '../../components/common';
+import { Card, FormTextField, getNextFieldProps } from '../../components/common';
 import { mailedCodeSchema, newPasswordSchema } from '../../domain/accountSchemas';
 import { nameSchema } from '../../domain/inputSchemas';
 import { selectLanguage } from '../../i18n/i18n';
@@ -71,9 +71,7 @@ export function EnterCodeScreen({ route }: AuthScreenProps<'EnterCode'>): ReactN
             hint={t('auth.nameHint')}
             autoCapitalize="words"
             autoComplete="name"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
+            {...getNextFieldProps(form, 'password')}
           />
         )}
         <PasswordField

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { useRequestForm } from '../../components/account/useRequestForm';
-import { AppText, Button, Card, Notice } from '../../components/common';
+import { AppText, Button, Card, getNextFieldProps, Notice } from '../../components/common';
 import { emailSchema, passwordSchema } from '../../domain/accountSchemas';
 import { selectLanguage } from '../../i18n/i18n';
 import type { AuthScreenProps } from '../../routes/authTypes';
 import type { CodePurpose } from '../../services/api/accountApi';
 import { useServices, useSession } from '../../store/hooks';
+import { spacing } from '../../styles/tokens';
 import { WelcomeLayout } from './WelcomeLayout';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
@@ -30,20 +32,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
 
   return (
     <WelcomeLayout title="Tournelle" subtitle={t('auth.tagline')}>
-      <Card>
+      <Card style={styles.card}>
         {signOutReason && (
           <Notice
             tone={signOutReason === 'accountDeleted' ? 'success' : 'warning'}
             message={t(`auth.signOutReasons.${signOutReason}`)}
           />
         )}
-        <EmailField
-          control={form.control}
-          name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <EmailField control={form.control} name="email" {...getNextFieldProps(form, 'password')} />
         <PasswordField
           control={form.control}
           name="password"
@@ -70,3 +66,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
     </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // The last button is text, and its touch target already pads the card.
+  card: { paddingBottom: spacing.xs },
+});

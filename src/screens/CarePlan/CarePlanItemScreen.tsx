@@ -2,26 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  ButtonRow,
-  Card,
-  ChoiceChips,
-  DateField,
-  FormTextField,
-  Notice,
-  useToast,
-} from '../../components/common';
+import { Card, ChoiceChips, Notice, useToast } from '../../components/common';
 import { CareFormScreen } from '../../components/patients/CareFormScreen';
 import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
 import { RemovalButton } from '../../components/patients/RemovalButton';
-import { EndDateField } from '../../components/series/EndDateField';
 import { useSeriesLabels } from '../../components/series/useSeriesLabels';
-import { canPlanSeries, findSeriesEndingWith, hasEnded } from '../../domain/carePlan';
+import { canPlanSeries, findSeriesEndingWith } from '../../domain/carePlan';
 import { type CarePlanItemInput, carePlanItemSchema } from '../../domain/careSchemas';
-import { addCivilDays } from '../../domain/civilDates';
-import { getPatientName } from '../../domain/entities';
 import { findNextDate } from '../../domain/recurrence';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../routes/types';
 import {
   createCarePlanItem,
@@ -31,7 +19,7 @@ import {
 import { useMembership, useRunAction } from '../../store/hooks';
 import type { PatientCare } from '../../store/queries/patientCareQueries';
 import { useToday } from '../../store/useToday';
-import { CareSuggestions } from './CareSuggestions';
+import { CarePlanItemFields } from './CarePlanItemFields';
 
 type Props = RootScreenProps<'CarePlanItem'>;
 
@@ -40,7 +28,6 @@ const NEW_SERIES = 'new';
 const NO_SERIES = 'none';
 
 const EMPTY_TEXTS = { label: '', actCode: '', instructions: '', frequency: '' };
-const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function CarePlanItemScreen(props: Props): ReactNode {
   const { t } = useTranslation();
@@ -71,16 +58,9 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
     resolver: zodResolver(carePlanItemSchema),
     defaultValues: item ?? { ...EMPTY_TEXTS, startDate: today, endDate: null },
   });
-  const { control, formState, setValue } = form;
-  const [label, startDate, endDate] = useWatch({
-    control,
-    name: ['label', 'startDate', 'endDate'],
-  });
+  const endDate = useWatch({ control: form.control, name: 'endDate' });
   const followingSeries = item ? findSeriesEndingWith(item, endDate, care.series) : [];
   const isSeriesLocked = followingSeries.some(series => !canPlanSeries(series, member));
-  // A renewal's "30 days" count from the end of the current prescription.
-  const renewalDate =
-    item?.endDate && (hasEnded(item, today) ? today : addCivilDays(item.endDate, 1));
 
   async function saveItem(input: CarePlanItemInput): Promise<() => void> {
     if (item) {
@@ -126,61 +106,7 @@ function CarePlanItemEditor({ navigation, route, care }: Props & { care: Patient
         )
       }
     >
-      <Card title={getPatientName(care.patient)}>
-        <FormTextField
-          control={control}
-          name="label"
-          label={t('carePlan.label')}
-          placeholder={t('carePlan.labelPlaceholder')}
-        />
-        {!item && (
-          <CareSuggestions
-            text={label}
-            onSelect={suggestion => {
-              setValue('label', suggestion.label, EDIT_OPTIONS);
-              setValue('actCode', suggestion.actCode, EDIT_OPTIONS);
-            }}
-          />
-        )}
-        <FormTextField
-          control={control}
-          name="instructions"
-          label={t('carePlan.instructions')}
-          placeholder={t('carePlan.instructionsPlaceholder')}
-          hint={item && t('carePlan.instructionsHint')}
-          multiline
-        />
-        <ButtonRow>
-          <FormTextField
-            control={control}
-            name="actCode"
-            label={t('carePlan.actCode')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          <FormTextField
-            control={control}
-            name="frequency"
-            label={t('carePlan.frequency')}
-            placeholder={t('carePlan.frequencyPlaceholder')}
-          />
-        </ButtonRow>
-      </Card>
-      <Card>
-        <DateField
-          label={t('carePlan.startDate')}
-          value={startDate}
-          onChange={value => setValue('startDate', value, EDIT_OPTIONS)}
-        />
-        <EndDateField
-          label={renewalDate ? t('carePlan.extendBy') : undefined}
-          startDate={renewalDate || startDate}
-          value={endDate}
-          hint={t('carePlan.endDateHint')}
-          error={formState.errors.endDate && getErrorMessage(formState.errors.endDate.message)}
-          onChange={value => setValue('endDate', value, EDIT_OPTIONS)}
-        />
-      </Card>
+      <CarePlanItemFields form={form} patient={care.patient} item={item} />
       {!item && (
         <Card>
           <ChoiceChips<string>

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { EmailField } from '../../components/account/CredentialFields';
 import { RequestFormScreen } from '../../components/account/RequestFormScreen';
 import { useRequestForm } from '../../components/account/useRequestForm';
-import { Card, FormTextField, useToast } from '../../components/common';
+import { Card, FormTextField, getNextFieldProps, useToast } from '../../components/common';
 import { useToday } from '../../store/useToday';
 import { emailSchema } from '../../domain/accountSchemas';
 import { civilDateSchema, nameSchema } from '../../domain/inputSchemas';
@@ -61,9 +61,7 @@ export function InviteMemberScreen({
           label={t('auth.name')}
           autoCapitalize="words"
           autoComplete="off"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('email')}
+          {...getNextFieldProps(form, 'email')}
         />
         <EmailField
           control={form.control}

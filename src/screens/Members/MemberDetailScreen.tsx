@@ -2,12 +2,10 @@ import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberList } from '../../components/account/useMemberList';
-import { useOutcomeToast } from '../../components/account/useOutcomeToast';
 import {
   Avatar,
   BackHeader,
   Card,
-  ConfirmDialog,
   EmptyState,
   ErrorState,
   ListRow,
@@ -18,9 +16,9 @@ import {
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
 import type { RootScreenProps } from '../../routes/types';
 import { useMembership } from '../../store/hooks';
-import { type MemberSummary, useUpdateMemberMutation } from '../../store/queries/memberQueries';
-import { type Access, AccessCard } from './AccessCard';
+import type { MemberSummary } from '../../store/queries/memberQueries';
 import { DeactivationSheet, type DeactivationType } from './DeactivationSheet';
+import { MemberAccess } from './MemberAccess';
 import { MemberActionsCard } from './MemberActionsCard';
 import { MemberStatusTag } from './MemberStatusTag';
 import { DEACTIVATED_STATUSES } from './memberStatus';
@@ -88,41 +86,5 @@ function IdentityCard({ member }: { member: MemberSummary }): ReactNode {
         trailing={<MemberStatusTag status={member.status} />}
       />
     </Card>
-  );
-}
-
-function MemberAccess({ member: { practitioner } }: { member: MemberSummary }): ReactNode {
-  const { t } = useTranslation();
-  const reportOutcome = useOutcomeToast();
-  const isSelf = useMembership().practitioner.id === practitioner.id;
-  const [updateMember, { isLoading }] = useUpdateMemberMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function saveAccess(fields: Partial<Access>): Promise<void> {
-    setIsConfirming(false);
-    const request = updateMember({ practitionerId: practitioner.id, ...fields });
-    return reportOutcome(request, t('members.access.saved'));
-  }
-
-  return (
-    <>
-      <AccessCard
-        access={practitioner}
-        isDisabled={isLoading}
-        onChange={fields =>
-          isSelf && fields.canPlan === false ? setIsConfirming(true) : saveAccess(fields)
-        }
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('members.access.resignTitle')}
-          message={t('members.access.resignMessage')}
-          confirmLabel={t('members.access.resign')}
-          isDestructive
-          onConfirm={() => saveAccess({ canPlan: false })}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }

@@ -10,12 +10,13 @@ import {
   DividedList,
   ErrorState,
   LoadingState,
+  Notice,
   Screen,
   useOpenDetail,
 } from '../../components/common';
+import { useMembership } from '../../store/hooks';
 import { type MemberSummary, useUpdatePracticeMutation } from '../../store/queries/memberQueries';
 import { JoinRequestCard } from './JoinRequestCard';
-import { MemberReviewNotice } from './MemberReviewNotice';
 import { MemberRow } from './MemberRow';
 import { PracticeCodeCard } from './PracticeCodeCard';
 import { FORMER_STATUSES } from './memberStatus';
@@ -23,6 +24,8 @@ import { FORMER_STATUSES } from './memberStatus';
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation();
   const { memberList, error, refetch } = useMemberList();
+  // A server restore may have undone a deactivation.
+  const { needsMemberReview } = useMembership().practice;
   const openDetail = useOpenDetail();
   const reportOutcome = useOutcomeToast();
   const [updatePractice] = useUpdatePracticeMutation();
@@ -51,10 +54,14 @@ export function MembersScreen(): ReactNode {
         />
       }
     >
-      <MemberReviewNotice
-        message={t('members.review.instructions')}
-        action={{ label: t('members.review.confirm'), onPress: endReview }}
-      />
+      {needsMemberReview && (
+        <Notice
+          tone="warning"
+          title={t('members.review.title')}
+          message={t('members.review.instructions')}
+          action={{ label: t('members.review.confirm'), onPress: endReview }}
+        />
+      )}
       {selectMembers('awaitingApproval').map(({ practitioner }) => (
         <JoinRequestCard key={practitioner.id} practitioner={practitioner} />
       ))}

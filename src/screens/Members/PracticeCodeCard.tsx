@@ -9,6 +9,7 @@ import { usePlatform } from '../../components/PlatformContext';
 import { formatJoinCode } from '../../domain/accountSchemas';
 import { useMembership } from '../../store/hooks';
 import { useRotateJoinCodeMutation } from '../../store/queries/memberQueries';
+import { spacing } from '../../styles/tokens';
 
 export function PracticeCodeCard({ joinCode }: { joinCode: string }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function PracticeCodeCard({ joinCode }: { joinCode: string }): ReactNode 
   }
 
   return (
-    <Card title={t('auth.join.code')}>
+    <Card title={t('auth.join.code')} style={styles.card}>
       <AppText
         variant="title"
         color="primary"
@@ -74,5 +75,6 @@ export function PracticeCodeCard({ joinCode }: { joinCode: string }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingBottom: spacing.xs },
   code: { fontSize: 30, letterSpacing: 4, lineHeight: 42 },
 });

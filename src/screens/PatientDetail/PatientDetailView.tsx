@@ -46,7 +46,7 @@ function PatientRecord({ care }: { care: PatientCare }): ReactNode {
   const patientId = patient.id;
   const primaryActions: Partial<Record<Section, ButtonProps>> = {
     notes: {
-      label: t('visit.actions.addNote'),
+      label: t('patients.detail.addNote'),
       icon: faPenToSquare,
       onPress: () => setIsAddingNote(true),
     },

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { PasswordField } from '../../components/account/CredentialFields';
 import { RequestFormScreen } from '../../components/account/RequestFormScreen';
 import { useRequestForm } from '../../components/account/useRequestForm';
-import { Card, Notice, useToast } from '../../components/common';
+import { Card, getNextFieldProps, Notice, useToast } from '../../components/common';
 import { newPasswordSchema, passwordSchema } from '../../domain/accountSchemas';
 import type { RootScreenProps } from '../../routes/types';
 import { changePassword } from '../../services/api/accountApi';
@@ -38,9 +38,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
           control={form.control}
           name="currentPassword"
           label={t('settings.currentPassword')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          {...getNextFieldProps(form, 'newPassword')}
         />
         <PasswordField
           control={form.control}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   EmptyState,
+  ErrorState,
   IconButton,
   LoadingState,
   Screen,
@@ -30,7 +31,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactNode {
   const [selection, setSelection] = useState<ScheduleCell | null>(null);
   const startDate = addCivilDays(useToday(), weekOffset * WEEK_DAY_COUNT);
   const endDate = addCivilDays(startDate, WEEK_DAY_COUNT - 1);
-  const { schedule, isUnavailable, retry } = useWeekSchedule(startDate);
+  const { schedule, error, isUnavailable, retry } = useWeekSchedule(startDate);
 
   const header = (
     <TabHeader title={t('team.title')}>
@@ -81,23 +82,26 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactNode {
     </TabHeader>
   );
 
-  const placeholder = isUnavailable ? (
-    <EmptyState
-      icon={faCloudArrowDown}
-      title={t('team.unavailable')}
-      message={t('round.unavailable.message')}
-      action={{ label: t('common.retry'), onPress: retry }}
-    />
-  ) : (
-    <LoadingState />
-  );
+  function renderPlaceholder(): ReactNode {
+    if (isUnavailable) {
+      return (
+        <EmptyState
+          icon={faCloudArrowDown}
+          title={t('team.unavailable')}
+          message={t('round.unavailable.message')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      );
+    }
+    return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+  }
 
   return (
     <Screen header={header} isScrollable={!schedule}>
       {schedule ? (
         <ScheduleView schedule={schedule} selection={selection} onSelect={setSelection} />
       ) : (
-        placeholder
+        renderPlaceholder()
       )}
     </Screen>
   );

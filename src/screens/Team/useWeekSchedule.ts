@@ -10,6 +10,9 @@ import { useToday } from '../../store/useToday';
 interface WeekSchedule {
   /** Set only when it is complete, so that an empty cell always means a day off. */
   schedule: Schedule | undefined;
+  /** Why the database could not be read. */
+  error: unknown;
+  /** The week is not on the device, and cannot be loaded now. */
   isUnavailable: boolean;
   retry(): void;
 }
@@ -37,8 +40,8 @@ export function useWeekSchedule(startDate: CivilDate): WeekSchedule {
   const isSyncFailing = bannerType === 'offline' || bannerType === 'error';
   return {
     schedule: isComplete && data.startDate === startDate ? data : undefined,
+    error: query.error,
     isUnavailable:
-      query.isError ||
       (isOlder && history.isError && !history.isFetching) ||
       (data?.isFirstSyncComplete === false && isSyncFailing),
     retry() {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField } from '../../components/common';
+import { Card, DateField, USER_EDIT_OPTIONS } from '../../components/common';
 import { EndDateField } from '../../components/series/EndDateField';
 import { FrequencyField } from '../../components/series/FrequencyField';
 import { TimesField } from '../../components/series/TimesField';
@@ -10,8 +10,6 @@ import { PractitionerField } from '../../components/visits/PractitionerField';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useMembership } from '../../store/hooks';
 import type { SeriesValues } from './useSeriesForm';
-
-const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface Props {
   form: UseFormReturn<SeriesValues>;
@@ -37,13 +35,13 @@ export function ScheduleFields({ form, values, isNew }: Props): ReactNode {
           value={values}
           error={getError('intervalDays') ?? getError('weekdays')}
           onChange={({ intervalDays, weekdays }) => {
-            setValue('intervalDays', intervalDays, EDIT_OPTIONS);
-            setValue('weekdays', weekdays, EDIT_OPTIONS);
+            setValue('intervalDays', intervalDays, USER_EDIT_OPTIONS);
+            setValue('weekdays', weekdays, USER_EDIT_OPTIONS);
           }}
         />
         <TimesField
           value={values.times}
-          onChange={times => setValue('times', times, EDIT_OPTIONS)}
+          onChange={times => setValue('times', times, USER_EDIT_OPTIONS)}
         />
         <DurationField
           value={values.durationMin}
@@ -58,20 +56,20 @@ export function ScheduleFields({ form, values, isNew }: Props): ReactNode {
           hint={isNew ? undefined : t('series.applyFromHint')}
           value={startDate}
           error={getError('startDate')}
-          onChange={value => setValue('startDate', value, EDIT_OPTIONS)}
+          onChange={value => setValue('startDate', value, USER_EDIT_OPTIONS)}
         />
         <EndDateField
           startDate={startDate}
           value={values.endDate}
           error={getError('endDate')}
-          onChange={value => setValue('endDate', value, EDIT_OPTIONS)}
+          onChange={value => setValue('endDate', value, USER_EDIT_OPTIONS)}
         />
         <PractitionerField
           value={values.practitionerId}
           date={startDate}
           isDisabled={isOwnRoundOnly}
           hint={isOwnRoundOnly ? t('newAppointment.ownRoundOnly') : undefined}
-          onChange={value => setValue('practitionerId', value, EDIT_OPTIONS)}
+          onChange={value => setValue('practitionerId', value, USER_EDIT_OPTIONS)}
         />
       </Card>
     </>
