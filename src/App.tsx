@@ -14,8 +14,10 @@ import { getServices } from './services/services';
 import { useAppSelector, useServices } from './store/hooks';
 import { connectStore, createStore } from './store/store';
 import { useAppLifecycle } from './store/useAppLifecycle';
+import { ThemeContext, useSystemTheme } from './styles/theme';
 
 export function App({ platform }: { platform: Platform }): ReactNode {
+  const theme = useSystemTheme();
   const [store] = useState(() => {
     void i18n.changeLanguage(selectLanguage(platform.deviceInfo.languageTags));
     return createStore(getServices(platform));
@@ -28,9 +30,11 @@ export function App({ platform }: { platform: Platform }): ReactNode {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar barStyle="light-content" />
-            <AppLockProvider>
-              <AppContent />
-            </AppLockProvider>
+            <ThemeContext value={theme}>
+              <AppLockProvider>
+                <AppContent />
+              </AppLockProvider>
+            </ThemeContext>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>

@@ -83,14 +83,16 @@ test('patient list and record', async ({ practice, openScreen, capture, closeDet
   await expect(page.getByTestId('patient-row')).toHaveCount(3);
   await capture(page, 'patients');
 
-  await openTab(page, patients.filters.toRenew);
-  await capture(page, 'patients-to-renew');
-
   await captureDatabaseStates({
     ...screen,
     name: 'patient',
-    open: () => page.getByTestId('patient-row').click(),
+    open: () => page.getByTestId('patient-row').first().click(),
   });
+  await closeDetail(page);
+
+  await openTab(page, patients.filters.toRenew);
+  await capture(page, 'patients-to-renew');
+  await page.getByTestId('patient-row').click();
   await expect(page.getByText(strings.carePlan.renewalTitle)).toBeVisible();
   await capture(page, 'patient-care');
   await page.getByText('Dr Morel').scrollIntoViewIfNeeded();

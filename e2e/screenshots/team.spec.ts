@@ -1,7 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import { addCivilDays } from '../../src/domain/civilDates';
 import { goOffline, goOnline, holdTouch } from '../support/device';
 import { dismissToast } from '../support/dismissToast';
 import { expect } from '../support/fixtures';
+import { createPatient, createVisits } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
 import { captureDatabaseStates } from '../support/screenStates';
@@ -66,6 +68,8 @@ test('hand-over', async ({ seededPractice, openScreen, capture, strings }) => {
     timeout: 30_000,
   });
   await capture(page, 'hand-over-received');
+  await page.getByTestId('hand-over').getByRole('button', { expanded: true }).click();
+  await capture(page, 'hand-over-collapsed');
   await capture(recipientPage, 'round-changes');
 });
 
@@ -76,6 +80,9 @@ test('team schedule without the planning right', async ({
   strings,
 }) => {
   await createDay(practice, practice.coordinator, 3);
+  await createVisits(practice, [
+    { patientId: await createPatient(practice), date: addCivilDays(practice.today, -1) },
+  ]);
   const page = await openScreen(practice.practitioners[0]);
   const open = (): Promise<void> => openTab(page, strings.common.tabs.team);
   await captureDatabaseStates({ page, strings, capture, name: 'team', open });
@@ -84,4 +91,9 @@ test('team schedule without the planning right', async ({
   await pressButton(page, strings.handOver.action);
   await expect(page.getByText(strings.errors.planning_right_required)).toBeVisible();
   await capture(page, 'team-planning-right-required');
+
+  await dismissToast(page);
+  await pressButton(page, strings.team.previousWeek);
+  await getCell(page, 'Camille', 6).click();
+  await capture(page, 'team-missed');
 });

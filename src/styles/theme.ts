@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 export const lightColors = {
@@ -80,8 +81,15 @@ export interface Theme {
 const lightTheme: Theme = { isDark: false, colors: lightColors };
 const darkTheme: Theme = { isDark: true, colors: darkColors };
 
-export function useTheme(): Theme {
+export const ThemeContext = createContext(lightTheme);
+
+/** Follows the system's setting. The app calls it once, and provides the result. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Colours that are the same in light and dark. Every maps app draws the user as a blue dot. */

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields } from '../../../dev/testing/accountForms';
+import { TEST_NOW } from '../../../dev/testing/factories';
 import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
 import { addSeries, getDate, listDayTimes, listDayVisits } from '../../../dev/testing/series';
 import { createOfflineDevice, type TestDevice } from '../../../dev/testing/testDevice';
@@ -214,4 +215,35 @@ test('the series form warns before it replaces a change planned for a later day'
   await pickDateTime('Apply from', getDate(2));
 
   expect(screen.getByText(/^Saving replaces the change already planned/)).toBeOnTheScreen();
+});
+
+test('new repeating visits warn of the visit that they overlap', async () => {
+  practice.addVisit({ time: '08:05', durationMin: 10 });
+  await openPatientsTab();
+  await press(/Marchand/);
+
+  await press('Plan visits');
+
+  expect(await screen.findByText('Overlaps Odette Marchand, 08:05 to 08:15.')).toBeOnTheScreen();
+});
+
+test('Renew opens on the length of the renewal', async () => {
+  practice.addCarePlanItem({ endDate: getDate(2) });
+  await openPatientsTab();
+  await press(/Marchand/);
+
+  await press('Renew');
+
+  const labels = await screen.findAllByText(/^(Extend by|Instructions \(optional\))$/);
+  expect(labels[0]).toHaveTextContent('Extend by');
+});
+
+test('a coordinator without patients is offered an import', async () => {
+  practice.server.records.save('patient', { ...practice.patient, archivedAt: TEST_NOW });
+  await renderApp(await createOfflineDevice(practice, practice.coordinator));
+  await press('Patients', 'tab');
+
+  await press('Import a file');
+
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });

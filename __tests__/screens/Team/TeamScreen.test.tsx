@@ -3,9 +3,11 @@ import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { flushPromises } from '../../../dev/testing/manualClock';
 import { pickDateTime, press, renderApp } from '../../../dev/testing/renderApp';
+import { buildSeriesInput } from '../../../dev/testing/series';
 import { createOfflineDevice, createSignedInDevice } from '../../../dev/testing/testDevice';
 import { TestPractice } from '../../../dev/testing/testPractice';
 import { PHONE_WIDTH, setWindowWidth, TABLET_WIDTH } from '../../../dev/testing/windowSize';
+import { createSeries } from '../../../src/services/actions/seriesActions';
 
 let practice: TestPractice;
 
@@ -147,4 +149,44 @@ test('the selected colleague stays selected in the next week', async () => {
   await press('Next week');
 
   expect(await screen.findByRole('radio', { name: /^Karim/, checked: true })).toBeOnTheScreen();
+});
+
+test('a past day says how many of its visits were missed', async () => {
+  practice.addVisit({ date: '2027-01-11' });
+  await openTeamTab();
+
+  await press('Previous week');
+
+  expect(await screen.findByLabelText(/^Léa, yesterday, .*, 1 missed visit$/)).toBeOnTheScreen();
+});
+
+test('a week that an unsent series has not filled yet is called incomplete', async () => {
+  const device = await openTeamTab();
+  await act(() =>
+    device.run(createSeries, { ...buildSeriesInput(practice), patientId: practice.patient.id }),
+  );
+  await screen.findByLabelText(/^Léa, today, 2 visits/);
+  expect(screen.queryByText(/This week is incomplete/)).toBeNull();
+
+  await press('Next week');
+
+  expect(await screen.findByText(/This week is incomplete/)).toBeOnTheScreen();
+});
+
+test('an earlier hand-over shrinks to its status', async () => {
+  ['08:00', '18:00'].forEach(time => practice.addVisit({ time }));
+  await openTeamTab(practice.nurse);
+  await press('Hand over');
+  await press('Morning · 1', 'radio');
+  await press(/Karim Diallo/);
+
+  await press('Hand over');
+  await press(/Camille Robert/);
+
+  expect(
+    screen.getByRole('button', { name: /1 visit to Camille/, expanded: true }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /1 visit to Karim.*Waiting to send/, expanded: false }),
+  ).toBeOnTheScreen();
 });

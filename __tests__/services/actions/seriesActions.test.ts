@@ -196,6 +196,23 @@ describe('an edit of this and the following visits', () => {
     expect(await listDayTimes(device, 5)).toEqual(['09:00']);
   });
 
+  test('is undone without taking back an earlier hand-over to the same colleague', async () => {
+    const coordinatorDevice = await createOfflineDevice(practice, practice.coordinator);
+    const practitionerId = practice.colleague.id;
+    await coordinatorDevice.run(reassignVisit, { visitId: getVisitId(4), practitionerId });
+    const snapshot = await coordinatorDevice.run(moveFollowingVisits, {
+      visitId: getVisitId(2),
+      practitionerId,
+    });
+
+    await coordinatorDevice.run(restoreSeries, snapshot);
+
+    expect(await listDayVisits(coordinatorDevice, 4)).toMatchObject([
+      { practitionerId },
+      { practitionerId: practice.nurse.id },
+    ]);
+  });
+
   test('is undone for a visit that had been moved by hand', async () => {
     await device.run(changeVisitTime, { visitId: getVisitId(2), time: '10:00' });
     const snapshot = await device.run(moveFollowingVisits, {

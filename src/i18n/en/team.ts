@@ -17,6 +17,8 @@ export const team = {
   dragHint: 'Hold a visit and drag it to another day or colleague.',
   dropHint: 'Drop on a colleague’s day to reassign.',
   unavailable: 'This week is not on this device',
+  missingRepeatingVisits:
+    'This week is incomplete: your new repeating visits appear after the next sync.',
   noColleagues: {
     title: 'Do you share your rounds?',
     message: 'Colleagues and locums see the same patients, notes and schedule.',

@@ -19,6 +19,8 @@ export const team: typeof english = {
   dragHint: 'Maintenez un passage et glissez-le vers un autre jour ou un collègue.',
   dropHint: 'Déposez-le sur la journée d’un collègue.',
   unavailable: 'Cette semaine n’est pas sur cet appareil',
+  missingRepeatingVisits:
+    'Semaine incomplète : vos nouveaux passages récurrents apparaîtront après la synchronisation.',
   noColleagues: {
     title: 'Vous partagez vos tournées ?',
     message: 'Collègues et remplaçants voient les mêmes patients, transmissions et planning.',

@@ -1,4 +1,6 @@
 import { faCheckDouble } from '@fortawesome/free-solid-svg-icons/faCheckDouble';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
@@ -11,8 +13,11 @@ import {
   Button,
   Card,
   ConfirmDialog,
+  Icon,
   IconButton,
   Notice,
+  Tag,
+  Touchable,
   useToast,
 } from '../../components/common';
 import { useExternalLinks } from '../../components/useExternalLinks';
@@ -24,7 +29,7 @@ import { HAND_OVER_UNDO_WINDOW_MS } from '../../services/actions/visitScheduleAc
 import { useMembership, useRunAction } from '../../store/hooks';
 import type { HandOverItem } from '../../store/queries/handOverQueries';
 import { useGetNow } from '../../store/useToday';
-import { spacing } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 
 const STATUS_STYLES = {
   waiting: { tone: 'warning', icon: faHourglassHalf },
@@ -37,9 +42,11 @@ interface Props {
   item: HandOverItem;
   /** When a device of the recipient last synced, if known. */
   lastSyncedAt?: Instant;
+  isLatest: boolean;
 }
 
-export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
+/** Only a hand-over that was just made starts expanded, so that cards leave room for the visits. */
+export function HandOverCard({ item, lastSyncedAt, isLatest }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDayInSentence, formatRelativeDateTime } = useFormatters();
   const { callNumber } = useExternalLinks();
@@ -48,6 +55,7 @@ export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
   const getNow = useGetNow();
   const { canPlan } = useMembership().practitioner;
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>();
 
   const { handOver, status, recipient, source, plannedCount, unassignedCount } = item;
   const name = formatColleagueName(recipient?.displayName ?? null);
@@ -55,6 +63,7 @@ export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
   const phone = recipient?.phone;
   const ageMs = Date.parse(getNow()) - Date.parse(handOver.createdAt);
   const canUndo = plannedCount > 0 && (canPlan || ageMs <= HAND_OVER_UNDO_WINDOW_MS);
+  const isExpanded = isExpandedByUser ?? (isLatest && ageMs <= HAND_OVER_UNDO_WINDOW_MS);
   const isUnconfirmed = status === 'waiting' || status === 'sent';
   const details = [
     t(`handOver.details.${status}`, {
@@ -70,17 +79,27 @@ export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
   return (
     <Card testID="hand-over" style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.title}>
-          <AppText variant="heading">
-            {t('handOver.summary', { count: handOver.visits.length, name })}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {t('handOver.origin', {
-              name: sourceName,
-              days: handOver.dates.map(formatDayInSentence).join(', '),
-            })}
-          </AppText>
-        </View>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpandedByUser(!isExpanded)}
+          style={styles.toggle}
+        >
+          <Icon icon={isExpanded ? faChevronDown : faChevronRight} color="textMuted" size={14} />
+          <View style={styles.title}>
+            <AppText variant="heading">
+              {t('handOver.summary', { count: handOver.visits.length, name })}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {t('handOver.origin', {
+                name: sourceName,
+                days: handOver.dates.map(formatDayInSentence).join(', '),
+              })}
+            </AppText>
+            {!isExpanded && (
+              <Tag {...STATUS_STYLES[status]} label={t(`handOver.statuses.${status}`)} />
+            )}
+          </View>
+        </Touchable>
         {phone ? (
           <IconButton
             icon={faPhone}
@@ -90,31 +109,35 @@ export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
           />
         ) : null}
       </View>
-      <Notice
-        {...STATUS_STYLES[status]}
-        title={t(`handOver.statuses.${status}`)}
-        message={details.filter(Boolean).join(' ')}
-      />
+      {isExpanded && (
+        <Notice
+          {...STATUS_STYLES[status]}
+          title={t(`handOver.statuses.${status}`)}
+          message={details.filter(Boolean).join(' ')}
+        />
+      )}
       {status !== 'unassigned' && unassignedCount > 0 && (
         <Notice
           tone="warning"
           message={t('handOver.unassignedVisits', { count: unassignedCount, name })}
         />
       )}
-      <View style={styles.actions}>
-        {canUndo && (
+      {isExpanded && (
+        <View style={styles.actions}>
+          {canUndo && (
+            <Button
+              variant="text"
+              label={t('handOver.takeBack')}
+              onPress={() => setIsConfirmingUndo(true)}
+            />
+          )}
           <Button
             variant="text"
-            label={t('handOver.takeBack')}
-            onPress={() => setIsConfirmingUndo(true)}
+            label={t('handOver.dismiss')}
+            onPress={() => runAction(dismissHandOver, handOver).catch(showError)}
           />
-        )}
-        <Button
-          variant="text"
-          label={t('handOver.dismiss')}
-          onPress={() => runAction(dismissHandOver, handOver).catch(showError)}
-        />
-      </View>
+        </View>
+      )}
       {isConfirmingUndo && (
         <ConfirmDialog
           title={t('handOver.takeBackTitle')}
@@ -132,8 +155,16 @@ export function HandOverCard({ item, lastSyncedAt }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingBottom: 0, paddingTop: spacing.md },
+  card: { gap: spacing.sm, paddingVertical: spacing.sm },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  toggle: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   title: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.sm },
+  actions: { flexDirection: 'row', justifyContent: 'space-between', marginVertical: -spacing.sm },
 });

@@ -19,10 +19,11 @@ export function HandOverCards(): ReactNode {
     pollingInterval: RECEIPT_POLLING_INTERVAL_MS,
     refetchOnMountOrArgChange: true,
   });
-  return items.map(item => (
+  return items.map((item, index) => (
     <HandOverCard
       key={item.id}
       item={item}
+      isLatest={index === 0}
       lastSyncedAt={
         progress?.find(entry => entry.practitionerId === item.handOver.recipientId)?.lastSyncedAt
       }

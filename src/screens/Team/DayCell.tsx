@@ -1,10 +1,13 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Touchable } from '../../components/common';
+import { AppText, Tag, Touchable } from '../../components/common';
 import type { ScheduleCell } from '../../domain/teamSchedule';
+import { getDisplayedStatus } from '../../domain/visitStatus';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScheduleDay } from '../../store/queries/teamQueries';
+import { useToday } from '../../store/useToday';
 import { useTheme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 
@@ -20,7 +23,7 @@ interface Props {
   onSelect(cell: ScheduleCell): void;
 }
 
-/** One day's visit count, with the times of its first and its last visit. */
+/** One day's visit count, the times of its first and last visit, and how many were missed. */
 export const DayCell = memo(function DayCellContent({
   day,
   practitionerName,
@@ -38,6 +41,10 @@ export const DayCell = memo(function DayCellContent({
     .map(visit => visit.time)
     .sort();
   const count = times.length;
+  const today = useToday();
+  const missedCount = day.visits.filter(
+    visit => getDisplayedStatus(visit, today) === 'missed',
+  ).length;
   const outerTimes = [...new Set([times[0], times.at(-1)])];
   const description =
     count === 0
@@ -48,6 +55,9 @@ export const DayCell = memo(function DayCellContent({
             ? t('team.timeRange', { startTime: times[0], endTime: times.at(-1) })
             : times[0],
         ];
+  if (missedCount > 0) {
+    description.push(t('round.missedVisits', { count: missedCount }));
+  }
   const isFilled = isSelected && !isDropTarget;
   const detailColor = isFilled ? 'onPrimary' : 'textMuted';
 
@@ -86,6 +96,11 @@ export const DayCell = memo(function DayCellContent({
         <AppText variant="caption" color={detailColor} isCentered style={styles.detail}>
           {count > 0 ? outerTimes.join(isWide ? ' – ' : '\n') : t('team.off')}
         </AppText>
+        {missedCount > 0 && (
+          <View style={styles.missed}>
+            <Tag tone="danger" icon={faXmark} label={String(missedCount)} />
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -107,5 +122,6 @@ const styles = StyleSheet.create({
   wideCell: { minHeight: sizes.touchTarget + spacing.xl },
   empty: { borderStyle: 'dashed' },
   dropTarget: { borderStyle: 'solid', transform: [{ scale: 1.03 }] },
+  missed: { paddingTop: 2 },
   detail: { fontSize: 12, lineHeight: 15 },
 });

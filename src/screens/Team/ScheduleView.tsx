@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { HeaderOverlap, useIsTwoPane } from '../../components/common';
+import { HeaderOverlap, Notice, useIsTwoPane } from '../../components/common';
 import type { ScheduleCell } from '../../domain/teamSchedule';
 import type { Schedule } from '../../store/queries/teamQueries';
 import { sizes, spacing } from '../../styles/tokens';
@@ -19,6 +20,7 @@ interface Props {
 }
 
 export function ScheduleView({ schedule, selection, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsTwoPane();
   const { controls, activeDrag } = useVisitDrag(schedule, !isWide);
@@ -44,6 +46,9 @@ export function ScheduleView({ schedule, selection, onSelect }: Props): ReactNod
       >
         <HeaderOverlap>
           <View style={styles.sections}>
+            {schedule.isMissingRepeatingVisits && (
+              <Notice tone="warning" message={t('team.missingRepeatingVisits')} />
+            )}
             {isWide && <HandOverCards />}
             <ScheduleGrid
               schedule={schedule}

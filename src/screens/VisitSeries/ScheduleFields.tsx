@@ -6,7 +6,11 @@ import { EndDateField } from '../../components/series/EndDateField';
 import { FrequencyField } from '../../components/series/FrequencyField';
 import { TimesField } from '../../components/series/TimesField';
 import { DurationField } from '../../components/visits/DurationField';
+import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import { PractitionerField } from '../../components/visits/PractitionerField';
+import { addCivilDays, listDates } from '../../domain/civilDates';
+import { isRuleDate } from '../../domain/recurrence';
+import { WEEK_DAY_COUNT } from '../../domain/teamSchedule';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useMembership } from '../../store/hooks';
 import type { SeriesValues } from './useSeriesForm';
@@ -21,7 +25,9 @@ export function ScheduleFields({ form, values, isNew }: Props): ReactNode {
   const { t } = useTranslation();
   const { control, setValue, trigger } = form;
   const { errors } = useFormState({ control });
-  const { startDate } = values;
+  const { startDate, practitionerId, durationMin } = values;
+  const firstWeek = listDates(startDate, addCivilDays(startDate, WEEK_DAY_COUNT - 1));
+  const firstDate = firstWeek.find(date => isRuleDate(values, date));
   // A practitioner can hand over her own series, but not plan one for a colleague.
   const isOwnRoundOnly = !useMembership().practitioner.canPlan && isNew;
   const getError = (name: keyof SeriesValues): string | undefined =>
@@ -43,10 +49,18 @@ export function ScheduleFields({ form, values, isNew }: Props): ReactNode {
           value={values.times}
           onChange={times => setValue('times', times, USER_EDIT_OPTIONS)}
         />
+        {isNew &&
+          firstDate &&
+          [...new Set(values.times)].map(time => (
+            <OverlapWarning
+              key={time}
+              slot={{ practitionerId, date: firstDate, time, durationMin }}
+            />
+          ))}
         <DurationField
-          value={values.durationMin}
+          value={durationMin}
           error={getError('durationMin')}
-          onChange={durationMin => setValue('durationMin', durationMin, { shouldDirty: true })}
+          onChange={value => setValue('durationMin', value, { shouldDirty: true })}
           onBlur={() => trigger('durationMin')}
         />
       </Card>
@@ -65,7 +79,7 @@ export function ScheduleFields({ form, values, isNew }: Props): ReactNode {
           onChange={value => setValue('endDate', value, USER_EDIT_OPTIONS)}
         />
         <PractitionerField
-          value={values.practitionerId}
+          value={practitionerId}
           date={startDate}
           isDisabled={isOwnRoundOnly}
           hint={isOwnRoundOnly ? t('newAppointment.ownRoundOnly') : undefined}

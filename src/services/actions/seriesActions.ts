@@ -2,7 +2,8 @@ import { canPlanSeries } from '../../domain/carePlan';
 import { createSeriesSchema, type SeriesInput, seriesSchema } from '../../domain/careSchemas';
 import { getChangedFields } from '../../domain/changedFields';
 import type { CivilDate, CivilTime } from '../../domain/civilDates';
-import type { VisitSeries } from '../../domain/entities';
+import { indexById } from '../../domain/collections';
+import type { Visit, VisitSeries } from '../../domain/entities';
 import { AppError } from '../../domain/errors';
 import { parseInput } from '../../domain/inputSchemas';
 import {
@@ -16,6 +17,7 @@ import {
   toRule,
 } from '../../domain/recurrence';
 import { getOldestSyncedDate } from '../../domain/visitSchedule';
+import { listPatientRecords } from '../database/repositories/patientCare';
 import { getRecord } from '../database/repositories/records';
 import type { ActionContext } from './action';
 import { createRecord, updateRecord } from './edits';
@@ -23,7 +25,7 @@ import { addNote } from './noteActions';
 import { editWithProjection } from './projectedVisits';
 import { getCareLabels } from './visitFields';
 import { assertAccessOnDate, assertActivePractitioner } from './visitGuards';
-import { moveVisits, type Placement, placeVisits } from './visitScheduleActions';
+import { moveVisits, placeVisits } from './visitScheduleActions';
 
 type SeriesFields = Partial<SeriesRule & Pick<VisitSeries, 'earlierRules' | 'endDate'>>;
 
@@ -31,8 +33,8 @@ type SeriesFields = Partial<SeriesRule & Pick<VisitSeries, 'earlierRules' | 'end
 export interface SeriesSnapshot {
   seriesId: string;
   fields: SeriesFields;
-  /** Of the visits that were moved by hand along with the edit. */
-  placements: Placement[];
+  /** The planned visits of the series, which an edit can detach from their manual moves. */
+  visits: Visit[];
 }
 
 /** Creates a series with its first week of visits, and a note on the patient if there is one. */
@@ -81,10 +83,16 @@ export async function setSeriesEndDate(
 
 export async function restoreSeries(
   context: ActionContext,
-  { seriesId, fields, placements }: SeriesSnapshot,
+  { seriesId, fields, visits }: SeriesSnapshot,
 ): Promise<void> {
-  await editSeries(context, await getPlannableSeries(context, seriesId), fields);
-  await placeVisits(context, placements);
+  const series = await getPlannableSeries(context, seriesId);
+  await editSeries(context, series, fields);
+  const restoredVisits = indexById(await listPlannedVisits(context, series));
+  const misplacedVisits = visits.filter(({ id, practitionerId, date, time }) => {
+    const visit = restoredVisits.get(id);
+    return visit && Object.keys(getChangedFields(visit, { practitionerId, date, time })).length > 0;
+  });
+  await placeVisits(context, misplacedVisits);
 }
 
 export interface FollowingVisitsMove {
@@ -127,8 +135,7 @@ export async function moveFollowingVisits(
     (time ?? current.time) !== current.time ||
     (practitionerId ?? current.practitionerId) !== current.practitionerId
   ) {
-    const placements = await moveVisits(context, { visitIds: [visitId], time, practitionerId });
-    return { ...snapshot, placements };
+    await moveVisits(context, { visitIds: [visitId], time, practitionerId });
   }
   return snapshot;
 }
@@ -138,6 +145,7 @@ async function editSeries(
   series: VisitSeries,
   changedFields: SeriesFields,
 ): Promise<SeriesSnapshot> {
+  const visits = await listPlannedVisits(context, series);
   const names = Object.keys(changedFields) as (keyof SeriesFields)[];
   if (names.length > 0) {
     await editWithProjection(context, series.patientId, () =>
@@ -145,7 +153,17 @@ async function editSeries(
     );
   }
   const fields = Object.fromEntries(names.map(name => [name, series[name]]));
-  return { seriesId: series.id, fields, placements: [] };
+  return { seriesId: series.id, fields, visits };
+}
+
+async function listPlannedVisits(
+  { transaction, today }: ActionContext,
+  series: VisitSeries,
+): Promise<Visit[]> {
+  const visits = await listPatientRecords(transaction, 'visit', [series.patientId]);
+  return visits.filter(
+    visit => visit.seriesId === series.id && visit.status === 'planned' && visit.date >= today,
+  );
 }
 
 async function parseSeriesInput(

@@ -1,10 +1,12 @@
 import { addCivilDays, type CivilDate, listDates } from '../../domain/civilDates';
 import { groupBy, indexById } from '../../domain/collections';
-import type { Patient, Practitioner, Visit } from '../../domain/entities';
+import { type Patient, type Practitioner, UNSENT_REV, type Visit } from '../../domain/entities';
+import { isCareSuspended, listOccurrences } from '../../domain/recurrence';
 import { canReceiveVisits, type ScheduleCell } from '../../domain/teamSchedule';
 import { compareVisitOrder } from '../../domain/visitOrder';
+import type { Reader } from '../../services/database/database';
 import { parseRecords } from '../../services/database/json';
-import { listRecords } from '../../services/database/repositories/records';
+import { getRecord, listRecords } from '../../services/database/repositories/records';
 import {
   loadRoundItems,
   ROUND_ITEM_TABLES,
@@ -36,6 +38,28 @@ export interface Schedule {
   /** The user, then the colleagues who have visits on `dates` or have joined and can take some. */
   rows: ScheduleRow[];
   isFirstSyncComplete: boolean;
+  /** A series that the server has not received has visits on `dates` that are not listed. */
+  isMissingRepeatingVisits: boolean;
+}
+
+/** The device plans only the first week of a new series. */
+async function hasUnplannedOccurrence(
+  reader: Reader,
+  dates: readonly CivilDate[],
+): Promise<boolean> {
+  const unsentSeries = (await listRecords(reader, 'visitSeries')).filter(
+    ({ rev }) => rev === UNSENT_REV,
+  );
+  for (const series of unsentSeries) {
+    const patient = await getRecord(reader, 'patient', series.patientId);
+    const visitIds = listOccurrences(series, dates[0]!, dates.at(-1)!)
+      .filter(({ date }) => !isCareSuspended(patient, date))
+      .map(({ id }) => id);
+    if ((await listRecords(reader, 'visit', visitIds)).length < visitIds.length) {
+      return true;
+    }
+  }
+  return false;
 }
 
 export async function readSchedule(
@@ -71,7 +95,8 @@ export async function readSchedule(
       return { id, practitioner, days };
     });
   const { isFirstSyncComplete } = await storedSyncProgress.read(reader);
-  return { startDate, dates, rows, isFirstSyncComplete };
+  const isMissingRepeatingVisits = await hasUnplannedOccurrence(reader, dates);
+  return { startDate, dates, rows, isFirstSyncComplete, isMissingRepeatingVisits };
 }
 
 export async function readCellItems(
@@ -83,7 +108,9 @@ export async function readCellItems(
 
 export const { useGetScheduleQuery, useGetCellItemsQuery } = databaseApi.injectEndpoints({
   endpoints: build => ({
-    getSchedule: build.query(defineQuery(['visits', 'patients', 'practitioners'], readSchedule)),
+    getSchedule: build.query(
+      defineQuery(['visits', 'patients', 'practitioners', 'visitSeries'], readSchedule),
+    ),
     getCellItems: build.query(defineQuery(ROUND_ITEM_TABLES, readCellItems)),
   }),
 });
