@@ -40,7 +40,7 @@ export function buildPractitioner(fields: Partial<Practitioner> = {}): Practitio
     ...buildSyncFields(),
     practiceId: TEST_PRACTICE_ID,
     displayName: 'Léa Martin',
-    profession: 'Nurse',
+    profession: 'nurse',
     canPlan: false,
     active: true,
     authSubject: randomUUID(),

@@ -48,3 +48,12 @@ export const practiceSchema = z.object({
 });
 
 export type PracticeInput = z.infer<typeof practiceSchema>;
+
+export const professionSchema = z.enum([
+  'nurse',
+  'nursingAssistant',
+  'physiotherapist',
+  'midwife',
+  'doctor',
+  'other',
+]);

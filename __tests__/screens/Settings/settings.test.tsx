@@ -77,7 +77,25 @@ test('a phone number is read in the region of the practice', async () => {
   await fillFields({ 'Phone (optional)': '0692 12 34 56' });
   await press('Save');
 
-  expect(requests).toEqual([{ displayName: 'Léa Martin', phone: '+262692123456' }]);
+  expect(requests).toMatchObject([{ phone: '+262692123456' }]);
+});
+
+test('the profession is chosen in the profile, and shown with the practice', async () => {
+  const { records } = practice.server;
+  practice.server.addJsonRoute('PATCH /practices/profile', ({ body }) =>
+    records.save('practitioner', {
+      ...records.get('practitioner', practice.nurse.id),
+      ...(body as object),
+    }),
+  );
+  await openSettings(practice);
+  await press(/^Léa Martin/);
+
+  await press('Profession, Nurse');
+  await press('Midwife', 'radio');
+  await press('Save');
+
+  expect(await screen.findByText('Midwife')).toBeOnTheScreen();
 });
 
 test('a saved profile is shown on return to Settings', async () => {

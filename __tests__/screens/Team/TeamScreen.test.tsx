@@ -187,6 +187,6 @@ test('an earlier hand-over shrinks to its status', async () => {
     screen.getByRole('button', { name: /1 visit to Camille/, expanded: true }),
   ).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', { name: /1 visit to Karim.*Waiting to send/, expanded: false }),
-  ).toBeOnTheScreen();
+    screen.getByRole('button', { name: /1 visit to Karim/, expanded: false }),
+  ).toHaveTextContent(/Waiting to send/);
 });

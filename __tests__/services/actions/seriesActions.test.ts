@@ -184,7 +184,7 @@ describe('an edit of this and the following visits', () => {
   });
 
   test('is undone with the later rule that it changed', async () => {
-    await edit(5, { times: ['09:00'] });
+    await editSeries(5, { times: ['09:00'] });
     const snapshot = await device.run(moveFollowingVisits, {
       visitId: getVisitId(2),
       time: '07:30',

@@ -11,6 +11,18 @@ def test_profile_change_reaches_colleagues(session, nurse, nurse_client):
     assert factories.reload_row(session, nurse).phone == "+262692123456"
 
 
+def test_member_chooses_her_profession(session, nurse, nurse_client):
+    nurse_client.patch("/practices/profile", json={"profession": "nursingAssistant"})
+
+    assert factories.reload_row(session, nurse).profession == "nursingAssistant"
+
+
+def test_unknown_profession_is_refused(nurse_client):
+    response = nurse_client.patch("/practices/profile", json={"profession": "pilot"})
+
+    assert response.status_code == 422
+
+
 def test_profile_change_grants_no_right(nurse_client):
     response = nurse_client.patch("/practices/profile", json={"canPlan": True})
 

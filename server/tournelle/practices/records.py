@@ -1,10 +1,20 @@
 from datetime import date
+from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
 
 from tournelle.practices.models import SoftwareMode
 from tournelle.sync.base import SyncedRecord
+
+
+class Profession(StrEnum):
+    NURSE = "nurse"
+    NURSING_ASSISTANT = "nursingAssistant"
+    PHYSIOTHERAPIST = "physiotherapist"
+    MIDWIFE = "midwife"
+    DOCTOR = "doctor"
+    OTHER = "other"
 
 
 class PracticeRecord(SyncedRecord):
@@ -23,7 +33,7 @@ class PracticeRecord(SyncedRecord):
 class PractitionerRecord(SyncedRecord):
     practice_id: UUID
     display_name: str
-    profession: str
+    profession: Profession
     can_plan: bool
     active: bool
     auth_subject: str | None

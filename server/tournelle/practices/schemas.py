@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from tournelle.accounts.schemas import Email
 from tournelle.practices.models import Practice, Practitioner
-from tournelle.practices.records import PracticeRecord, PractitionerRecord
+from tournelle.practices.records import PracticeRecord, PractitionerRecord, Profession
 from tournelle.schemas import ApiModel, CivilDate, Name, PhoneNumber, ShortText
 from tournelle.sync.base import OMITTED, ChangedFields
 
@@ -55,6 +55,7 @@ class UpdatePracticeRequest(ChangedFields):
 
 class UpdateProfileRequest(ChangedFields):
     display_name: Name = OMITTED
+    profession: Profession = OMITTED
     phone: PhoneNumber | None = OMITTED
 
 

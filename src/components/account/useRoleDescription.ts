@@ -2,11 +2,15 @@ import { useTranslation } from 'react-i18next';
 import type { Practitioner } from '../../domain/entities';
 import { useFormatters } from '../../i18n/useFormatters';
 
-/** Returns text such as "Locum · until 31 January". */
-export function useRoleDescription({ canPlan, accessEndDate }: Practitioner): string {
+/** Returns text such as "Nurse · Coordinator" or "Nurse · Locum until Sun 31 Jan". */
+export function useRoleDescription({ profession, canPlan, accessEndDate }: Practitioner): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const memberRole = t(accessEndDate ? 'members.access.locum' : 'members.practitioner');
-  const role = canPlan ? t('members.coordinator') : memberRole;
-  return accessEndDate ? t('members.roleUntil', { role, date: formatDate(accessEndDate) }) : role;
+  return [
+    t(`members.professions.${profession}`),
+    canPlan && t('members.coordinator'),
+    accessEndDate && t('members.locumUntil', { date: formatDate(accessEndDate) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

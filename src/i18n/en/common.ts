@@ -27,6 +27,8 @@ export const common = {
   offlineTitle: 'Connection needed',
   errorTitle: 'Something went wrong',
   staleData: 'Some data could not be refreshed and may be out of date.',
+  keepAppInstalled:
+    'If this goes on, restart the device. Do not uninstall Tournelle: work that has not been sent would be lost.',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

@@ -20,6 +20,7 @@ export const settings = {
   currentPassword: 'Current password',
   profile: {
     title: 'My profile',
+    profession: 'Profession',
     phone: 'Phone (optional)',
     phoneHint: 'Only your colleagues see it.',
     saved: 'Profile saved.',

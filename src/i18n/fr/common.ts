@@ -29,6 +29,8 @@ export const common: typeof english = {
   offlineTitle: 'Connexion nécessaire',
   errorTitle: 'Un problème est survenu',
   staleData: 'Certaines données ne sont peut-être plus à jour.',
+  keepAppInstalled:
+    'Si cela continue, redémarrez l’appareil. Ne désinstallez pas Tournelle : ce qui n’a pas été envoyé serait perdu.',
   discard: {
     title: 'Abandonner la saisie ?',
     message: 'Ce que vous avez saisi n’est pas enregistré.',

@@ -22,6 +22,7 @@ export const settings: typeof english = {
   currentPassword: 'Mot de passe actuel',
   profile: {
     title: 'Mon profil',
+    profession: 'Profession',
     phone: 'Téléphone (facultatif)',
     phoneHint: 'Seuls vos collègues le voient.',
     saved: 'Profil enregistré.',

@@ -75,13 +75,19 @@ export function MemberDetailScreen({
 }
 
 function IdentityCard({ member }: { member: MemberSummary }): ReactNode {
+  const { t } = useTranslation();
   const { phoneRegion } = useMembership().practice;
-  const { displayName, email, phone } = member.practitioner;
+  const { displayName, profession, email, phone } = member.practitioner;
+  const details = [
+    t(`members.professions.${profession}`),
+    email,
+    phone && formatPhoneNumber(phone, phoneRegion),
+  ];
   return (
     <Card isList>
       <ListRow
         title={displayName}
-        subtitle={phone ? `${email}\n${formatPhoneNumber(phone, phoneRegion)}` : email}
+        subtitle={details.filter(Boolean).join('\n')}
         leading={<Avatar name={displayName} size={52} />}
         trailing={<MemberStatusTag status={member.status} />}
       />

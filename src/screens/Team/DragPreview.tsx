@@ -7,6 +7,7 @@ import { formatColleagueName, formatPatientName } from '../../components/visits/
 import { OverlapWarning } from '../../components/visits/OverlapWarning';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schedule } from '../../store/queries/teamQueries';
+import { useTheme } from '../../styles/theme';
 import { shadows, spacing } from '../../styles/tokens';
 import type { Frame } from './dragGeometry';
 import type { ActiveDrag, Pointer } from './useVisitDrag';
@@ -26,6 +27,7 @@ interface Props extends ActiveDrag {
 /** The dragged visit, which follows the finger on the UI thread and names its destination. */
 export function DragPreview({ visit, target, viewport, schedule, pointer }: Props): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatDayInSentence } = useFormatters();
   const positionStyle = useAnimatedStyle(() => {
     const x = pointer.get().x - viewport.x - WIDTH / 2;
@@ -45,7 +47,7 @@ export function DragPreview({ visit, target, viewport, schedule, pointer }: Prop
 
   return (
     <Animated.View testID="drag-preview" style={[styles.preview, positionStyle]}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, { borderColor: colors.accent }]}>
         <AppText variant="bodyStrong">{`${time} · ${formatPatientName(visit.patient)}`}</AppText>
         <AppText variant="captionStrong" color={target ? 'primary' : 'textMuted'}>
           {target && assignee
@@ -60,5 +62,5 @@ export function DragPreview({ visit, target, viewport, schedule, pointer }: Prop
 
 const styles = StyleSheet.create({
   preview: { left: 0, pointerEvents: 'none', position: 'absolute', top: 0, width: WIDTH },
-  card: { ...shadows.floating, gap: spacing.xs, padding: spacing.md },
+  card: { ...shadows.floating, borderWidth: 1.5, gap: spacing.xs, padding: spacing.md },
 });
