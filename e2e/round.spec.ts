@@ -86,6 +86,28 @@ test('acceptance 10: the next practitioner sees a note for the next visit highli
   );
 });
 
+test('on a small phone, Complete stays clear of the toast after a note', async ({
+  practice,
+  openDevice,
+}) => {
+  await createRound(practice);
+  await createVisits(practice, [{ patientId: await createPatient(practice), time: '18:00' }]);
+  const page = await openDevice(practice.coordinator, { viewport: { width: 360, height: 640 } });
+  const completeButton = page.getByRole('button', { name: 'Complete', exact: true });
+  await pressButton(page, 'Start');
+
+  await addNote(page, 'Check the left heel.', { forNextVisit: true });
+
+  await expect(page.getByTestId('current-visit')).toContainText('Check the left heel.');
+  const toastBox = (await page.getByRole('status').boundingBox())!;
+  await expect
+    .poll(async () => {
+      const { y, height } = (await completeButton.boundingBox())!;
+      return y + height;
+    })
+    .toBeLessThan(toastBox.y);
+});
+
 test('dragging a visit changes the order of the round and no time', async ({
   practice,
   openDevice,

@@ -30,6 +30,7 @@ test('a conflict between two devices is resolved from Sync Status', async ({
   await waitUntilSynced(tablet);
 
   await goOnline(phone);
+  await pressButton(phone, 'Show');
   await pressButton(phone, 'Review');
   await expect(phone.getByText('Your other device also changed the time.')).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Keep 09:15' })).toBeVisible();
