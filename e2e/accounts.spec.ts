@@ -72,7 +72,7 @@ test('two nurses start a practice without any seed, and see each other’s visit
   await pressButton(founderPage, 'Create a practice');
   await fillField(founderPage, 'Practice name', 'Cabinet du Port');
   await pressButton(founderPage, 'Create the practice');
-  await openSetting(founderPage, /^Members/);
+  await founderPage.getByRole('tab', { name: 'Team' }).click();
   await pressButton(founderPage, 'Invite a colleague');
   await fillField(founderPage, 'Full name', 'Yann');
   await fillField(founderPage, 'E-mail', colleague.email);
@@ -83,7 +83,6 @@ test('two nurses start a practice without any seed, and see each other’s visit
   await enterJoinCode(colleaguePage, await readMailedJoinCode(colleague.email));
   await expect(colleaguePage.getByText(EMPTY_DAY_MESSAGE)).toBeVisible();
 
-  await pressButton(founderPage, 'Back');
   await founderPage.getByRole('tab', { name: 'Round' }).click();
   await openPatientPicker(founderPage);
   await enterNewPatient(founderPage);

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
+import { addCivilDays } from '../src/domain/civilDates';
 import { goOffline, goOnline, waitUntilSynced } from './support/device';
 import { expect, test } from './support/fixtures';
-import { createPatient, queryServer } from './support/practice';
+import { createPatient, createRecords, queryServer } from './support/practice';
 import { pressButton } from './support/pressButton';
+import { getCell, listVisitIds, openCell } from './support/team';
 
 async function openPatientVisits(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Patients' }).click();
@@ -109,4 +111,46 @@ test('a repeating appointment done offline survives the archiving of its patient
   await waitUntilSynced(nurse);
 
   expect(await countVisits(practice.id)).toMatchObject({ visitCount: 1, doneCount: 1 });
+});
+
+test('undoing "This and following" offline keeps an earlier hand-over', async ({
+  practice,
+  openDevice,
+}) => {
+  const { coordinator, today } = practice;
+  const [lea] = practice.practitioners;
+  await createRecords(coordinator, 'visitSeries', [
+    {
+      patientId: await createPatient(practice),
+      practitionerId: coordinator.practitionerId,
+      careItems: ['Dressing'],
+      times: ['10:00'],
+      durationMin: 15,
+      intervalDays: 1,
+      startDate: today,
+      endDate: addCivilDays(today, 2),
+    },
+  ]);
+  const [firstId, handedOverId, lastId] = await listVisitIds(coordinator);
+  const page = await openDevice(coordinator);
+  await goOffline(page);
+  await openCell(page, 'Camille (you), tomorrow');
+  await pressButton(page, 'Hand over');
+  await pressButton(page, /Léa Martin/);
+  await getCell(page, 'Camille (you), today').click();
+  await page.getByTestId('visit-row').last().click();
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Change practitioner');
+  await page.getByRole('radio', { name: 'This and following' }).click();
+  await page.getByRole('radio', { name: 'Léa Martin' }).click();
+  await pressButton(page, 'Assign visit');
+  await expect(page.getByText('Repeating visits updated')).toBeVisible();
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'Back');
+  await goOnline(page);
+  await waitUntilSynced(page);
+
+  expect(await listVisitIds(coordinator)).toEqual([firstId, lastId]);
+  expect(await listVisitIds(lea)).toEqual([handedOverId]);
 });

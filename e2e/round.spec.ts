@@ -143,7 +143,7 @@ test('offline work survives a restart and reaches the server exactly once', asyn
   await addNote(page, 'Daughter visits on Friday.');
   await restartApp(page);
   await expect(
-    page.getByRole('button', { name: /^Offline since \d\d:\d\d · 7 pending$/ }),
+    page.getByRole('button', { name: /^Offline since \d\d:\d\d · 7\spending$/ }),
   ).toBeVisible();
   await expect(page.getByText('3 finished visits')).toBeVisible();
   await goOnline(page);

@@ -2,7 +2,7 @@ import { restartApp, setSimulation } from '../support/device';
 import { expect } from '../support/fixtures';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { captureDatabaseStates } from '../support/screenStates';
+import { captureReadStates } from './steps';
 
 test('app lock', async ({ practice, openScreen, capture, strings }) => {
   const { appLock } = strings;
@@ -28,13 +28,7 @@ test('app lock', async ({ practice, openScreen, capture, strings }) => {
 test('launch', async ({ openScreen, capture, strings }) => {
   const page = await openScreen();
 
-  await captureDatabaseStates({
-    page,
-    strings,
-    capture,
-    name: 'launch',
-    open: () => restartApp(page),
-  });
+  await captureReadStates(page, 'launch', { strings, capture, open: () => restartApp(page) });
 
   await expect(page.getByText(strings.auth.tagline)).toBeVisible();
 });

@@ -10,7 +10,7 @@ import {
 import { pressButton } from '../support/pressButton';
 import { holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
-import { captureRequestStates } from '../support/screenStates';
+import { captureRequestStates } from './steps';
 
 async function openSettingsRow(page: Page, tabName: string, rowName: string): Promise<void> {
   await page.getByRole('tab', { name: tabName }).click();
@@ -21,7 +21,7 @@ test('practice key', async ({ practice, openScreen, capture, strings }) => {
   const { common, connector } = strings;
   const page = await openScreen(practice.coordinator);
   const open = (): Promise<void> => openSettingsRow(page, common.tabs.settings, connector.title);
-  await captureRequestStates({ page, strings, capture, name: 'connector', open }, '/connector');
+  await captureRequestStates(page, 'connector', { strings, capture, open, path: '/connector' });
   await expect(page.getByText(connector.modes.none.title)).toBeVisible();
   await capture(page, 'connector-not-linked');
 

@@ -1,12 +1,11 @@
 import { formatJoinCode } from '../../src/domain/accountSchemas';
 import { createAccount } from '../support/accounts';
-import { dismissToast } from '../support/dismissToast';
 import { expect } from '../support/fixtures';
 import { getAccessToken, postJson, queryServer } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { captureRequestStates } from '../support/screenStates';
 import { createDay, openTab } from '../support/team';
+import { captureRequestStates, dismissToast } from './steps';
 
 test('members', async ({ openScreen, capture, closeDetail, practice, strings }) => {
   const { common, devices, members, settings } = strings;
@@ -24,10 +23,12 @@ test('members', async ({ openScreen, capture, closeDetail, practice, strings }) 
     await pressButton(page, new RegExp(settings.membersDescription));
   };
 
-  await captureRequestStates(
-    { page, strings, capture, name: 'members', open },
-    '/practices/members',
-  );
+  await captureRequestStates(page, 'members', {
+    strings,
+    capture,
+    open,
+    path: '/practices/members',
+  });
   await expect(page.getByText(members.request.title)).toBeVisible();
   await capture(page, 'members');
   await expect(page.getByText(formatJoinCode(practice.joinCode))).toBeAttached();
@@ -44,7 +45,7 @@ test('members', async ({ openScreen, capture, closeDetail, practice, strings }) 
   await pressButton(page, /Léa Martin/);
   await page.getByRole('switch', { name: members.access.locum }).click();
   await pressButton(page, common.done);
-  await dismissToast(page);
+  await dismissToast(page, members.access.saved);
   await capture(page, 'member');
   await pressButton(page, new RegExp(devices.description));
   await expect(page.getByText(devices.emptyTitle, { exact: true })).toBeVisible();

@@ -2,12 +2,11 @@ import type { Page } from '@playwright/test';
 import { addCivilDays } from '../../src/domain/civilDates';
 import { fillField } from '../support/accounts';
 import { goOffline } from '../support/device';
-import { dismissToast } from '../support/dismissToast';
 import { expect } from '../support/fixtures';
 import { createPatient, createRecords, type TestPractice } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { captureDatabaseStates } from '../support/screenStates';
+import { captureReadStates, dismissToast } from './steps';
 
 /** Odette has insulin that ends in 5 days and whose dose was changed. Two others have no care. */
 async function createPatients(practice: TestPractice): Promise<void> {
@@ -74,18 +73,17 @@ test('patient list and record', async ({ practice, openScreen, capture, closeDet
   const { common, patients, patientForm, series } = strings;
   await createPatients(practice);
   const page = await openScreen(practice.coordinator);
-  const screen = { page, strings, capture };
-  await captureDatabaseStates({
-    ...screen,
-    name: 'patients',
+  await captureReadStates(page, 'patients', {
+    strings,
+    capture,
     open: () => openTab(page, common.tabs.patients),
   });
   await expect(page.getByTestId('patient-row')).toHaveCount(3);
   await capture(page, 'patients');
 
-  await captureDatabaseStates({
-    ...screen,
-    name: 'patient',
+  await captureReadStates(page, 'patient', {
+    strings,
+    capture,
     open: () => page.getByTestId('patient-row').first().click(),
   });
   await closeDetail(page);
@@ -107,7 +105,7 @@ test('patient list and record', async ({ practice, openScreen, capture, closeDet
   await page.getByRole('radio', { name: series.dayCount.replace('{{count}}', '7') }).click();
   await capture(page, 'patient-pause');
   await pressButton(page, patients.pause.action);
-  await dismissToast(page);
+  await dismissToast(page, patients.pause.title);
   await page.getByRole('button', { name: patients.pause.resume }).scrollIntoViewIfNeeded();
   await capture(page, 'patient-paused');
 
@@ -116,7 +114,7 @@ test('patient list and record', async ({ practice, openScreen, capture, closeDet
   await pressButton(page, patients.archive.action);
   await capture(page, 'patient-archive');
   await pressButton(page, patients.archive.action);
-  await dismissToast(page);
+  await dismissToast(page, patients.archive.done);
   await capture(page, 'patient-archived');
 
   await closeDetail(page);

@@ -4,8 +4,8 @@ import { expect } from '../support/fixtures';
 import { postJson } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { captureRequestStates } from '../support/screenStates';
 import { openTab } from '../support/team';
+import { captureRequestStates } from './steps';
 
 test('settings', async ({ openScreen, capture, closeDetail, practice, strings }) => {
   const { common, devices, settings } = strings;
@@ -26,7 +26,7 @@ test('settings', async ({ openScreen, capture, closeDetail, practice, strings })
   }
 
   const open = (): Promise<void> => pressButton(page, new RegExp(devices.description));
-  await captureRequestStates({ page, strings, capture, name: 'devices', open }, '/devices');
+  await captureRequestStates(page, 'devices', { strings, capture, open, path: '/devices' });
   await expect(page.getByText(devices.lostTitle)).toBeVisible();
   await capture(page, 'devices');
   await pressButton(page, /iPad/);

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type * as en from '../../src/i18n/en';
-import { setSimulation } from '../support/device';
+import { goOffline, goOnline, setSimulation } from '../support/device';
 import { pressButton } from '../support/pressButton';
+import { failRequests, holdRequests } from '../support/requests';
 
 type Strings = typeof en;
 
@@ -64,6 +65,32 @@ export async function captureReadStates(
   if (!isSheetOpen && (await page.getByText(strings.common.staleData).isVisible())) {
     await pressButton(page, strings.common.retry);
   }
+}
+
+/** Captures a screen that requests `path` as `name`-loading, -offline and -error, then retries. */
+export async function captureRequestStates(
+  page: Page,
+  name: string,
+  { strings, capture, open, path }: ReadStateOptions & { path: string },
+): Promise<void> {
+  const releaseRequests = await holdRequests(page, path);
+  await open();
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, `${name}-loading`);
+
+  await goOffline(page);
+  await page.getByRole('heading', { name: strings.common.offlineTitle }).waitFor();
+  await capture(page, `${name}-offline`);
+
+  await releaseRequests();
+  const restoreRequests = await failRequests(page, path);
+  await goOnline(page);
+  await pressButton(page, strings.common.retry);
+  await page.getByRole('heading', { name: strings.common.errorTitle }).waitFor();
+  await capture(page, `${name}-error`);
+
+  await restoreRequests();
+  await pressButton(page, strings.common.retry);
 }
 
 /** A toast would hide part of the next capture. */

@@ -1,13 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import { addCivilDays } from '../../src/domain/civilDates';
 import { goOffline, goOnline, holdTouch } from '../support/device';
-import { dismissToast } from '../support/dismissToast';
 import { expect } from '../support/fixtures';
 import { createPatient, createVisits } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { captureDatabaseStates } from '../support/screenStates';
 import { createDay, openTab } from '../support/team';
+import { captureReadStates, dismissToast } from './steps';
 
 function getCell(page: Page, name: string, dayIndex: number): Locator {
   return page.getByRole('radio', { name: new RegExp(`^${name}`) }).nth(dayIndex);
@@ -27,7 +26,7 @@ test('team schedule', async ({ seededPractice, openScreen, capture, strings, scr
   await touch.moveTo(getCell(page, 'Karim', 1));
   await capture(page, 'team-drag');
   await touch.release();
-  await dismissToast(page);
+  await dismissToast(page, /Karim/);
 
   if (screenSize !== 'tablet') {
     await pressButton(page, /^(Move|Déplacer) /);
@@ -60,7 +59,7 @@ test('hand-over', async ({ seededPractice, openScreen, capture, strings }) => {
   await capture(page, 'hand-over');
 
   await pressButton(page, /Karim Diallo/);
-  await dismissToast(page);
+  await dismissToast(page, /Karim/);
   await page.getByTestId('hand-over').scrollIntoViewIfNeeded();
   await capture(page, 'hand-over-waiting');
   await goOnline(page);
@@ -85,15 +84,15 @@ test('team schedule without the planning right', async ({
   ]);
   const page = await openScreen(practice.practitioners[0]);
   const open = (): Promise<void> => openTab(page, strings.common.tabs.team);
-  await captureDatabaseStates({ page, strings, capture, name: 'team', open });
+  await captureReadStates(page, 'team', { strings, capture, open });
 
+  await pressButton(page, strings.team.previousWeek);
+  await getCell(page, 'Camille', 6).click();
+  await capture(page, 'team-missed');
+
+  await pressButton(page, strings.team.nextWeek);
   await getCell(page, 'Camille', 0).click();
   await pressButton(page, strings.handOver.action);
   await expect(page.getByText(strings.errors.planning_right_required)).toBeVisible();
   await capture(page, 'team-planning-right-required');
-
-  await dismissToast(page);
-  await pressButton(page, strings.team.previousWeek);
-  await getCell(page, 'Camille', 6).click();
-  await capture(page, 'team-missed');
 });

@@ -6,5 +6,5 @@ export const syncPill = {
   pending_other: 'Pending {{count}} changes',
   offline: 'Offline since {{time}}',
   error: 'Error',
-  pendingSuffix: '{{count}} pending',
+  pendingSuffix: '{{count}}\u00a0pending',
 };
