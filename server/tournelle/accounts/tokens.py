@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -15,6 +15,7 @@ from tournelle.errors import ErrorCode, UnauthorizedError
 TokenType = Literal["access", "refresh"]
 
 ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 8192
 LIFETIMES: dict[TokenType, timedelta] = {
     "access": timedelta(minutes=15),
     "refresh": timedelta(days=90),
@@ -50,8 +51,9 @@ def encode_token(
     return jwt.encode(payload, _get_signing_key(), ALGORITHM)
 
 
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def decode_token(token_type: TokenType, token: str) -> Claims:
-    """Verify the signature and the type.
+    """Verify the signature and the type, whose result never changes for a token.
 
     `access.check_device` checks the expiry, after the revocation: a lost device must learn that
     it is revoked however long it stayed offline.

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ColumnElement, Table, TextClause, any_, text
+from sqlalchemy import ColumnElement, Table, any_, text
 from sqlmodel import Session, SQLModel
 
 
@@ -31,11 +31,11 @@ def format_rows(rows: Sequence[Mapping[str, Any]]) -> str:
 
 
 @cache
-def build_insert_statement(table: Table, replaces_existing: bool = False) -> TextClause:
-    """Insert the rows in the `rows` parameter, whose value comes from `format_rows`."""
-    statement = (
+def build_insert_sql(table: Table, replaces_existing: bool) -> str:
+    """Insert the rows in the parameter named after `table`, which comes from `format_rows`."""
+    sql = (
         f"INSERT INTO {table.name} "
-        f"SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:rows AS json))"
+        f"SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:{table.name} AS json))"
     )
     if replaces_existing:
         assignments = ", ".join(
@@ -43,8 +43,8 @@ def build_insert_statement(table: Table, replaces_existing: bool = False) -> Tex
             for column in table.columns
             if not column.primary_key
         )
-        statement += f" ON CONFLICT ON CONSTRAINT pk_{table.name} DO UPDATE SET {assignments}"
-    return text(statement)
+        sql += f" ON CONFLICT ON CONSTRAINT pk_{table.name} DO UPDATE SET {assignments}"
+    return sql
 
 
 def insert_rows(
@@ -56,5 +56,6 @@ def insert_rows(
 ) -> None:
     """Insert `rows`, each of which maps every column's name to its value."""
     if rows:
-        statement = build_insert_statement(get_table(model), replaces_existing)
-        session.connection().execute(statement, {"rows": format_rows(rows)})
+        table = get_table(model)
+        statement = text(build_insert_sql(table, replaces_existing))
+        session.connection().execute(statement, {table.name: format_rows(rows)})

@@ -13,7 +13,7 @@ from functools import cache
 from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import Column, ColumnElement, bindparam, text
+from sqlalchemy import Column, ColumnElement, TextClause, bindparam, text
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -23,11 +23,10 @@ from tournelle.schemas import JsonObject
 from tournelle.sync.authorship import Author, FieldWrite
 from tournelle.sync.base import SyncedRow, Values
 from tournelle.sync.bulk import (
-    build_insert_statement,
+    build_insert_sql,
     format_ids,
     format_rows,
     get_table,
-    insert_rows,
     match_ids,
 )
 from tournelle.sync.models import ChangeLogEntry, Operation
@@ -43,11 +42,19 @@ LOCK_COUNTER = text("""
     ON CONFLICT (practice_id) DO UPDATE SET rev = revision_counters.rev
     RETURNING rev, checkpoint
 """)
-APPEND_TO_LOG = text(f"""
-    WITH entries AS ({build_insert_statement(get_table(ChangeLogEntry)).text})
-    UPDATE revision_counters SET rev = :rev, checkpoint = :checkpoint
-    WHERE practice_id = :practice_id
-""")
+
+
+@cache
+def build_flush_statement(models: frozenset[type[SyncedRow]]) -> TextClause:
+    """Write the rows of `models`, append to the change log and advance the counter."""
+    inserts = [build_insert_sql(get_table(model), replaces_existing=True) for model in models]
+    inserts.append(build_insert_sql(get_table(ChangeLogEntry), replaces_existing=False))
+    clauses = ", ".join(f"insert_{index} AS ({sql})" for index, sql in enumerate(inserts))
+    return text(f"""
+        WITH {clauses}
+        UPDATE revision_counters SET rev = :rev, checkpoint = :checkpoint
+        WHERE practice_id = :practice_id
+    """)
 
 
 def get_practice_column(model: type[SyncedRow]) -> Column[UUID]:
@@ -72,7 +79,7 @@ def get_column_values(row: SyncedRow) -> Values:
 
 
 class Writer:
-    """Stages one practice's writes in memory, and sends them in one statement for each table.
+    """Stages one practice's writes in memory, and sends them in one statement.
 
     Each write takes the practice's next revision and appends to the change log. Without
     `open_writer`, call `close` before the commit, or devices hear of it only at a heartbeat.
@@ -174,19 +181,18 @@ class Writer:
         """Send the staged writes to PostgreSQL, without committing."""
         if not self._staged_log_entries:
             return
+        parameters = {
+            "practice_id": self.practice_id,
+            "rev": self.rev,
+            "checkpoint": self.checkpoint,
+            get_table(ChangeLogEntry).name: format_rows(self._staged_log_entries),
+        }
         for model, rows in self._staged_rows.items():
             row_values = [get_column_values(row) for row in rows.values()]
-            insert_rows(self.session, model, row_values, replaces_existing=True)
+            parameters[get_table(model).name] = format_rows(row_values)
             self.written_keys.update((model, row_id) for row_id in rows)
-        self.session.connection().execute(
-            APPEND_TO_LOG,
-            {
-                "rows": format_rows(self._staged_log_entries),
-                "practice_id": self.practice_id,
-                "rev": self.rev,
-                "checkpoint": self.checkpoint,
-            },
-        )
+        statement = build_flush_statement(frozenset(self._staged_rows))
+        self.session.connection().execute(statement, parameters)
         if Practitioner in self._staged_rows:
             notify_access_change(self.session, practice_id=self.practice_id)
         self._staged_rows.clear()
