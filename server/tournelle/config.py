@@ -31,8 +31,8 @@ SmtpUrl = Annotated[
 
 class Settings(BaseSettings):
     database_url: str
-    # Connections that one API process uses for requests. It must stay under the size of the
-    # thread pool (40), so that a request that holds a connection always gets a thread.
+    # The size of each of the two connection pools of an API process. It must stay under the size
+    # of the thread pool (40), so that a request that holds a connection always gets a thread.
     database_pool_size: int = Field(default=10, ge=1, le=30)
     # Shared by the API and the workers, and backed up with the database.
     media_directory: Path = Path.home() / ".local/share/tournelle/media"

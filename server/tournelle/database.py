@@ -34,19 +34,22 @@ def build_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401
     )
 
 
+def build_engine_options() -> dict[str, Any]:
+    settings = get_settings()
+    return {
+        "url": make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        "pool_size": settings.database_pool_size,
+        "pool_pre_ping": True,
+        # Statement parameters hold patient data, which must not reach the logs.
+        "hide_parameters": True,
+        "json_deserializer": orjson.loads,
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c TimeZone=UTC"},
+    }
+
+
 @cache
 def get_engine() -> Engine:
-    settings = get_settings()
-    return create_engine(
-        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
-        pool_size=settings.database_pool_size,
-        max_overflow=2,
-        pool_pre_ping=True,
-        # Statement parameters hold patient data, which must not reach the logs.
-        hide_parameters=True,
-        json_deserializer=orjson.loads,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c TimeZone=UTC"},
-    )
+    return create_engine(**build_engine_options(), max_overflow=2)
 
 
 def create_session() -> Session:

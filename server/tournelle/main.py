@@ -14,6 +14,7 @@ from tournelle import health
 from tournelle.accounts.credentials_router import router as credentials_router
 from tournelle.accounts.devices_router import router as devices_router
 from tournelle.accounts.router import router as accounts_router
+from tournelle.async_database import open_async_engine
 from tournelle.body_limit import BodyLimitMiddleware
 from tournelle.config import get_settings
 from tournelle.connector.imports.service import MAX_IMPORT_BYTES
@@ -60,7 +61,7 @@ BODY_LIMITS_BY_PATH = {
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_semaphore = anyio.Semaphore(get_settings().database_pool_size)
-    async with run_stream_tasks(app):
+    async with open_async_engine() as app.state.async_engine, run_stream_tasks(app):
         yield
 
 

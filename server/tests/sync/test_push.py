@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 from sqlmodel import select
 
 from tests import factories
@@ -240,9 +240,7 @@ def test_expired_locum_cannot_push_later_work(session, visit, nurse, nurse_clien
     assert get_outcome(push_change(nurse_client, build_start(visit))) == (403, "access_ended")
 
 
-def test_statement_count_does_not_grow_with_the_batch(
-    engine, session, patient, nurse, nurse_client
-):
+def test_statement_count_does_not_grow_with_the_batch(session, patient, nurse, nurse_client):
     def count_statements(visit_count):
         visits = [factories.create_visit(session, patient, nurse) for _ in range(visit_count)]
         changes = [build(visit) for visit in visits for build in (build_start, build_completion)]
@@ -251,9 +249,9 @@ def test_statement_count_does_not_grow_with_the_batch(
         def record_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
-        event.listen(engine, "before_cursor_execute", record_statement)
+        event.listen(Engine, "before_cursor_execute", record_statement)
         push_changes(nurse_client, *changes)
-        event.remove(engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
         return len(statements)
 
-    assert count_statements(20) == count_statements(1)
+    assert count_statements(20) == count_statements(1) > 0

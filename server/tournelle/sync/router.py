@@ -1,12 +1,14 @@
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Depends, Query, Request, Response
 from sse_starlette import EventSourceResponse
 
-from tournelle.accounts.access import load_member
-from tournelle.accounts.dependencies import AccessClaims, CurrentMember, PushingMember
+from tournelle.accounts.access import Member, load_member
+from tournelle.accounts.dependencies import AccessClaims, CurrentMember
+from tournelle.async_database import AsyncDatabaseSession, run_in_session
 from tournelle.database import DatabaseSession
 from tournelle.errors import ErrorBody
 from tournelle.schemas import Revision
@@ -28,9 +30,15 @@ MAX_PAGE_SIZE = 10_000
 SEND_TIMEOUT_SECONDS = 30
 
 
+async def provide_async_pushing_member(
+    claims: AccessClaims, session: AsyncDatabaseSession
+) -> Member:
+    return await run_in_session(session, partial(load_member, claims=claims, allows_push_only=True))
+
+
 @router.get("/sync", response_model=PullResponse)
-def pull_records(
-    session: DatabaseSession,
+async def pull_records(
+    session: AsyncDatabaseSession,
     claims: AccessClaims,
     since: Annotated[Revision, Query()],
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
@@ -38,12 +46,15 @@ def pull_records(
 ) -> Response:
     """Return the records that changed after `since`. 410 means that the server was restored."""
     # The member is read here, not in a dependency, so that it is part of the page's snapshot.
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    member = load_member(session, claims)
-    page = pull.pull_records(
-        session, member=member, since=since, limit=limit, checkpoint=checkpoint
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    member = await run_in_session(session, partial(load_member, claims=claims))
+    page = await run_in_session(
+        session,
+        partial(pull.pull_records, member=member, since=since, limit=limit, checkpoint=checkpoint),
     )
-    progress.commit_progress(session, device_id=member.device_id, rev=since)
+    await run_in_session(
+        session, partial(progress.commit_progress, device_id=member.device_id, rev=since)
+    )
     return build_json_response(page)
 
 
@@ -52,18 +63,19 @@ def pull_records(
     response_model=PushResponse,
     responses={"4XX": {"model": PushResponse | ErrorBody}},
 )
-def push_changes(
-    session: DatabaseSession,
-    member: PushingMember,
+async def push_changes(
+    session: AsyncDatabaseSession,
+    member: Annotated[Member, Depends(provide_async_pushing_member)],
     body: PushRequest,
     since: Annotated[Revision | None, Query()] = None,
     checkpoint: UUID | None = None,
 ) -> Response:
     """Apply changes in order. The status is that of the first change not applied, or 200."""
-    content = push.push_changes(
-        session, member=member, changes=body.changes, since=since, checkpoint=checkpoint
+    apply_batch = partial(
+        push.push_changes, member=member, changes=body.changes, since=since, checkpoint=checkpoint
     )
-    session.commit()
+    content = await run_in_session(session, apply_batch)
+    await session.commit()
     status_codes = (result["statusCode"] for result in content["results"])
     status_code = next((code for code in status_codes if code != HTTPStatus.OK), HTTPStatus.OK)
     return build_json_response(content, status_code)
