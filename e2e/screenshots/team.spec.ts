@@ -88,6 +88,7 @@ test('team schedule without the planning right', async ({
 
   await pressButton(page, strings.team.previousWeek);
   await getCell(page, 'Camille', 6).click();
+  await expect(page.getByText('Camille', { exact: true })).toBeInViewport({ ratio: 1 });
   await capture(page, 'team-missed');
 
   await pressButton(page, strings.team.nextWeek);

@@ -50,6 +50,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
+      isDimmed={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.button,

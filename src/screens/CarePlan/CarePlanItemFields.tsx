@@ -81,7 +81,7 @@ export function CarePlanItemFields({ form, patient, item }: Props): ReactNode {
     </Card>
   );
   const periodCard = (
-    <Card title={isDueForRenewal ? t('carePlan.renewalTitle') : undefined}>
+    <Card title={isDueForRenewal ? item.label : undefined}>
       <DateField
         label={t('carePlan.startDate')}
         value={startDate}

@@ -2,7 +2,7 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Tag, Touchable } from '../../components/common';
+import { AppText, Icon, Touchable } from '../../components/common';
 import type { ScheduleCell } from '../../domain/teamSchedule';
 import { getDisplayedStatus } from '../../domain/visitStatus';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -97,8 +97,11 @@ export const DayCell = memo(function DayCellContent({
           {count > 0 ? outerTimes.join(isWide ? ' – ' : '\n') : t('team.off')}
         </AppText>
         {missedCount > 0 && (
-          <View style={styles.missed}>
-            <Tag tone="danger" icon={faXmark} label={String(missedCount)} />
+          <View style={[styles.missed, { backgroundColor: colors.dangerFill }]}>
+            <Icon icon={faXmark} color="danger" size={10} />
+            <AppText variant="captionStrong" color="danger" style={styles.detail}>
+              {missedCount}
+            </AppText>
           </View>
         )}
       </View>
@@ -122,6 +125,13 @@ const styles = StyleSheet.create({
   wideCell: { minHeight: sizes.touchTarget + spacing.xl },
   empty: { borderStyle: 'dashed' },
   dropTarget: { borderStyle: 'solid', transform: [{ scale: 1.03 }] },
-  missed: { paddingTop: 2 },
+  missed: {
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    flexDirection: 'row',
+    gap: 2,
+    marginVertical: 2,
+    paddingHorizontal: spacing.xs,
+  },
   detail: { fontSize: 12, lineHeight: 15 },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common';
 import type { CivilDate } from '../../domain/civilDates';
 import { canReceiveVisits, type ScheduleCell } from '../../domain/teamSchedule';
@@ -20,6 +20,8 @@ interface Props {
   name: string;
   /** The visible width of the grid, which the heading does not exceed. */
   headingWidth: number;
+  /** The grid's horizontal scroll offset, which keeps the heading in view. */
+  headingOffset: Animated.Value;
   /** Lists the visits inside the cells. */
   isWide: boolean;
   selectedDate: CivilDate | undefined;
@@ -48,36 +50,36 @@ export const PractitionerRow = memo(function PractitionerRowContent(props: Props
 
   return (
     <View>
-      <View style={[styles.heading, isWide && styles.wideHeading, { width: props.headingWidth }]}>
-        <AppText variant={isWide ? 'heading' : 'bodyStrong'} style={styles.name}>
-          {name}
-        </AppText>
-        {!active && (
-          <AppText variant="captionStrong" color="danger">
-            {t('team.inactive')}
+      <Animated.View
+        style={{ transform: [{ translateX: props.headingOffset }], width: props.headingWidth }}
+      >
+        <View style={[styles.heading, isWide && styles.wideHeading]}>
+          <AppText variant={isWide ? 'heading' : 'bodyStrong'} style={styles.name}>
+            {name}
           </AppText>
-        )}
-        {count > 0 && (
-          <AppText variant="caption" color="textMuted">
-            {t('team.progress', { doneCount, count })}
+          {!active && (
+            <AppText variant="captionStrong" color="danger">
+              {t('team.inactive')}
+            </AppText>
+          )}
+          {count > 0 && (
+            <AppText variant="caption" color="textMuted">
+              {t('team.progress', { doneCount, count })}
+            </AppText>
+          )}
+          {isWide && selectedDay && (
+            <>
+              <NewAppointmentButton practitioner={row.practitioner} date={selectedDay.date} />
+              <HandOverButton practitioner={row.practitioner} day={selectedDay} />
+            </>
+          )}
+        </View>
+        {active && accessEndDate && hasVisitsAfterAccess ? (
+          <AppText variant="captionStrong" color="danger" style={styles.warning}>
+            {t('team.visitsAfterAccess', { date: formatDate(accessEndDate, 'dayAndMonth') })}
           </AppText>
-        )}
-        {isWide && selectedDay && (
-          <>
-            <NewAppointmentButton practitioner={row.practitioner} date={selectedDay.date} />
-            <HandOverButton practitioner={row.practitioner} day={selectedDay} />
-          </>
-        )}
-      </View>
-      {active && accessEndDate && hasVisitsAfterAccess ? (
-        <AppText
-          variant="captionStrong"
-          color="danger"
-          style={[styles.warning, { width: props.headingWidth }]}
-        >
-          {t('team.visitsAfterAccess', { date: formatDate(accessEndDate, 'dayAndMonth') })}
-        </AppText>
-      ) : null}
+        ) : null}
+      </Animated.View>
       <View
         ref={view => controls.surface.setRow(row.id, view)}
         collapsable={false}

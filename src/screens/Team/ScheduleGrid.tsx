@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Card } from '../../components/common';
 import type { ScheduleCell } from '../../domain/teamSchedule';
@@ -41,15 +41,24 @@ export function ScheduleGrid(props: Props): ReactNode {
   const visibleWidth = width - insets.left - insets.right - 2 * (spacing.lg + spacing.sm);
   const minCellWidth = sizes.touchTarget * Math.max(fontScale, 1);
   const gridWidth = Math.max(visibleWidth, minCellWidth * schedule.dates.length);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const handleScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        listener: controls.surface.handleHorizontalScroll,
+        useNativeDriver: true,
+      }),
+    [controls, scrollX],
+  );
 
   return (
     <Card style={styles.card}>
-      <ScrollView
+      <Animated.ScrollView
         ref={controls.surface.horizontalScroll}
         testID="schedule-grid"
         horizontal
         scrollEnabled={gridWidth > visibleWidth}
-        onScroll={controls.surface.handleHorizontalScroll}
+        onScroll={handleScroll}
         scrollEventThrottle={16}
       >
         <View style={[styles.grid, { width: gridWidth }]}>
@@ -76,6 +85,7 @@ export function ScheduleGrid(props: Props): ReactNode {
               row={row}
               name={getRowName(row.practitioner)}
               headingWidth={visibleWidth}
+              headingOffset={scrollX}
               isWide={isWide}
               selectedDate={getDateInRow(selectedCell, row.id)}
               dropTargetDate={getDateInRow(activeDrag?.target, row.id)}
@@ -86,7 +96,7 @@ export function ScheduleGrid(props: Props): ReactNode {
             />
           ))}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </Card>
   );
 }
