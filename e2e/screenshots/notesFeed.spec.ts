@@ -2,7 +2,7 @@ import { setSimulation } from '../support/device';
 import { createPatient, createRecords, createVisits } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { test } from '../support/screenshots';
-import { captureReadStates } from './steps';
+import { captureReadStates, restoreDatabase } from './steps';
 
 test('notes feed', async ({ practice, openScreen, capture, strings }) => {
   const { common, notesFeed, round, visit } = strings;
@@ -46,8 +46,7 @@ test('notes feed', async ({ practice, openScreen, capture, strings }) => {
   await pressButton(page, notesFeed.markAllRead);
   await page.getByText(common.staleData).waitFor();
   await capture(page, 'notes-feed-out-of-date');
-  await setSimulation(page, 'databaseError', false);
-  await pressButton(page, common.retry);
+  await restoreDatabase(page, strings);
 
   await page.getByTestId('feed-note').first().getByRole('button').first().click();
   await capture(page, 'notes-feed-patient');

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type * as en from '../../src/i18n/en';
 import { goOffline, goOnline, setSimulation } from '../support/device';
 import { pressButton } from '../support/pressButton';
@@ -46,7 +46,6 @@ export async function captureReadStates(
   name: string,
   { strings, capture, open }: ReadStateOptions,
 ): Promise<void> {
-  const errorTitle = page.getByRole('heading', { name: strings.common.errorTitle });
   await setSimulation(page, 'databaseSlow', true);
   await open();
   await page.getByRole('progressbar').waitFor();
@@ -54,17 +53,20 @@ export async function captureReadStates(
 
   await setSimulation(page, 'databaseError', true);
   await setSimulation(page, 'databaseSlow', false);
-  await errorTitle.waitFor();
+  await page.getByRole('heading', { name: strings.common.errorTitle }).waitFor();
   await capture(page, `${name}-read-error`);
 
+  await restoreDatabase(page, strings);
+}
+
+/** Ends `databaseError` and retries every failed read, unless a sync has already done so. */
+export async function restoreDatabase(page: Page, strings: Strings): Promise<void> {
+  const retryButtons = page.getByText(strings.common.retry, { exact: true });
   await setSimulation(page, 'databaseError', false);
-  await pressButton(page, strings.common.retry);
-  await errorTitle.waitFor({ state: 'hidden' });
-  // A sync that committed meanwhile has left other queries out of date.
-  const isSheetOpen = await page.getByRole('dialog').isVisible();
-  if (!isSheetOpen && (await page.getByText(strings.common.staleData).isVisible())) {
-    await pressButton(page, strings.common.retry);
-  }
+  await retryButtons.evaluateAll((buttons: HTMLElement[]) =>
+    buttons.forEach(button => button.click()),
+  );
+  await expect(retryButtons).toHaveCount(0);
 }
 
 /** Captures a screen that requests `path` as `name`-loading, -offline and -error, then retries. */

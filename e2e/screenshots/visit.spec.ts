@@ -108,7 +108,7 @@ test('Visit Detail', async ({ practice, openScreen, capture, strings }) => {
 
   await closeVisit(page, strings);
   await chooseDate(page, strings, addCivilDays(practice.today, -1));
-  await page.getByText(common.status.missed, { exact: true }).waitFor();
+  await page.getByTestId('visit-row').getByText(common.status.missed).waitFor();
   await captureReadStates(page, 'visit', {
     strings,
     capture,
