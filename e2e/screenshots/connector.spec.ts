@@ -41,7 +41,7 @@ test('exports', async ({ seededPractice, openScreen, capture, strings: { common,
   await expect(page.getByText(connector.failures.title)).toBeVisible();
   await capture(page, 'connector-exports');
 
-  await page.getByRole('button', { name: connector.key.revoke.label }).click();
+  await pressButton(page, connector.key.revoke.label);
   await capture(page, 'connector-revoke-key');
 });
 

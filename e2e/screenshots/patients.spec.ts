@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addCivilDays } from '../../src/domain/civilDates';
 import { fillField } from '../support/accounts';
-import { goOffline } from '../support/device';
+import { goOffline, waitUntilSynced } from '../support/device';
 import { expect } from '../support/fixtures';
 import { createPatient, createRecords, type TestPractice } from '../support/practice';
 import { pressButton } from '../support/pressButton';
@@ -79,6 +79,7 @@ test('patient list and record', async ({ practice, openScreen, capture, closeDet
     open: () => openTab(page, common.tabs.patients),
   });
   await expect(page.getByTestId('patient-row')).toHaveCount(3);
+  await waitUntilSynced(page);
   await capture(page, 'patients');
 
   await captureReadStates(page, 'patient', {
