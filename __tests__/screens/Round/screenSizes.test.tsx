@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { press, renderApp } from '../../../dev/testing/renderApp';
 import { createOfflineDevice } from '../../../dev/testing/testDevice';
@@ -10,9 +10,11 @@ import { VisitDetailView } from '../../../src/screens/Visit/VisitDetailView';
 async function launchApp(width: number, height: number) {
   Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
   const practice = new TestPractice();
-  practice.addVisit();
+  const visit = practice.addVisit();
   practice.addVisit({ patientId: practice.addPatient({ firstName: 'Henri' }).id, time: '09:00' });
-  await renderApp(await createOfflineDevice(practice));
+  const device = await createOfflineDevice(practice);
+  await renderApp(device);
+  return { device, practice, visit };
 }
 
 const findPaneHeading = (name: string) =>
@@ -93,4 +95,18 @@ test('on a tablet, a finished visit stays in the detail pane once selected', asy
   await press(/^08:15/);
 
   expect(await findPaneHeading('Odette Marchand')).toBeOnTheScreen();
+});
+
+test('on a tablet, a note being typed survives the reassignment of its visit', async () => {
+  const { device, practice, visit } = await launchApp(1024, 768);
+  await findPaneHeading('Odette Marchand');
+  await press(/Add note/);
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Plaie propre');
+
+  practice.server.records.update('visit', visit.id, { practitionerId: practice.colleague.id });
+  await act(() => device.reconnect());
+  await press('Save note');
+
+  await findPaneHeading('Henri Marchand');
+  expect(await device.list('note')).toMatchObject([{ text: 'Plaie propre', visitId: visit.id }]);
 });

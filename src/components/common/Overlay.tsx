@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { LockCover } from './LockCover';
@@ -6,6 +6,11 @@ import { usePauseToasts } from './Toast';
 
 /** False inside an `Overlay` until the platform has presented it. */
 export const IsWindowShownContext = createContext(true);
+
+/** Lets an ancestor count the overlays that are mounted below it. */
+export const OverlayCountContext = createContext<(update: (count: number) => number) => void>(
+  () => {},
+);
 
 export interface DismissalProps {
   /** Set it to false to dismiss the modal while it stays mounted, which `onDismiss` requires. */
@@ -31,6 +36,11 @@ export function Overlay({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const [isShown, setIsShown] = useState(false);
+  const updateOverlayCount = useContext(OverlayCountContext);
+  useEffect(() => {
+    updateOverlayCount(count => count + 1);
+    return () => updateOverlayCount(count => count - 1);
+  }, [updateOverlayCount]);
   usePauseToasts();
   return (
     <Modal

@@ -31,6 +31,7 @@ export { IconText } from './IconText';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';
+export { OverlayCountContext } from './Overlay';
 export { PickerField } from './PickerField';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

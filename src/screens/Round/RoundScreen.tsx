@@ -2,12 +2,12 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailPlaceholder, Screen, TwoPaneLayout, useIsTwoPane } from '../../components/common';
 import type { TabScreenProps } from '../../routes/types';
-import { VisitDetailView } from '../Visit/VisitDetailView';
 import { RoundHeader } from './RoundHeader';
 import { RoundList } from './RoundList';
 import { RoundPlaceholder } from './RoundPlaceholder';
 import { useDetailVisit } from './useDetailVisit';
 import { useSelectedRound } from './useSelectedRound';
+import { VisitPane } from './VisitPane';
 
 export function RoundScreen({ navigation }: TabScreenProps<'Round'>): ReactNode {
   const { t } = useTranslation();
@@ -54,15 +54,14 @@ export function RoundScreen({ navigation }: TabScreenProps<'Round'>): ReactNode 
     </Screen>
   );
 
-  const detail = detailVisitId ? (
-    <VisitDetailView visitId={detailVisitId} />
-  ) : (
+  const placeholder = (
     <DetailPlaceholder
       title={t('visit.title')}
       prompt={t('round.noSelection')}
       isListEmpty={items.length === 0}
     />
   );
+  const detail = <VisitPane visitId={detailVisitId} placeholder={placeholder} />;
 
   return <TwoPaneLayout list={list} detail={detail} />;
 }
