@@ -215,3 +215,14 @@ test('a deleted account can be handed over, and not invited', async () => {
   expect(await screen.findByRole('button', { name: /^Hand over/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /invit/i })).not.toBeOnTheScreen();
 });
+
+test('an invitation past its end date can be sent again or cancelled', async () => {
+  const practitioner = buildPractitioner({ displayName: 'Nora Petit', authSubject: null });
+  members.push({ practitioner, status: 'accessEnded', upcomingVisitCount: 0 });
+  await openMembers();
+
+  await press(/^Nora Petit/);
+
+  expect(await screen.findByRole('button', { name: /again/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Cancel.* invitation/ })).toBeOnTheScreen();
+});

@@ -65,6 +65,12 @@ def test_imported_practitioner_is_invited_in_place(coordinator_client, nurse):
     assert list_statuses(coordinator_client) == {"Camille Laurent": "active", "Nora": "invited"}
 
 
+def test_invitation_past_its_end_date_is_listed_as_ended(coordinator_client):
+    invite_member(coordinator_client, "nora@example.com", accessEndDate="2020-01-31")
+
+    assert list_statuses(coordinator_client)["Nora"] == "accessEnded"
+
+
 def test_member_cannot_be_invited(coordinator_client, nurse_client):
     response = invite_member(coordinator_client, nurse_client.account.email)
 

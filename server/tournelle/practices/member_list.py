@@ -57,9 +57,8 @@ def _get_member_status(
 ) -> MemberStatus:
     if practitioner.account_deleted_at:
         return MemberStatus.ACCOUNT_DELETED
-    if practitioner.active and practitioner.auth_subject is None:
-        return MemberStatus.INVITED if invitation else MemberStatus.NOT_INVITED
     has_join_request = join_request is not None
-    return MEMBER_STATUSES[
-        get_membership_status(practitioner, practice, has_join_request=has_join_request)
-    ]
+    status = get_membership_status(practitioner, practice, has_join_request=has_join_request)
+    if status is MembershipStatus.ACTIVE and practitioner.auth_subject is None:
+        return MemberStatus.INVITED if invitation else MemberStatus.NOT_INVITED
+    return MEMBER_STATUSES[status]

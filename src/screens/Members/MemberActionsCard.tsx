@@ -24,6 +24,8 @@ export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
   const [activateMember, { isLoading }] = useActivateMemberMutation();
   const { practitioner, status, upcomingVisitCount: count } = member;
   const { id: practitionerId, displayName: name } = practitioner;
+  const hasInvitation =
+    status === 'invited' || (status === 'accessEnded' && !practitioner.authSubject);
   const rows: ComponentProps<typeof ListRow>[] = [];
 
   if (practitioner.authSubject) {
@@ -35,7 +37,7 @@ export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
     });
   } else if (status !== 'accountDeleted') {
     rows.push({
-      title: t(status === 'invited' ? 'members.invite.again' : 'members.invite.listed'),
+      title: t(hasInvitation ? 'members.invite.again' : 'members.invite.listed'),
       icon: faPaperPlane,
       onPress: () => navigation.navigate('InviteMember', { practitionerId }),
     });
@@ -49,7 +51,7 @@ export function MemberActionsCard({ member, onDeactivate }: Props): ReactNode {
     });
   }
   if (!DEACTIVATED_STATUSES.includes(status)) {
-    const type = status === 'invited' ? 'cancelInvitation' : 'deactivate';
+    const type = hasInvitation ? 'cancelInvitation' : 'deactivate';
     rows.push({
       title: t(`members.${type}.action`),
       icon: faUserSlash,
