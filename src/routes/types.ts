@@ -7,7 +7,8 @@ export type TabParamList = {
   Round: undefined;
   Team: undefined;
   Map: undefined;
-  Patients: undefined;
+  /** `patientId` is the patient of a tablet's detail pane. */
+  Patients: { patientId: string } | undefined;
   Settings: undefined;
 };
 

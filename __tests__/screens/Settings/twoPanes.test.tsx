@@ -51,3 +51,14 @@ test('a member opens beside the list of members', async () => {
   expect(await screen.findByLabelText('Planning right')).toBeOnTheScreen();
   expect(screen.getByText('K7M4 X9HA')).toBeOnTheScreen();
 });
+
+test('choosing a member asks before it discards a typed invitation', async () => {
+  await press(/^Members/);
+  await press('Invite a colleague');
+  await fillFields({ 'E-mail': 'nora@' });
+
+  await press(/Léa Martin/);
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('nora@');
+});

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FormTextField, useToast } from '../../components/common';
+import { Card, FormTextField, useIsTwoPane, useToast } from '../../components/common';
 import { CareFormScreen } from '../../components/patients/CareFormScreen';
 import { DuplicatePatientNotice } from '../../components/patients/DuplicatePatientNotice';
 import { PatientCareLoader } from '../../components/patients/PatientCareLoader';
@@ -61,6 +61,7 @@ function PatientEditor(props: Props & { patient?: Patient }): ReactNode {
   const { navigation, route } = props;
   const isContactsOnly = route.params?.isContactsOnly ?? false;
   const { showToast } = useToast();
+  const isTwoPane = useIsTwoPane();
   const runAction = useRunAction();
   const { phoneRegion } = useMembership().practice;
   // The record as the form opened: a colleague's edit that arrives meanwhile is not overwritten.
@@ -74,7 +75,10 @@ function PatientEditor(props: Props & { patient?: Patient }): ReactNode {
   async function savePatient(input: PatientInput): Promise<() => void> {
     if (!patient) {
       const { id: patientId } = await runAction(createPatient, input);
-      return () => navigation.replace('PatientDetail', { patientId });
+      return () =>
+        isTwoPane
+          ? navigation.popTo('Tabs', { screen: 'Patients', params: { patientId } })
+          : navigation.replace('PatientDetail', { patientId });
     }
     await runAction(updatePatient, { patient, input });
     showToast({ message: t('patients.form.saved') });

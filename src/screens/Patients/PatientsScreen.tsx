@@ -27,20 +27,22 @@ import { PatientDetailView } from '../PatientDetail/PatientDetailView';
 import { PATIENT_FILTERS, PatientListPlaceholder } from './PatientListPlaceholder';
 import { PatientRow } from './PatientRow';
 
-export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): ReactNode {
+export function PatientsScreen({ navigation, route }: TabScreenProps<'Patients'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const isTwoPane = useIsTwoPane();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<PatientFilter>('active');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedId = route.params?.patientId;
   // `data` keeps the previous matches on screen while the next keystroke is searched.
   const { data: lists, error, refetch } = useGetPatientListsQuery({ text, today });
   const items = lists?.[filter] ?? [];
 
   const openPatient = useCallback(
     (patientId: string) =>
-      isTwoPane ? setSelectedId(patientId) : navigation.navigate('PatientDetail', { patientId }),
+      isTwoPane
+        ? navigation.setParams({ patientId })
+        : navigation.navigate('PatientDetail', { patientId }),
     [isTwoPane, navigation],
   );
 
