@@ -112,8 +112,14 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toolbar: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
-  content: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.sm },
+  toolbar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  content: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
   card: { paddingHorizontal: spacing.sm, paddingVertical: 0 },
-  mapPane: { padding: spacing.sm },
+  mapPane: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
