@@ -16,7 +16,7 @@ async function signUp(page: Page, login: Login, name: string): Promise<void> {
   await pressButton(page, 'Send the code');
   await fillField(page, '6-digit code', await readMailedCode(login.email));
   await fillField(page, 'Full name', name);
-  await fillField(page, 'New password', login.password);
+  await fillField(page, 'Password', login.password);
   await pressButton(page, 'Create my account');
 }
 

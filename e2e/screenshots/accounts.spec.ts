@@ -25,7 +25,7 @@ test('sign-in and sign-up', async ({ openScreen, capture, strings: { auth, error
   await capture(page, 'sign-up-email');
   await pressButton(page, auth.sendCode);
   await fillField(page, auth.code, '482913');
-  await fillField(page, auth.newPassword, 'court');
+  await fillField(page, auth.password, 'court');
   await pressButton(page, auth.signUp.submit);
   await capture(page, 'sign-up-code');
 });

@@ -83,7 +83,7 @@ test('a sign-up sends the code, the name and the password together', async () =>
   const requests = recordRequests(practice, 'POST /auth/verify-email', issueTokens);
   await requestCode('Create an account', 'POST /auth/sign-up');
 
-  await fillFields({ '6-digit code': '482 913', 'Full name': 'Léa', 'New password': NEW_PASSWORD });
+  await fillFields({ '6-digit code': '482 913', 'Full name': 'Léa', Password: NEW_PASSWORD });
   await press('Create my account');
 
   expect(requests).toMatchObject([{ code: '482913', displayName: 'Léa', password: NEW_PASSWORD }]);

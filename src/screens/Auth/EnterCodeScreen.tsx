@@ -77,7 +77,7 @@ export function EnterCodeScreen({ route }: AuthScreenProps<'EnterCode'>): ReactN
         <PasswordField
           control={form.control}
           name="password"
-          label={t('auth.newPassword')}
+          label={t(isSignUp ? 'auth.password' : 'auth.newPassword')}
           isNew
           enterKeyHint="go"
           onSubmitEditing={form.submitForm}
