@@ -1,7 +1,7 @@
 import * as en from '../../src/i18n/en';
 import { getErrorMessage } from '../../src/i18n/errorMessages';
 import * as fr from '../../src/i18n/fr';
-import { selectLanguage } from '../../src/i18n/i18n';
+import { i18n, selectLanguage } from '../../src/i18n/i18n';
 
 /** Returns the sorted interpolation names of each string, by its dotted key. */
 function getPlaceholders(strings: object, prefix = ''): Record<string, string[]> {
@@ -10,8 +10,8 @@ function getPlaceholders(strings: object, prefix = ''): Record<string, string[]>
     ...Object.entries(strings).map(([key, value]) =>
       typeof value === 'string'
         ? {
-            [prefix + key]: (value.match(/{{\w+}}/g) ?? [])
-              .filter(name => name !== '{{count}}')
+            [prefix + key]: (value.match(/(?<={{)\w+/g) ?? [])
+              .filter(name => name !== 'count')
               .sort(),
           }
         : getPlaceholders(value, `${prefix}${key}.`),
@@ -21,6 +21,17 @@ function getPlaceholders(strings: object, prefix = ''): Record<string, string[]>
 
 test('French has every English string, with the same placeholders', () => {
   expect(getPlaceholders(fr)).toEqual(getPlaceholders(en));
+});
+
+test.each([
+  ['Léa', 'Domicile de Léa'],
+  ['Odette', 'Domicile d’Odette'],
+  ['Émile', 'Domicile d’Émile'],
+  ['Hélène', 'Domicile d’Hélène'],
+  ['Yves', 'Domicile d’Yves'],
+  ['Yasmine', 'Domicile de Yasmine'],
+])('French elides "de" only before a vowel sound: %s', (name, expectedLabel) => {
+  expect(i18n.t('map.card.pinLabel', { lng: 'fr', name })).toBe(expectedLabel);
 });
 
 test.each([

@@ -1,10 +1,11 @@
 import { addCivilDays } from '../../src/domain/civilDates';
+import { i18n } from '../../src/i18n/i18n';
 import { goOffline, restartApp, setSimulation } from '../support/device';
 import { createPatient, createVisits } from '../support/practice';
 import { test } from '../support/screenshots';
 import { captureReadStates, chooseDate } from './steps';
 
-test('map', async ({ seededPractice, openScreen, capture, strings, screenSize }) => {
+test('map', async ({ seededPractice, openScreen, capture, strings, language, screenSize }) => {
   const { common, map } = strings;
   const page = await openScreen(seededPractice.coordinator);
   const openMap = () => page.getByRole('tab', { name: common.tabs.map }).click();
@@ -29,7 +30,7 @@ test('map', async ({ seededPractice, openScreen, capture, strings, screenSize })
 
   await setSimulation(page, 'locationDenied', false);
   const setPinButton = page.getByRole('button', {
-    name: map.card.setPinOf.replace('{{name}}', 'Gaston'),
+    name: i18n.t('map.card.setPinOf', { lng: language, name: 'Gaston' }),
   });
   await setPinButton.last().click();
   await page.getByRole('button', { name: map.pin.useMyPosition }).waitFor();

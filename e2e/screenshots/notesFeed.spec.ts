@@ -37,7 +37,7 @@ test('notes feed', async ({ practice, openScreen, capture, strings }) => {
   await captureReadStates(page, 'notes-feed', {
     strings,
     capture,
-    open: () => pressButton(page, new RegExp(round.summary.newNotes)),
+    open: () => pressButton(page, new RegExp(round.summary.newNotes_one)),
   });
   await page.getByTestId('feed-note').first().waitFor();
   await capture(page, 'notes-feed');

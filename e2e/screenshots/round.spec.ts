@@ -90,7 +90,7 @@ test('My Round with failures and alerts', async ({ practice, openScreen, capture
   await capture(page, 'round-finished-sync-error');
 
   await pressButton(page, new RegExp(round.missedVisits_one.replace('{{count}}', '1')));
-  await page.getByText(round.summary.missed, { exact: true }).first().waitFor();
+  await page.getByText(round.summary.missed_one, { exact: true }).first().waitFor();
   await capture(page, 'round-past-day');
 });
 

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { prependDe } from './elision';
 import * as en from './en';
 import * as fr from './fr';
 
@@ -25,6 +26,9 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+// A French string writes `{{name, prependDe}}` for "de {{name}}".
+i18n.services.formatter?.add('prependDe', prependDe);
 
 /** Returns the first supported language among BCP 47 `languageTags`, or English. */
 export function selectLanguage(languageTags: readonly string[]): Language {

@@ -150,7 +150,7 @@ test('a note on the card is no longer new once the visit starts', async () => {
   practice.addVisit();
   practice.addNote({ forNextVisit: true });
   await launchApp();
-  const newNotes = screen.getByRole('button', { name: 'New notes' });
+  const newNotes = screen.getByRole('button', { name: 'New note' });
   expect(newNotes).toHaveTextContent(/^1/);
 
   await press('Start');

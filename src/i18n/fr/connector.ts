@@ -124,7 +124,7 @@ export const connector: typeof english = {
   },
   billing: {
     title: 'Actes à facturer',
-    settingsHint: 'Partager un tableur des actes réalisés',
+    settingsHint: 'Partager le relevé des actes réalisés',
     intro: 'Un fichier Excel avec une ligne par acte réalisé : date, patient et cotation.',
     practitioner: 'Soignant',
     wholeTeam: 'Toute l’équipe',
@@ -136,10 +136,10 @@ export const connector: typeof english = {
       reversed: 'La date de fin ne peut pas précéder la date de début.',
       tooLong: 'Choisissez une période d’un an au plus.',
     },
-    share: 'Partager le tableur',
+    share: 'Partager le relevé',
     fileName: 'actes',
     empty: 'Aucun acte réalisé sur cette période.',
-    offline: 'Vous êtes hors ligne. Le tableur nécessite une connexion.',
+    offline: 'Vous êtes hors ligne. Le relevé nécessite une connexion.',
     pending_one: '{{count}} modification de cet appareil n’est pas encore envoyée et peut manquer.',
     pending_other:
       '{{count}} modifications de cet appareil ne sont pas encore envoyées et peuvent manquer.',

@@ -26,11 +26,11 @@ export const map: typeof english = {
   },
   card: {
     title: 'Localisation',
-    pinLabel: 'Domicile de {{name}}',
+    pinLabel: 'Domicile {{name, prependDe}}',
     pendingHint: 'Elle sera recherchée dès que cet appareil sera connecté.',
     notLocatedHint: 'Vérifiez la rue, le code postal et la commune, ou placez le repère vous-même.',
     setPin: 'Placer le repère',
-    setPinOf: 'Placer le repère de {{name}}',
+    setPinOf: 'Placer le repère {{name, prependDe}}',
     movePin: 'Déplacer',
     resetPin: 'Utiliser l’adresse',
     resetTitle: 'Retirer le repère placé à la main ?',

@@ -26,7 +26,7 @@ export const members: typeof english = {
   successorRequired: 'Choisissez une option.',
   noSuccessor: 'Décider plus tard',
   reactivate: 'Réactiver',
-  reactivated: 'L’accès de {{name}} est réactivé.',
+  reactivated: 'L’accès {{name, prependDe}} est réactivé.',
   status: {
     active: 'Actif',
     invited: 'Invité(e)',
@@ -94,21 +94,21 @@ export const members: typeof english = {
     message:
       'Son accès prend fin maintenant et les données patients sont effacées de ses appareils. Ses passages et transmissions sont conservés. Ce qui n’est pas encore synchronisé attendra sa réactivation.',
     confirm: 'Confirmer la désactivation',
-    done: 'L’accès de {{name}} est désactivé.',
+    done: 'L’accès {{name, prependDe}} est désactivé.',
   },
   cancelInvitation: {
     action: 'Annuler l’invitation',
-    title: 'Annuler l’invitation de {{name}} ?',
+    title: 'Annuler l’invitation {{name, prependDe}} ?',
     message: 'Cette adresse aura besoin de votre accord pour vous rejoindre.',
     confirm: 'Confirmer l’annulation',
-    done: 'L’invitation de {{name}} est annulée.',
+    done: 'L’invitation {{name, prependDe}} est annulée.',
   },
   handOver: {
     action: 'Confier ses passages',
-    title: 'Confier les passages de {{name}}',
+    title: 'Confier les passages {{name, prependDe}}',
     message:
       'Les passages prévus à partir d’aujourd’hui et les passages récurrents vont à la personne choisie.',
     confirm: 'Confier',
-    done: 'Les passages de {{name}} ont été confiés.',
+    done: 'Les passages {{name, prependDe}} ont été confiés.',
   },
 };

@@ -65,19 +65,19 @@ export const patients: typeof english = {
     upcomingTitle: 'Suspension prévue',
     range: 'Du {{startDate}} au {{endDate}}',
     openRange: 'Du {{startDate}} jusqu’à la reprise',
-    resume: 'Reprendre les soins',
+    resume: 'Reprendre',
     cancel: 'Annuler la suspension',
     resumed: 'Soins repris',
   },
   archive: {
     action: 'Terminer et archiver',
-    title: 'Terminer les soins de {{name}} ?',
+    title: 'Terminer les soins {{name, prependDe}} ?',
     message:
       'Les passages prévus sortent des tournées. Le dossier et son historique restent dans Archivés.',
     done: 'Patient archivé',
     tag: 'Soins terminés',
     notice: 'Archivé {{date}}. Aucun passage n’est prévu.',
-    restore: 'Réactiver le patient',
+    restore: 'Réactiver',
     restoreTitle: 'Réactiver {{name}} ?',
     restoreMessage:
       'Les passages récurrents non terminés sont replanifiés dès aujourd’hui. Vérifiez-les avec l’ordonnance en cours.',

@@ -23,10 +23,18 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
       {/* Keeps the band whole while iOS lets the list be pulled past its top. */}
       <View style={[styles.overscroll, { backgroundColor: colors.header }]} />
       <Card style={styles.card}>
-        <SummaryCount count={doneCount} label={t('round.summary.done')} color="success" />
+        <SummaryCount
+          count={doneCount}
+          label={t('round.summary.done', { count: doneCount })}
+          color="success"
+        />
         {divider}
         {missedCount > 0 ? (
-          <SummaryCount count={missedCount} label={t('round.summary.missed')} color="danger" />
+          <SummaryCount
+            count={missedCount}
+            label={t('round.summary.missed', { count: missedCount })}
+            color="danger"
+          />
         ) : (
           <SummaryCount
             count={statuses.filter(isOpenStatus).length}
@@ -38,7 +46,7 @@ export function RoundSummary({ round }: { round: Round }): ReactNode {
         <Touchable onPress={() => navigation.navigate('NotesFeed')} style={styles.link}>
           <SummaryCount
             count={round.unreadNoteCount}
-            label={t('round.summary.newNotes')}
+            label={t('round.summary.newNotes', { count: round.unreadNoteCount })}
             color="instruction"
             isAccessible={false}
           />
