@@ -33,7 +33,8 @@ test('ended care, and visits after a locum’s access', async ({
   const page = await openScreen(coordinator);
 
   await pressButton(page, strings.visit.actions.start);
-  await page.getByText(strings.carePlan.endedTag, { exact: true }).waitFor();
+  const currentVisit = page.getByTestId('current-visit');
+  await currentVisit.getByText(strings.carePlan.endedTag, { exact: true }).waitFor();
   await capture(page, 'round-ended-care');
 
   await openTab(page, strings.common.tabs.team);
