@@ -8,7 +8,7 @@ import {
   removeExportDelay,
 } from '../support/practiceSoftware';
 import { pressButton } from '../support/pressButton';
-import { holdRequests } from '../support/requests';
+import { failRequests, holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
 import { captureRequestStates } from './steps';
 
@@ -84,6 +84,11 @@ test('billing', async ({ practice, openScreen, capture, strings: { common, conne
   const page = await openScreen(practice.coordinator);
   await openSettingsRow(page, common.tabs.settings, connector.billing.title);
   await capture(page, 'billing');
+
+  await failRequests(page, '/connector/billing');
+  await pressButton(page, connector.billing.share);
+  await page.getByRole('status').or(page.getByRole('alert')).waitFor();
+  await capture(page, 'billing-error');
 
   await goOffline(page);
   await expect(page.getByText(connector.billing.offline)).toBeVisible();

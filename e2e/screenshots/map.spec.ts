@@ -35,6 +35,11 @@ test('map', async ({ seededPractice, openScreen, capture, strings, language, scr
   await setPinButton.last().click();
   await page.getByRole('button', { name: map.pin.useMyPosition }).waitFor();
   await capture(page, 'map-set-pin');
+  await setSimulation(page, 'locationDenied', true);
+  await page.getByRole('button', { name: map.pin.useMyPosition }).click();
+  await page.getByText(map.locationDenied).last().waitFor();
+  await capture(page, 'map-set-pin-location-denied');
+  await setSimulation(page, 'locationDenied', false);
 
   await page.getByRole('button', { name: common.back }).click();
   if (screenSize !== 'tablet') {

@@ -1,6 +1,7 @@
 import { addCivilDays } from '../../src/domain/civilDates';
 import { goOffline, restartApp, setSimulation } from '../support/device';
-import { createPatient, createVisits } from '../support/practice';
+import { expect } from '../support/fixtures';
+import { createPatient, createVisits, pushChanges, queryServer } from '../support/practice';
 import { pressButton } from '../support/pressButton';
 import { failRequests, holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
@@ -61,6 +62,11 @@ test('Medical Photo and viewers', async ({ practice, openScreen, capture, string
   await page.getByRole('radio', { name: media.bodySites.leftLeg }).click();
   await capture(page, 'photo-form');
   await page.getByRole('textbox', { name: media.photo.comment }).fill('4 × 3 cm, exsudat modéré.');
+  await setSimulation(page, 'storageFull', true);
+  await pressButton(page, common.save);
+  await page.getByText(strings.errors.storage_full).waitFor();
+  await capture(page, 'photo-storage-full');
+  await setSimulation(page, 'storageFull', false);
   await pressButton(page, common.save);
   await dismissToast(page, media.photo.saved);
 
@@ -138,4 +144,41 @@ test('Uploads in Sync Status', async ({ practice, openScreen, capture, strings }
   await pressButton(page, startsWith(strings.syncPill.pending_one.replace('{{count}}', '1')));
   await page.getByRole('progressbar', { name: media.documentTypes.prescription }).waitFor();
   await capture(page, 'sync-status-upload');
+});
+
+test('a document of ten pages', async ({ practice, openScreen, capture, strings: { media } }) => {
+  const page = await openScreen(practice.coordinator);
+  await openVisit(page, 'Odette Marchand');
+  await pressButton(page, startsWith(media.tiles.scanLabel));
+  const addButton = page.getByRole('button', { name: media.scan.addPage });
+  for (let pageCount = 1; pageCount < 10; pageCount++) {
+    await addButton.click();
+    await page.getByText(media.scan.legibilityHint).waitFor();
+  }
+  await page.getByText(media.scan.pageLimit).waitFor();
+  await capture(page, 'scan-page-limit');
+});
+
+test('a photo deleted while it is open', async ({ practice, openScreen, capture, strings }) => {
+  const { media, common } = strings;
+  const page = await openScreen(practice.coordinator);
+  await openVisit(page, 'Odette Marchand');
+  await pressButton(page, startsWith(media.tiles.photoLabel));
+  await pressButton(page, media.camera.takePicture);
+  await page.getByRole('radio', { name: media.bodySites.leftLeg }).click();
+  await pressButton(page, common.save);
+  await dismissToast(page, media.photo.saved);
+  await pressButton(page, startsWith(media.bodySites.leftLeg));
+  const listPhotos = () =>
+    queryServer<{ id: string }>('SELECT id FROM medical_photos WHERE practice_id = $1', [
+      practice.id,
+    ]);
+  await expect.poll(listPhotos).toHaveLength(1);
+
+  const [photo] = await listPhotos();
+  await pushChanges(practice.coordinator, [
+    { entity: 'medicalPhoto', entityId: photo!.id, op: 'delete', changedFields: {} },
+  ]);
+  await page.getByText(media.viewer.missingTitle).waitFor();
+  await capture(page, 'photo-viewer-deleted');
 });

@@ -53,12 +53,13 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const { t } = useTranslation();
-  const isOffline = toKnownErrorCode(error) === 'network_error';
+  const errorCode = toKnownErrorCode(error);
+  const isOffline = errorCode === 'network_error';
   return (
     <EmptyState
       icon={isOffline ? faTowerBroadcast : faTriangleExclamation}
       title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
-      message={getErrorMessage(error)}
+      message={errorCode === 'unknown' ? t('common.loadFailed') : getErrorMessage(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );

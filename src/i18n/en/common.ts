@@ -26,6 +26,7 @@ export const common = {
   selfName: '{{name}} (you)',
   offlineTitle: 'Connection needed',
   errorTitle: 'Something went wrong',
+  loadFailed: 'This could not be loaded. Your work is not affected.',
   staleData: 'Some data could not be refreshed and may be out of date.',
   keepAppInstalled:
     'If this goes on, restart the device. Do not uninstall Tournelle: work that has not been sent would be lost.',

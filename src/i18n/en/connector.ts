@@ -101,8 +101,15 @@ export const connector = {
       created: 'To add',
       updated: 'To update',
     },
-    result: { message: 'Import complete.', created: 'Added', updated: 'Updated' },
-    rejected: 'Rejected',
+    result: {
+      message: 'Import complete.',
+      created_one: 'Added',
+      created_other: 'Added',
+      updated_one: 'Updated',
+      updated_other: 'Updated',
+    },
+    rejected_one: 'Rejected',
+    rejected_other: 'Rejected',
     outcomes: {
       created_one: '{{count}} new',
       created_other: '{{count}} new',

@@ -28,6 +28,7 @@ export const common: typeof english = {
   selfName: '{{name}} (vous)',
   offlineTitle: 'Connexion nécessaire',
   errorTitle: 'Un problème est survenu',
+  loadFailed: 'Le chargement a échoué. Vos saisies sont conservées.',
   staleData: 'Certaines données ne sont peut-être plus à jour.',
   keepAppInstalled:
     'Si cela continue, redémarrez l’appareil. Ne désinstallez pas Tournelle : ce qui n’a pas été envoyé serait perdu.',

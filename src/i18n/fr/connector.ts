@@ -105,8 +105,15 @@ export const connector: typeof english = {
       created: 'À ajouter',
       updated: 'À modifier',
     },
-    result: { message: 'Import terminé.', created: 'Ajoutés', updated: 'Modifiés' },
-    rejected: 'Rejetés',
+    result: {
+      message: 'Import terminé.',
+      created_one: 'Ajouté',
+      created_other: 'Ajoutés',
+      updated_one: 'Modifié',
+      updated_other: 'Modifiés',
+    },
+    rejected_one: 'Rejeté',
+    rejected_other: 'Rejetés',
     outcomes: {
       created_one: '{{count}} nouveau',
       created_other: '{{count}} nouveaux',

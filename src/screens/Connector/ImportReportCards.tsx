@@ -22,6 +22,8 @@ export function ImportReportCards({ report }: { report: ImportReport }): ReactNo
       .map(outcome => t(`connector.import.outcomes.${outcome}`, { count: report[name][outcome] }))
       .join(' · '),
   })).filter(row => row.summary);
+  const createdCount = countRecords(report, 'created');
+  const updatedCount = countRecords(report, 'updated');
   const ignoredNames = [
     ...report.ignoredSheets,
     ...report.ignoredColumns,
@@ -34,17 +36,17 @@ export function ImportReportCards({ report }: { report: ImportReport }): ReactNo
         <CountColumns
           counts={[
             {
-              label: t(`connector.import.${stage}.created`),
-              count: countRecords(report, 'created'),
+              label: t(`connector.import.${stage}.created`, { count: createdCount }),
+              count: createdCount,
               color: 'success',
             },
             {
-              label: t(`connector.import.${stage}.updated`),
-              count: countRecords(report, 'updated'),
+              label: t(`connector.import.${stage}.updated`, { count: updatedCount }),
+              count: updatedCount,
               color: 'primary',
             },
             {
-              label: t('connector.import.rejected'),
+              label: t('connector.import.rejected', { count: report.rejectionCount }),
               count: report.rejectionCount,
               color: 'danger',
             },
