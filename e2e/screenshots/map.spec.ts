@@ -35,11 +35,6 @@ test('map', async ({ seededPractice, openScreen, capture, strings, language, scr
   await setPinButton.last().click();
   await page.getByRole('button', { name: map.pin.useMyPosition }).waitFor();
   await capture(page, 'map-set-pin');
-  await setSimulation(page, 'locationDenied', true);
-  await page.getByRole('button', { name: map.pin.useMyPosition }).click();
-  await page.getByText(map.locationDenied).last().waitFor();
-  await capture(page, 'map-set-pin-location-denied');
-  await setSimulation(page, 'locationDenied', false);
 
   await page.getByRole('button', { name: common.back }).click();
   if (screenSize !== 'tablet') {
@@ -55,6 +50,12 @@ test('map', async ({ seededPractice, openScreen, capture, strings, language, scr
 
   await setPinButton.click();
   await capture(page, 'map-set-pin-without-map');
+
+  await page.getByRole('button', { name: common.back }).click();
+  await setSimulation(page, 'locationDenied', true);
+  await setPinButton.click();
+  await page.getByText(map.locationDenied).filter({ visible: true }).waitFor();
+  await capture(page, 'map-set-pin-location-denied');
 });
 
 test('map without visits', async ({ practice, openScreen, capture, strings }) => {
