@@ -1,6 +1,6 @@
 import concurrently from 'concurrently';
 import getPort from 'get-port';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import waitOn from 'wait-on';
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './database';
@@ -16,6 +16,9 @@ import {
 import { type ProcessDefinition, runCommand } from './processes';
 
 const START_TIMEOUT_MS = 120_000;
+// Below the ephemeral range, where an outgoing connection could take a port before its service.
+const MIN_PORT = 10_000;
+const MAX_PORT = 30_000;
 
 export interface TemporaryStack extends StackOptions {
   environment: NodeJS.ProcessEnv;
@@ -28,7 +31,7 @@ export interface TemporaryStack extends StackOptions {
 export async function findFreePorts(): Promise<Ports> {
   const ports = { ...DEFAULT_PORTS };
   for (const service of Object.keys(ports) as (keyof Ports)[]) {
-    ports[service] = await getPort();
+    ports[service] = await getPort({ port: randomInt(MIN_PORT, MAX_PORT) });
   }
   return ports;
 }
